@@ -1,0 +1,3 @@
+module cubby/tools
+
+go 1.26.8
