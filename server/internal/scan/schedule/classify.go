@@ -1,0 +1,43 @@
+package schedule
+
+import "regexp"
+
+// EventType is the kind of event that an item's text suggests.
+type EventType string
+
+// The values match the API's event types.
+const (
+	TypePractice   EventType = "practice"
+	TypeGame       EventType = "game"
+	TypeTournament EventType = "tournament"
+	TypeOther      EventType = "other"
+)
+
+// typePatterns is ordered by precedence.
+var typePatterns = []struct {
+	eventType EventType
+	pattern   *regexp.Regexp
+}{
+	{TypePractice, regexp.MustCompile(`(?i)\b(practices?|training|rehearsals?|workouts?|pr[aá]cticas?|entrenamientos?|ensayos?)\b`)},
+	{TypeTournament, regexp.MustCompile(`(?i)\b(tournaments?|tourney|championships?|invitational|jamboree|playoffs?|torneos?|campeonatos?)\b`)},
+	{TypeOther, regexp.MustCompile(`(?i)\b(game night|board games?|meet (and|&|the|your)|party)\b`)},
+	{TypeGame, regexp.MustCompile(`(?i)^@|^at |\b(vs?|versus|games?|match(es)?|scrimmages?|meet|partidos?|juegos?|contra)\b`)},
+}
+
+var appointmentPattern = regexp.MustCompile(
+	`(?i)\b(appointments?|appt|dentist|dental|orthodont\w+|pediatric\w*|check-?up|cita|dentista|pediatra)\b`)
+
+// ClassifyEvent returns the event type that title names.
+func ClassifyEvent(title string) EventType {
+	for _, candidate := range typePatterns {
+		if candidate.pattern.MatchString(title) {
+			return candidate.eventType
+		}
+	}
+	return TypeOther
+}
+
+// MentionsAppointment reports whether text describes a private appointment.
+func MentionsAppointment(text string) bool {
+	return appointmentPattern.MatchString(text)
+}
