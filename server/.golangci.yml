@@ -1,0 +1,37 @@
+version: '2'
+
+linters:
+  default: standard
+  enable:
+    - bodyclose
+    - depguard
+    - errname
+    - errorlint
+    - gocritic
+    - misspell
+    - modernize
+    - nilerr
+    - noctx
+    - sloglint
+    - testifylint
+    - thelper
+    - unconvert
+    - unparam
+    - usestdlibvars
+    - usetesting
+  settings:
+    depguard:
+      rules:
+        production:
+          files: ['**/internal/**', '**/cmd/**', '!$test', '!**/internal/apitest/**']
+          deny:
+            - pkg: cubby/server/dev
+              desc: production code must not import dev code
+  exclusions:
+    presets: [std-error-handling]
+
+formatters:
+  enable: [gofmt, goimports]
+  settings:
+    goimports:
+      local-prefixes: [cubby]

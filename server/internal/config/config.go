@@ -1,0 +1,94 @@
+// Package config parses and validates the server's environment variables. .env.example describes each one.
+package config
+
+import (
+	"errors"
+	"fmt"
+	"log/slog"
+	"net/mail"
+	"net/netip"
+	"net/url"
+	"slices"
+	"strings"
+
+	"github.com/caarlos0/env/v11"
+	"github.com/nyaruka/phonenumbers"
+)
+
+const minJWTSecretBytes = 32
+
+// Config is the validated configuration. An empty gateway URL turns that gateway off.
+type Config struct {
+	DatabaseURL   string     `env:"DATABASE_URL,notEmpty"`
+	ListenAddress string     `env:"LISTEN_ADDRESS" envDefault:":8080"`
+	PublicURL     string     `env:"PUBLIC_URL,notEmpty"`
+	JWTSecret     string     `env:"JWT_SECRET,notEmpty"`
+	BlobURL       string     `env:"BLOB_URL" envDefault:"file://./.data/uploads?create_dir=true&no_tmp_dir=true"`
+	LogLevel      slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+
+	PushGatewayURL  string `env:"PUSH_GATEWAY_URL"`
+	PushIOSBundleID string `env:"PUSH_IOS_BUNDLE_ID"`
+	SMSGatewayURL   string `env:"SMS_GATEWAY_URL"`
+	SMTPURL         string `env:"SMTP_URL"`
+	EmailFrom       string `env:"EMAIL_FROM"`
+
+	SupportEmail string `env:"SUPPORT_EMAIL"`
+	SupportPhone string `env:"SUPPORT_PHONE"`
+	PhoneRegion  string `env:"PHONE_REGION" envDefault:"US"`
+
+	TrustedProxies   []netip.Prefix `env:"TRUSTED_PROXIES"`
+	AddressRateLimit int            `env:"ADDRESS_RATE_LIMIT" envDefault:"600"`
+
+	// InviteBaseURL is the prefix of invite links. Parse sets it to PublicURL.
+	InviteBaseURL string
+}
+
+// Parse builds a Config from environment, a map of variable names to values. Its error lists every invalid variable.
+func Parse(environment map[string]string) (Config, error) {
+	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	if err != nil {
+		return Config{}, fmt.Errorf("parse configuration: %w", err)
+	}
+	if err := config.validate(); err != nil {
+		return Config{}, fmt.Errorf("validate configuration: %w", err)
+	}
+	config.PublicURL = strings.TrimRight(config.PublicURL, "/")
+	config.InviteBaseURL = config.PublicURL
+	return config, nil
+}
+
+func (c Config) validate() error {
+	return errors.Join(
+		validateURL("PUBLIC_URL", c.PublicURL, "http", "https"),
+		validateURL("PUSH_GATEWAY_URL", c.PushGatewayURL, "http", "https"),
+		validateURL("SMS_GATEWAY_URL", c.SMSGatewayURL, "http", "https"),
+		validateURL("SMTP_URL", c.SMTPURL, "smtp", "smtps"),
+		validateEmail("EMAIL_FROM", c.EmailFrom),
+		validateEmail("SUPPORT_EMAIL", c.SupportEmail),
+		check(len(c.JWTSecret) >= minJWTSecretBytes, "JWT_SECRET must have at least %d bytes", minJWTSecretBytes),
+		check(c.SMTPURL == "" || c.EmailFrom != "", "EMAIL_FROM is required when SMTP_URL is set"),
+		check(c.PushGatewayURL == "" || c.PushIOSBundleID != "", "PUSH_IOS_BUNDLE_ID is required when PUSH_GATEWAY_URL is set"),
+		check(phonenumbers.GetSupportedRegions()[c.PhoneRegion], "PHONE_REGION must be an ISO 3166 code such as US"),
+		check(c.AddressRateLimit > 0, "ADDRESS_RATE_LIMIT must be positive"),
+	)
+}
+
+// validateURL accepts an empty value. Its error omits the value, which can contain a password.
+func validateURL(name, value string, schemes ...string) error {
+	parsed, err := url.Parse(value)
+	isValid := err == nil && parsed.Host != "" && slices.Contains(schemes, parsed.Scheme)
+	return check(value == "" || isValid, "%s must be an absolute %s URL", name, strings.Join(schemes, " or "))
+}
+
+// validateEmail accepts an empty value.
+func validateEmail(name, value string) error {
+	_, err := mail.ParseAddress(value)
+	return check(value == "" || err == nil, "%s must be an email address", name)
+}
+
+func check(isValid bool, format string, args ...any) error {
+	if isValid {
+		return nil
+	}
+	return fmt.Errorf(format, args...)
+}

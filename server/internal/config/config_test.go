@@ -1,0 +1,54 @@
+package config_test
+
+import (
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"cubby/server/internal/config"
+)
+
+func createEnvironment() map[string]string {
+	return map[string]string{
+		"DATABASE_URL": "postgres:///cubby",
+		"PUBLIC_URL":   "https://cubby.example.com/",
+		"JWT_SECRET":   strings.Repeat("s", 32),
+	}
+}
+
+func TestParseTrimsTrailingSlashFromPublicURL(t *testing.T) {
+	t.Parallel()
+
+	actual, err := config.Parse(createEnvironment())
+
+	require.NoError(t, err)
+	require.Equal(t, "https://cubby.example.com", actual.PublicURL)
+}
+
+func TestParseNamesInvalidVariable(t *testing.T) {
+	t.Parallel()
+	cases := []struct{ name, value, expectedName string }{
+		{"DATABASE_URL", "", "DATABASE_URL"},
+		{"JWT_SECRET", "", "JWT_SECRET"},
+		{"JWT_SECRET", "short", "JWT_SECRET"},
+		{"PUBLIC_URL", "cubby.example.com", "PUBLIC_URL"},
+		{"SMS_GATEWAY_URL", "ftp://sms.example.com", "SMS_GATEWAY_URL"},
+		{"SMTP_URL", "smtp://mail.example.com", "EMAIL_FROM"},
+		{"PUSH_GATEWAY_URL", "http://push.example.com", "PUSH_IOS_BUNDLE_ID"},
+		{"SUPPORT_EMAIL", "support", "SUPPORT_EMAIL"},
+		{"PHONE_REGION", "USA", "PHONE_REGION"},
+		{"ADDRESS_RATE_LIMIT", "0", "ADDRESS_RATE_LIMIT"},
+	}
+	for _, testCase := range cases {
+		t.Run(testCase.name+"="+testCase.value, func(t *testing.T) {
+			t.Parallel()
+			environment := createEnvironment()
+			environment[testCase.name] = testCase.value
+
+			_, err := config.Parse(environment)
+
+			require.ErrorContains(t, err, testCase.expectedName)
+		})
+	}
+}
