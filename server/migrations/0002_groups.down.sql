@@ -1,0 +1,2 @@
+DROP VIEW active_memberships;
+DROP TABLE memberships, household_invites, children, households, groups;

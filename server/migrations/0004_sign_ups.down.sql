@@ -1,0 +1,2 @@
+DROP VIEW sign_up_viewers;
+DROP TABLE claims, slots, series_slots, sign_ups;

@@ -1,0 +1,1 @@
+DROP TABLE reminders, notifications, notification_preferences, devices;
