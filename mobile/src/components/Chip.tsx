@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react'
+
+import { minTargetSize, radii, spacing } from '@/constants/layout'
+import { createStyles } from '@/hooks/useTheme'
+
+import { Icon, type IconName } from './Icon'
+import { Text } from './Text'
+import { Touchable, type TouchableProps } from './Touchable'
+
+interface ChipProps extends Omit<TouchableProps, 'children' | 'role'> {
+  label: string
+  isSelected: boolean
+  /** `radio` for one choice among several, `checkbox` for independent choices. */
+  role?: 'radio' | 'checkbox'
+  icon?: IconName
+  trailing?: ReactNode
+  maxFontScale?: number
+}
+
+export function Chip({ label, isSelected, role = 'radio', icon, trailing, maxFontScale = 2, style, ...props }: ChipProps) {
+  const styles = useStyles()
+  const color = isSelected ? 'onPrimary' : 'bodyText'
+
+  return (
+    <Touchable role={role} aria-checked={isSelected} style={[styles.chip, isSelected && styles.selected, style]} {...props}>
+      {icon && <Icon name={icon} size={16} color={color} />}
+      <Text variant="button" color={color} numberOfLines={1} maxFontSizeMultiplier={maxFontScale} style={styles.label}>
+        {label}
+      </Text>
+      {trailing}
+    </Touchable>
+  )
+}
+
+const useStyles = createStyles((colors) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minWidth: minTargetSize,
+    maxWidth: '100%',
+    minHeight: minTargetSize,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  label: { flexShrink: 1 },
+}))

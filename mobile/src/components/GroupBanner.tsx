@@ -1,0 +1,108 @@
+import { LinearGradient } from 'expo-linear-gradient'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { fixedColors } from '@/constants/colors'
+import { getIdentityColors } from '@/constants/identityColors'
+import { radii, spacing } from '@/constants/layout'
+
+import type { GroupIdentity } from './GroupAvatar'
+import { Icon } from './Icon'
+import { RemoteImage } from './RemoteImage'
+import { Text } from './Text'
+import { Touchable } from './Touchable'
+
+interface GroupBannerProps {
+  group: GroupIdentity & { description?: string; householdCount?: number }
+  /** Makes the banner a button with a pencil icon. */
+  onEdit?: () => void
+}
+
+/** The group's name over its photo, or over a gradient derived from its id. */
+export function GroupBanner({ group, onEdit }: GroupBannerProps) {
+  const { t } = useTranslation()
+  const householdCount = group.householdCount ? t('householdCount', { count: group.householdCount }) : undefined
+  const subtitle = [householdCount, group.description].filter(Boolean).join(' · ')
+
+  return (
+    <LinearGradient
+      colors={getIdentityColors(group.id).gradient}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={[styles.banner, !!group.photoUrl && styles.photoBanner]}
+    >
+      {group.photoUrl ? <BannerPhoto url={group.photoUrl} /> : <BannerRings />}
+      <Text variant="title" role="heading" style={[styles.text, onEdit && styles.editableTitle]}>
+        {group.name}
+      </Text>
+      {subtitle !== '' && (
+        <Text variant="secondary" numberOfLines={2} style={styles.text}>
+          {subtitle}
+        </Text>
+      )}
+      {onEdit && (
+        <Touchable aria-label={t('editGroup')} onPress={onEdit} style={StyleSheet.absoluteFill}>
+          <View style={[styles.editIcon, !!group.photoUrl && styles.photoEditIcon]}>
+            <Icon name="edit-2" size={16} style={styles.text} />
+          </View>
+        </Touchable>
+      )}
+    </LinearGradient>
+  )
+}
+
+function BannerPhoto({ url }: { url: string }) {
+  return (
+    <>
+      <RemoteImage url={url} style={StyleSheet.absoluteFill} />
+      <LinearGradient
+        colors={[fixedColors.transparentBlack, fixedColors.blackOverlay]}
+        locations={[0.1, 0.65]}
+        style={StyleSheet.absoluteFill}
+      />
+    </>
+  )
+}
+
+function BannerRings() {
+  return (
+    <View style={styles.outerRing}>
+      <View style={styles.innerRing} />
+    </View>
+  )
+}
+
+const ring = { borderRadius: radii.pill, borderWidth: 2, borderColor: fixedColors.whiteOverlay }
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: 104,
+    justifyContent: 'flex-end',
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+  },
+  photoBanner: { minHeight: 148 },
+  text: { color: fixedColors.white },
+  editableTitle: { marginRight: spacing.xxl },
+  editIcon: {
+    position: 'absolute',
+    top: spacing.md,
+    right: spacing.md,
+    padding: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: fixedColors.whiteOverlay,
+  },
+  photoEditIcon: { backgroundColor: fixedColors.blackOverlay },
+  outerRing: {
+    ...ring,
+    position: 'absolute',
+    top: -24,
+    right: 20,
+    width: 152,
+    height: 152,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  innerRing: { ...ring, width: 76, height: 76 },
+})

@@ -1,0 +1,78 @@
+import { useEffect, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native'
+import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated'
+
+import { radii, screenMargin, spacing } from '@/constants/layout'
+import { useColors } from '@/hooks/useTheme'
+
+import { Card } from './Card'
+
+const pulseDurationMs = 800
+
+interface SkeletonProps {
+  width?: DimensionValue
+  height?: number
+  radius?: number
+}
+
+/** One block of a loading placeholder. */
+export function Skeleton({ width = '100%', height = 14, radius = radii.pill }: SkeletonProps) {
+  const colors = useColors()
+
+  return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.muted }} />
+}
+
+/** The padded root of a loading placeholder: it pulses its blocks and is announced as "Loading". */
+export function SkeletonScreen({ children, style }: { children: ReactNode; style?: StyleProp<ViewStyle> }) {
+  const { t } = useTranslation()
+  const isMotionReduced = useReducedMotion()
+  const opacity = useSharedValue(1)
+  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }))
+
+  useEffect(() => {
+    if (!isMotionReduced) opacity.set(withRepeat(withTiming(0.55, { duration: pulseDurationMs }), -1, true))
+  }, [isMotionReduced, opacity])
+
+  return (
+    <Animated.View accessible role="progressbar" aria-label={t('loading')} style={[styles.screen, animatedStyle, style]}>
+      {children}
+    </Animated.View>
+  )
+}
+
+interface SkeletonCardProps {
+  leading?: 'tile' | 'avatar'
+  hasButtons?: boolean
+}
+
+export function SkeletonCard({ leading = 'tile', hasButtons }: SkeletonCardProps) {
+  return (
+    <Card>
+      <View style={styles.row}>
+        <Skeleton width={48} height={48} radius={leading === 'tile' ? radii.tile : radii.pill} />
+        <View style={styles.lines}>
+          <Skeleton width="60%" height={16} />
+          <Skeleton width="85%" height={12} />
+        </View>
+      </View>
+      {hasButtons && <Skeleton height={44} />}
+    </Card>
+  )
+}
+
+export function SkeletonList({ count = 4, ...props }: SkeletonCardProps & { count?: number }) {
+  return (
+    <SkeletonScreen>
+      {Array.from({ length: count }, (_, index) => (
+        <SkeletonCard key={index} {...props} />
+      ))}
+    </SkeletonScreen>
+  )
+}
+
+const styles = StyleSheet.create({
+  screen: { flexShrink: 1, gap: spacing.md, padding: screenMargin, overflow: 'hidden' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  lines: { flex: 1, gap: spacing.sm },
+})

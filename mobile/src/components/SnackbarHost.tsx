@@ -1,0 +1,67 @@
+import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AccessibilityInfo, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { minTargetSize, radii, screenMargin, spacing } from '@/constants/layout'
+import { createStyles } from '@/hooks/useTheme'
+import { hideSnackbar, useSnackbarStore } from '@/stores/snackbarStore'
+
+import { Text } from './Text'
+import { Touchable } from './Touchable'
+
+const messageTimeoutMs = 3500
+const undoTimeoutMs = 7000
+/** Clears the tab bar and a form's submit button. */
+const bottomOffset = 84
+
+/** Displays the message of `showSnackbar`. The app mounts it once, above the navigator. */
+export function SnackbarHost() {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const snackbar = useSnackbarStore((state) => state.snackbar)
+
+  useEffect(() => {
+    if (!snackbar) return
+    AccessibilityInfo.announceForAccessibility(snackbar.message)
+    const timer = setTimeout(hideSnackbar, snackbar.onUndo ? undoTimeoutMs : messageTimeoutMs)
+    return () => clearTimeout(timer)
+  }, [snackbar])
+
+  function handleUndo() {
+    hideSnackbar()
+    snackbar?.onUndo?.()
+  }
+
+  if (!snackbar) return null
+  return (
+    <View role="status" style={[styles.snackbar, { bottom: insets.bottom + bottomOffset }]}>
+      <Text variant="secondary" color="inverseText" style={styles.message}>
+        {snackbar.message}
+      </Text>
+      {snackbar.onUndo && (
+        <Touchable onPress={handleUndo} style={styles.undo}>
+          <Text variant="button" color="inversePrimary">
+            {t('undo')}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  )
+}
+
+const useStyles = createStyles((colors) => ({
+  snackbar: {
+    position: 'absolute',
+    left: screenMargin,
+    right: screenMargin,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.tile,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: `0 6px 16px ${colors.floatingShadow}`,
+  },
+  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  undo: { minHeight: minTargetSize, justifyContent: 'center', paddingHorizontal: spacing.lg },
+}))

@@ -1,0 +1,22 @@
+import type { ColorName } from './colors'
+
+export interface IdentityColors {
+  /** Background of initials. White text on it has a contrast ratio of 4.5:1 or more. */
+  fill: string
+  gradient: readonly [string, string]
+  /** Theme token of the same hue, for text on a surface. */
+  text: ColorName
+}
+
+export const identityPalette: readonly IdentityColors[] = [
+  { fill: '#0B6B5D', gradient: ['#13806C', '#08493F'], text: 'primary' },
+  { fill: '#1F6FA8', gradient: ['#2478B3', '#143F66'], text: 'practice' },
+  { fill: '#5B54B8', gradient: ['#6A62CB', '#38327F'], text: 'tournament' },
+  { fill: '#B4532A', gradient: ['#BC552A', '#7A2E12'], text: 'warning' },
+]
+
+/** Returns the same palette entry for the same `id` on every device. */
+export function getIdentityColors(id: string): IdentityColors {
+  const checksum = Array.from(id).reduce((sum, character) => sum + character.charCodeAt(0), 0)
+  return identityPalette[checksum % identityPalette.length]!
+}

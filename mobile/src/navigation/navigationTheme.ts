@@ -1,0 +1,56 @@
+import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs'
+import type { Theme } from '@react-navigation/native'
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
+
+import { darkColors, lightColors, type Colors } from '@/constants/colors'
+import { fonts } from '@/constants/typography'
+import { useIsDarkTheme } from '@/hooks/useTheme'
+
+function createNavigationTheme(colors: Colors, isDark: boolean): Theme {
+  return {
+    dark: isDark,
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.headingText,
+      border: colors.outline,
+      notification: colors.highlight,
+    },
+    fonts: {
+      regular: { fontFamily: fonts.semiBold, fontWeight: 'normal' },
+      medium: { fontFamily: fonts.bold, fontWeight: 'normal' },
+      bold: { fontFamily: fonts.extraBold, fontWeight: 'normal' },
+      heavy: { fontFamily: fonts.black, fontWeight: 'normal' },
+    },
+  }
+}
+
+const lightTheme = createNavigationTheme(lightColors, false)
+const darkTheme = createNavigationTheme(darkColors, true)
+
+export function useNavigationTheme(): Theme {
+  return useIsDarkTheme() ? darkTheme : lightTheme
+}
+
+/** The `screenOptions` of a native stack navigator. */
+export function getStackScreenOptions({ theme }: { theme: Theme }): NativeStackNavigationOptions {
+  return {
+    headerTintColor: theme.colors.primary,
+    headerTitleAlign: 'center',
+    headerTitleStyle: { fontFamily: fonts.extraBold, fontSize: 17, color: theme.colors.text },
+    headerBackButtonDisplayMode: 'minimal',
+  }
+}
+
+/** The `screenOptions` of the bottom tab navigator. */
+export function getTabScreenOptions({ theme }: { theme: Theme }): BottomTabNavigationOptions {
+  const colors = theme.dark ? darkColors : lightColors
+
+  return {
+    tabBarInactiveTintColor: colors.secondaryText,
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabelStyle: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 15 },
+    tabBarBadgeStyle: { fontFamily: fonts.extraBold, fontSize: 11, color: colors.onHighlight },
+  }
+}
