@@ -20,7 +20,10 @@ interface AvatarProps {
 /** A decorative photo or initials, for use beside the visible name. */
 export function Avatar({ name, id = name, photoUrl, size = 40, maxInitials }: AvatarProps) {
   return (
-    <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor: getIdentityColors(id).fill }]}>
+    <View
+      aria-hidden
+      style={[styles.avatar, { width: size, height: size, backgroundColor: getIdentityColors(id).fill }]}
+    >
       <Text
         variant="button"
         allowFontScaling={false}

@@ -68,7 +68,12 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {!isLoading && icon && <Icon name={icon} size={17} color={foreground} />}
-      <Text variant="button" color={foreground} isCentered style={[styles.label, size === 'large' && styles.largeLabel]}>
+      <Text
+        variant="button"
+        color={foreground}
+        isCentered
+        style={[styles.label, size === 'large' && styles.largeLabel]}
+      >
         {label}
       </Text>
     </Touchable>

@@ -17,12 +17,26 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'role'> {
   maxFontScale?: number
 }
 
-export function Chip({ label, isSelected, role = 'radio', icon, trailing, maxFontScale = 2, style, ...props }: ChipProps) {
+export function Chip({
+  label,
+  isSelected,
+  role = 'radio',
+  icon,
+  trailing,
+  maxFontScale = 2,
+  style,
+  ...props
+}: ChipProps) {
   const styles = useStyles()
   const color = isSelected ? 'onPrimary' : 'bodyText'
 
   return (
-    <Touchable role={role} aria-checked={isSelected} style={[styles.chip, isSelected && styles.selected, style]} {...props}>
+    <Touchable
+      role={role}
+      aria-checked={isSelected}
+      style={[styles.chip, isSelected && styles.selected, style]}
+      {...props}
+    >
       {icon && <Icon name={icon} size={16} color={color} />}
       <Text variant="button" color={color} numberOfLines={1} maxFontSizeMultiplier={maxFontScale} style={styles.label}>
         {label}

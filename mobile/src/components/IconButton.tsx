@@ -23,7 +23,12 @@ export function IconButton({ icon, label, color, background, isDisabled, style, 
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      style={[styles.button, background && { backgroundColor: colors[background] }, isDisabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        background && { backgroundColor: colors[background] },
+        isDisabled && styles.disabled,
+        style,
+      ]}
       {...props}
     >
       <Icon name={icon} size={22} color={color} />

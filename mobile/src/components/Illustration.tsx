@@ -66,7 +66,10 @@ const drawings = {
     <>
       <Rect x={54} y={32} width={52} height={64} rx={9} />
       <Path d="M66 47h28M66 79h28M66 87h14" />
-      <Path d="M40 38v-8a8 8 0 0 1 8-8h8M104 22h8a8 8 0 0 1 8 8v8M120 90v8a8 8 0 0 1-8 8h-8M56 106h-8a8 8 0 0 1-8-8v-8" fill="none" />
+      <Path
+        d="M40 38v-8a8 8 0 0 1 8-8h8M104 22h8a8 8 0 0 1 8 8v8M120 90v8a8 8 0 0 1-8 8h-8M56 106h-8a8 8 0 0 1-8-8v-8"
+        fill="none"
+      />
       <Path d="M40 63h80" stroke={colors.highlight} strokeWidth={6} />
     </>
   ),
@@ -80,7 +83,11 @@ const drawings = {
   waiting: (colors: Colors) => (
     <>
       <Path d="M58 28h44v8c0 14-14 20-14 28s14 14 14 28v8H58v-8c0-14 14-20 14-28S58 50 58 36z" />
-      <Path d="M68 44h24c-3 6-9 9-12 14-3-5-9-8-12-14zM65 95c1-8 9-12 15-16 6 4 14 8 15 16z" fill={colors.highlight} stroke="none" />
+      <Path
+        d="M68 44h24c-3 6-9 9-12 14-3-5-9-8-12-14zM65 95c1-8 9-12 15-16 6 4 14 8 15 16z"
+        fill={colors.highlight}
+        stroke="none"
+      />
       <Path d="M52 27h56M52 101h56" strokeWidth={6} />
     </>
   ),

@@ -30,7 +30,14 @@ const appearances: Record<NoticeKind, { tone: Tone; icon: IconName }> = {
 }
 
 /** A tinted strip with one sentence. Pass `onPress` or `onDismiss`, not both. */
-export function Notice({ message, kind = 'info', icon = appearances[kind].icon, onPress, onDismiss, style }: NoticeProps) {
+export function Notice({
+  message,
+  kind = 'info',
+  icon = appearances[kind].icon,
+  onPress,
+  onDismiss,
+  style,
+}: NoticeProps) {
   const { t } = useTranslation()
   const colors = useColors()
   const { foreground, background } = tones[appearances[kind].tone]

@@ -12,8 +12,8 @@ import { createStyles } from '@/hooks/useTheme'
 import { IconButton } from './IconButton'
 import { Text } from './Text'
 
-const enterOffset = 120
-const dismissOffset = 80
+const ENTER_OFFSET = 120
+const DISMISS_OFFSET = 80
 
 interface SheetProps {
   title: string
@@ -52,7 +52,7 @@ function SheetPanel({ title, onClose, children, footer }: Omit<SheetProps, 'isVi
   const { t } = useTranslation()
   const styles = useStyles()
   const insets = useSafeAreaInsets()
-  const offset = useSharedValue(enterOffset)
+  const offset = useSharedValue(ENTER_OFFSET)
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }))
 
   useEffect(() => {
@@ -63,7 +63,7 @@ function SheetPanel({ title, onClose, children, footer }: Omit<SheetProps, 'isVi
     .runOnJS(true)
     .onUpdate((event) => offset.set(Math.max(0, event.translationY)))
     .onEnd((event) => {
-      if (event.translationY > dismissOffset) onClose()
+      if (event.translationY > DISMISS_OFFSET) onClose()
       else offset.set(withTiming(0, { duration: animationDurationMs }))
     })
 

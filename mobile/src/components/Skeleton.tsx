@@ -1,14 +1,20 @@
 import { useEffect, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native'
-import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated'
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated'
 
 import { radii, screenMargin, spacing } from '@/constants/layout'
 import { useColors } from '@/hooks/useTheme'
 
 import { Card } from './Card'
 
-const pulseDurationMs = 800
+const PULSE_DURATION_MS = 800
 
 interface SkeletonProps {
   width?: DimensionValue
@@ -31,11 +37,16 @@ export function SkeletonScreen({ children, style }: { children: ReactNode; style
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }))
 
   useEffect(() => {
-    if (!isMotionReduced) opacity.set(withRepeat(withTiming(0.55, { duration: pulseDurationMs }), -1, true))
+    if (!isMotionReduced) opacity.set(withRepeat(withTiming(0.55, { duration: PULSE_DURATION_MS }), -1, true))
   }, [isMotionReduced, opacity])
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('loading')} style={[styles.screen, animatedStyle, style]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      style={[styles.screen, animatedStyle, style]}
+    >
       {children}
     </Animated.View>
   )

@@ -10,10 +10,10 @@ import { hideSnackbar, useSnackbarStore } from '@/stores/snackbarStore'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
-const messageTimeoutMs = 3500
-const undoTimeoutMs = 7000
+const MESSAGE_TIMEOUT_MS = 3500
+const UNDO_TIMEOUT_MS = 7000
 /** Clears the tab bar and a form's submit button. */
-const bottomOffset = 84
+const BOTTOM_OFFSET = 84
 
 /** Displays the message of `showSnackbar`. The app mounts it once, above the navigator. */
 export function SnackbarHost() {
@@ -25,7 +25,7 @@ export function SnackbarHost() {
   useEffect(() => {
     if (!snackbar) return
     AccessibilityInfo.announceForAccessibility(snackbar.message)
-    const timer = setTimeout(hideSnackbar, snackbar.onUndo ? undoTimeoutMs : messageTimeoutMs)
+    const timer = setTimeout(hideSnackbar, snackbar.onUndo ? UNDO_TIMEOUT_MS : MESSAGE_TIMEOUT_MS)
     return () => clearTimeout(timer)
   }, [snackbar])
 
@@ -36,7 +36,7 @@ export function SnackbarHost() {
 
   if (!snackbar) return null
   return (
-    <View role="status" style={[styles.snackbar, { bottom: insets.bottom + bottomOffset }]}>
+    <View role="status" style={[styles.snackbar, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
       <Text variant="secondary" color="inverseText" style={styles.message}>
         {snackbar.message}
       </Text>

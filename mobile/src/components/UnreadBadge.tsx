@@ -5,7 +5,7 @@ import { createStyles } from '@/hooks/useTheme'
 
 import { Text } from './Text'
 
-const maxDisplayedCount = 99
+const MAX_DISPLAYED_COUNT = 99
 
 interface UnreadBadgeProps {
   /** Without a count the badge is a dot. */
@@ -21,7 +21,7 @@ export function UnreadBadge({ count, style }: UnreadBadgeProps) {
   return (
     <View aria-hidden style={[styles.badge, style]}>
       <Text variant="badge" color="onHighlight" isCentered maxFontSizeMultiplier={compactMaxFontScale}>
-        {count > maxDisplayedCount ? `${maxDisplayedCount}+` : count}
+        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>
     </View>
   )

@@ -1,0 +1,53 @@
+import dayjs from 'dayjs'
+import { StyleSheet, View } from 'react-native'
+
+import { tones, type Tone } from '@/constants/colors'
+import { compactMaxFontScale, radii } from '@/constants/layout'
+import { useColors } from '@/hooks/useTheme'
+import { countDaysFromToday, formatDate, formatLongDate, type DateInput } from '@/i18n/format'
+
+import { Text } from './Text'
+
+const WEEKDAY_RANGE_DAYS = 7
+
+interface DateTileProps {
+  date: DateInput
+  tone?: Tone
+}
+
+/** The day of the month, below the weekday within the next 7 days and below the month otherwise. */
+export function DateTile({ date, tone = 'primary' }: DateTileProps) {
+  const colors = useColors()
+  const { foreground, background } = tones[tone]
+  const dayOffset = countDaysFromToday(date)
+  const showsWeekday = dayOffset >= 0 && dayOffset < WEEKDAY_RANGE_DAYS
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={formatLongDate(date)}
+      style={[styles.tile, { backgroundColor: colors[background] }]}
+    >
+      <Text variant="label" color={foreground} maxFontSizeMultiplier={compactMaxFontScale}>
+        {formatDate(date, showsWeekday ? { weekday: 'short' } : { month: 'short' })}
+      </Text>
+      <Text variant="title" color={foreground} maxFontSizeMultiplier={compactMaxFontScale} style={styles.day}>
+        {dayjs(date).date()}
+      </Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    alignSelf: 'flex-start',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 52,
+    minHeight: 58,
+    padding: 6,
+    borderRadius: radii.tile,
+  },
+  day: { fontSize: 22, lineHeight: 27 },
+})
