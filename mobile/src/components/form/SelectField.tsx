@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { useController, type FieldValues } from 'react-hook-form'
+import { useController, type FieldPath, type FieldPathValue, type FieldValues } from 'react-hook-form'
 import { View } from 'react-native'
 
 import { ChoiceRow } from '../ChoiceRow'
@@ -13,22 +13,24 @@ export interface SelectOption<Value> {
   description?: string
 }
 
-interface SelectFieldProps<Values extends FieldValues, Value> extends ControlledProps<Values, Value>, FieldLayoutProps {
-  options: readonly SelectOption<Value>[]
+interface SelectFieldProps<Values extends FieldValues, Name extends FieldPath<Values>> extends FieldLayoutProps {
+  control: ControlledProps<Values, unknown>['control']
+  name: Name
+  options: readonly SelectOption<FieldPathValue<Values, Name>>[]
   placeholder?: string
 }
 
-export function SelectField<Values extends FieldValues, Value extends string | number | null>({
+export function SelectField<Values extends FieldValues, Name extends FieldPath<Values>>({
   control,
   name,
   options,
   ...props
-}: SelectFieldProps<Values, Value>) {
+}: SelectFieldProps<Values, Name>) {
   const { field, fieldState } = useController({ control, name })
   const [isOpen, setIsOpen] = useState(false)
   const selectedOption = options.find((option) => option.value === field.value)
 
-  function handleSelect(value: Value) {
+  function handleSelect(value: FieldPathValue<Values, Name>) {
     setIsOpen(false)
     field.onChange(value)
   }
