@@ -23,10 +23,13 @@ CREATE TABLE sessions (
 CREATE INDEX ON sessions (user_id);
 
 CREATE TABLE verification_codes (
+    id            uuid NOT NULL UNIQUE,
     purpose       text NOT NULL CHECK (purpose IN ('phoneSignIn', 'passwordReset')),
     -- An E.164 phone number or a lowercase email address.
     recipient     text NOT NULL,
-    code_hash     text NOT NULL,
+    language      text NOT NULL,
+    -- NULL until the delivery job generates the code, which is therefore never stored in plain text.
+    code_hash     text,
     attempt_count integer NOT NULL DEFAULT 0,
     expires_at    timestamptz NOT NULL,
     PRIMARY KEY (purpose, recipient)

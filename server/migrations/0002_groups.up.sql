@@ -1,3 +1,10 @@
+CREATE EXTENSION unaccent;
+
+-- The form in which names are sorted and searched: lowercase, without accents.
+CREATE FUNCTION fold_text(value text) RETURNS text
+LANGUAGE sql STABLE PARALLEL SAFE
+AS $$ SELECT lower(unaccent(value)) $$;
+
 CREATE TABLE groups (
     id              uuid PRIMARY KEY,
     name            text NOT NULL CHECK (char_length(name) BETWEEN 1 AND 60),
@@ -42,9 +49,21 @@ CREATE INDEX ON children (household_id, position);
 CREATE TABLE household_invites (
     code         text PRIMARY KEY,
     household_id uuid NOT NULL REFERENCES households ON DELETE CASCADE,
-    expires_at   timestamptz NOT NULL
+    expires_at   timestamptz NOT NULL,
+    -- A used code still resolves for this user, so that a retried request succeeds.
+    used_by      uuid REFERENCES users ON DELETE CASCADE
 );
 CREATE INDEX ON household_invites (household_id);
+CREATE INDEX ON household_invites (used_by);
+
+-- Every invite code. A group's own code has no household and does not expire.
+CREATE VIEW invites AS
+SELECT i.code, h.group_id, i.household_id, i.expires_at, i.used_by
+FROM household_invites i
+JOIN households h ON h.id = i.household_id
+UNION ALL
+SELECT invite_code, id, NULL, 'infinity', NULL
+FROM groups;
 
 CREATE TABLE memberships (
     group_id     uuid NOT NULL REFERENCES groups ON DELETE CASCADE,

@@ -7,7 +7,7 @@ paths:
       parameters:
         - name: cursor
           in: query
-          schema: {type: string, maxLength: 200}
+          schema: {type: string, maxLength: 600}
       responses:
         '200':
           description: OK.
@@ -150,7 +150,7 @@ paths:
           schema: {type: string, format: uuid}
         - name: cursor
           in: query
-          schema: {type: string, maxLength: 200}
+          schema: {type: string, maxLength: 600}
       responses:
         '200':
           description: OK.

@@ -15,7 +15,7 @@ paths:
           schema: {type: string, maxLength: 100}
         - name: cursor
           in: query
-          schema: {type: string, maxLength: 200}
+          schema: {type: string, maxLength: 600}
       responses:
         '200':
           description: OK.

@@ -12,7 +12,6 @@ import (
 	"strings"
 
 	"github.com/caarlos0/env/v11"
-	"github.com/nyaruka/phonenumbers"
 )
 
 const minJWTSecretBytes = 32
@@ -34,7 +33,6 @@ type Config struct {
 
 	SupportEmail string `env:"SUPPORT_EMAIL"`
 	SupportPhone string `env:"SUPPORT_PHONE"`
-	PhoneRegion  string `env:"PHONE_REGION" envDefault:"US"`
 
 	TrustedProxies   []netip.Prefix `env:"TRUSTED_PROXIES"`
 	AddressRateLimit int            `env:"ADDRESS_RATE_LIMIT" envDefault:"600"`
@@ -68,7 +66,6 @@ func (c Config) validate() error {
 		check(len(c.JWTSecret) >= minJWTSecretBytes, "JWT_SECRET must have at least %d bytes", minJWTSecretBytes),
 		check(c.SMTPURL == "" || c.EmailFrom != "", "EMAIL_FROM is required when SMTP_URL is set"),
 		check(c.PushGatewayURL == "" || c.PushIOSBundleID != "", "PUSH_IOS_BUNDLE_ID is required when PUSH_GATEWAY_URL is set"),
-		check(phonenumbers.GetSupportedRegions()[c.PhoneRegion], "PHONE_REGION must be an ISO 3166 code such as US"),
 		check(c.AddressRateLimit > 0, "ADDRESS_RATE_LIMIT must be positive"),
 	)
 }

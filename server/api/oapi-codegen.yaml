@@ -1,0 +1,18 @@
+package: api
+output: api/api.gen.go
+generate:
+  models: true
+  std-http-server: true
+  strict-server: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
+  additional-initialisms: [SMS]
+  skip-prune: true
+  nullable-type: true
+  type-mapping:
+    string:
+      formats:
+        email:
+          type: string

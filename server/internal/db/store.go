@@ -1,0 +1,87 @@
+// Package db is the PostgreSQL layer: the queries that sqlc generates from queries/*.sql, transactions and migrations.
+package db
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/riverqueue/river"
+	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+)
+
+const defaultConnectTimeout = 5 * time.Second
+
+// Store runs queries on a connection pool. Its embedded Queries run outside any transaction.
+type Store struct {
+	*Queries
+	pool *pgxpool.Pool
+	jobs *river.Client[pgx.Tx]
+}
+
+// Open creates a Store for databaseURL. Connections are established on first use.
+func Open(ctx context.Context, databaseURL string) (*Store, error) {
+	poolConfig, err := pgxpool.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse database URL: %w", err)
+	}
+	if poolConfig.ConnConfig.ConnectTimeout == 0 {
+		poolConfig.ConnConfig.ConnectTimeout = defaultConnectTimeout
+	}
+	// JIT compilation takes longer than any of the short queries that this server runs.
+	poolConfig.ConnConfig.RuntimeParams["jit"] = "off"
+	poolConfig.ConnConfig.RuntimeParams["timezone"] = "UTC"
+	poolConfig.AfterConnect = scanTimestampsInUTC
+
+	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
+	if err != nil {
+		return nil, fmt.Errorf("create connection pool: %w", err)
+	}
+	jobs, err := river.NewClient(riverpgxv5.New(pool), &river.Config{})
+	if err != nil {
+		pool.Close()
+		return nil, fmt.Errorf("create job insert client: %w", err)
+	}
+	return &Store{Queries: New(pool), pool: pool, jobs: jobs}, nil
+}
+
+// scanTimestampsInUTC makes scanned timestamps independent of the server's local time zone.
+func scanTimestampsInUTC(_ context.Context, conn *pgx.Conn) error {
+	conn.TypeMap().RegisterType(&pgtype.Type{
+		Name:  "timestamptz",
+		OID:   pgtype.TimestamptzOID,
+		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+	})
+	return nil
+}
+
+// Pool returns the connection pool, for libraries that run their own statements.
+func (s *Store) Pool() *pgxpool.Pool {
+	return s.pool
+}
+
+// Close waits for running queries and closes the pool.
+func (s *Store) Close() {
+	s.pool.Close()
+}
+
+// RunInTx runs fn in a read-committed transaction, which commits if fn returns nil and rolls back otherwise.
+// fn must query through tx only: a query through the Store takes a second connection and can exhaust the pool.
+func (s *Store) RunInTx(ctx context.Context, fn func(tx *Tx) error) error {
+	return pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
+		return fn(&Tx{Queries: New(tx), tx: tx, jobs: s.jobs})
+	})
+}
+
+// RunInTxWithResult is Store.RunInTx for a function that returns a value. The value is valid only if the error is nil.
+func RunInTxWithResult[T any](ctx context.Context, store *Store, fn func(tx *Tx) (T, error)) (T, error) {
+	var result T
+	err := store.RunInTx(ctx, func(tx *Tx) (err error) {
+		result, err = fn(tx)
+		return err
+	})
+	return result, err
+}
