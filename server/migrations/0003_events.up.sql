@@ -21,6 +21,9 @@ CREATE TABLE series (
     arrival_lead_min      integer NOT NULL DEFAULT 0,
     spots                 integer CHECK (spots BETWEEN 1 AND 99),
     invited_household_ids uuid[],
+    is_private            boolean NOT NULL DEFAULT false,
+    -- For a linked sign-up series: its upcoming dates were deleted, so new events get no sign-up.
+    is_discontinued       boolean NOT NULL DEFAULT false,
     version               integer NOT NULL DEFAULT 1,
     created_by            uuid REFERENCES users ON DELETE SET NULL,
     created_at            timestamptz NOT NULL
@@ -66,6 +69,8 @@ CREATE TABLE events (
     updated_at            timestamptz NOT NULL,
     -- A deleted event keeps its row, so that neither a series edit nor a retried create restores it.
     deleted_at            timestamptz,
+    -- True when a rule change deleted the occurrence, in which case a later rule change can restore it.
+    is_removed_by_rule    boolean NOT NULL DEFAULT false,
     UNIQUE (series_id, occurrence_date),
     CHECK (end_at > start_at),
     CHECK ((series_id IS NULL) = (occurrence_date IS NULL)),
@@ -86,16 +91,32 @@ CREATE TABLE rsvps (
 );
 CREATE INDEX ON rsvps (user_id);
 
--- Who may see each event. Deleted events are included; filter on events.deleted_at.
+-- The visibility rule of events and event series. The planner inlines it.
+CREATE FUNCTION is_event_visible(
+    invited_household_ids uuid[], is_private boolean, created_by uuid, user_id uuid, household_id uuid, role text
+) RETURNS boolean
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+AS $$
+    SELECT invited_household_ids IS NULL
+        OR household_id = ANY (invited_household_ids)
+        OR user_id = created_by
+        OR (role = 'admin' AND NOT is_private)
+$$;
+
+-- Who may see each event. Deleted events are included; filter on deleted_at.
 CREATE VIEW event_viewers AS
-SELECT e.id AS event_id, m.user_id, m.household_id, m.role,
+SELECT e.id AS event_id, e.group_id, e.series_id, e.start_at, e.end_at, e.deleted_at,
+       m.user_id, m.household_id, m.role,
        (e.invited_household_ids IS NULL OR m.household_id = ANY (e.invited_household_ids))::boolean AS is_invited
 FROM events e
 JOIN active_memberships m ON m.group_id = e.group_id
-WHERE e.invited_household_ids IS NULL
-   OR m.household_id = ANY (e.invited_household_ids)
-   OR m.user_id = e.created_by
-   OR (m.role = 'admin' AND NOT e.is_private);
+WHERE is_event_visible(e.invited_household_ids, e.is_private, e.created_by, m.user_id, m.household_id, m.role);
 
 CREATE VIEW event_invitees AS
 SELECT event_id, user_id, household_id FROM event_viewers WHERE is_invited;
+
+-- The RSVPs that count: those of active members whose household is invited.
+CREATE VIEW invitee_rsvps AS
+SELECT r.event_id, r.user_id, i.household_id, r.answer, r.child_ids
+FROM rsvps r
+JOIN event_invitees i ON i.event_id = r.event_id AND i.user_id = r.user_id;
