@@ -1,0 +1,33 @@
+import { onlineManager, QueryClient, type QueryKey } from '@tanstack/react-query'
+
+import { isRetryableError } from './errors'
+import { persistedQueryKeys } from './queryKeys'
+
+const STALE_TIME_MS = 60_000
+const MAX_RETRY_COUNT = 2
+
+/**
+ * Creates the cache of one account. Requests are attempted offline too and fail with a NetworkError, so that no query
+ * or mutation waits without an end. A query keeps its data when a refetch fails.
+ */
+export function createQueryClient(): QueryClient {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        staleTime: STALE_TIME_MS,
+        retry: (failureCount, error) =>
+          failureCount < MAX_RETRY_COUNT && isRetryableError(error) && onlineManager.isOnline(),
+      },
+      mutations: { networkMode: 'always' },
+    },
+  })
+  for (const queryKey of persistedQueryKeys) queryClient.setQueryDefaults(queryKey, { gcTime: Infinity })
+  return queryClient
+}
+
+/** Marks the queries under each of `keys` as stale, and resolves when those on screen have refetched. */
+export async function invalidateQueryKeys(queryClient: QueryClient, ...keys: QueryKey[]): Promise<void> {
+  await Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })))
+}

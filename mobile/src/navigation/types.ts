@@ -1,0 +1,50 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native'
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+
+import type { AccountParamList } from './routes/accountRoutes'
+import type { AuthParamList } from './routes/authRoutes'
+import type { ChatParamList } from './routes/chatRoutes'
+import type { EventParamList } from './routes/eventRoutes'
+import type { GroupParamList } from './routes/groupRoutes'
+import type { PostParamList } from './routes/postRoutes'
+import type { SafetyParamList } from './routes/safetyRoutes'
+import type { ScanParamList } from './routes/scanRoutes'
+import type { SignUpParamList } from './routes/signUpRoutes'
+
+export type TabParamList = {
+  Home: undefined
+  Schedule: undefined
+  Chat: undefined
+  Directory: undefined
+  Profile: undefined
+}
+
+/** Every route of the stack. Each feature declares its routes beside their screens, in `routes/`. */
+export type RootParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefined } & AuthParamList &
+  AccountParamList &
+  GroupParamList &
+  EventParamList &
+  SignUpParamList &
+  PostParamList &
+  ChatParamList &
+  SafetyParamList &
+  ScanParamList
+
+export type RootScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<RootParamList, Name>
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  RootScreenProps<'Tabs'>
+>
+
+type AppParamList = RootParamList
+
+declare global {
+  // Types `useNavigation()` without a type argument, as React Navigation documents.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends AppParamList {}
+  }
+}

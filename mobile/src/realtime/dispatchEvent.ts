@@ -1,0 +1,23 @@
+import type { QueryClient } from '@tanstack/react-query'
+
+import { chatHandlers } from './handlers/chatHandlers'
+import { eventHandlers } from './handlers/eventHandlers'
+import { groupHandlers } from './handlers/groupHandlers'
+import { notificationHandlers } from './handlers/notificationHandlers'
+import { postHandlers } from './handlers/postHandlers'
+import { signUpHandlers } from './handlers/signUpHandlers'
+import type { RealtimeEvent, RealtimeHandlers } from './types'
+
+const featureHandlers: RealtimeHandlers[] = [
+  { resync: (_event, queryClient) => queryClient.invalidateQueries() },
+  groupHandlers,
+  eventHandlers,
+  signUpHandlers,
+  postHandlers,
+  chatHandlers,
+  notificationHandlers,
+]
+
+export function dispatchRealtimeEvent(event: RealtimeEvent, queryClient: QueryClient): void {
+  for (const handlers of featureHandlers) handlers[event.type]?.(event, queryClient)
+}
