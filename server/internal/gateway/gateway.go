@@ -1,0 +1,42 @@
+// Package gateway sends pushes, SMS and email through gateways that the operator runs.
+package gateway
+
+import (
+	"context"
+	"errors"
+
+	"cubby/server/api"
+)
+
+// ErrUnregisteredToken reports a push token that the platform no longer accepts, so a retry cannot succeed.
+var ErrUnregisteredToken = errors.New("push token is not registered")
+
+// Push is a push notification for one device.
+type Push struct {
+	Platform api.DevicePlatform `json:"platform"`
+	Title    string             `json:"title"`
+	Body     string             `json:"body"`
+	Data     api.PushData       `json:"data"`
+}
+
+// PushSender delivers push notifications. Implementations are safe for concurrent use.
+type PushSender interface {
+	Send(ctx context.Context, pushToken string, push Push) error
+}
+
+// SMSSender delivers text messages to E.164 phone numbers.
+type SMSSender interface {
+	Send(ctx context.Context, phone, text string) error
+}
+
+// Email is a plain-text message for one recipient.
+type Email struct {
+	To      string `json:"to"`
+	Subject string `json:"subject"`
+	Text    string `json:"text"`
+}
+
+// EmailSender delivers email.
+type EmailSender interface {
+	Send(ctx context.Context, email Email) error
+}
