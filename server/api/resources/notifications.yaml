@@ -150,7 +150,7 @@ components:
           description: The sentAt of the newest notification that the user has seen.
     NotificationPreferences:
       type: object
-      description: Which pushes a user gets from a group. posts includes comments, and events includes sign-ups. Changes
+      description: Which notifications a user gets from a group. posts includes comments, and events includes sign-ups. Changes
         and cancellations are always sent.
       required: [chat, posts, events, reminders, members]
       properties:

@@ -1,0 +1,81 @@
+package notification
+
+import (
+	"cmp"
+	"slices"
+	"strings"
+	"time"
+
+	"cubby/server/internal/i18n"
+	"cubby/server/internal/localtime"
+)
+
+// describeChange names the previous and new value of everything that an edit changed.
+func (r renderer) describeChange(details Details) string {
+	changes := []string{
+		r.describeTimeChange(details.Previous, details.Current),
+		r.describeLocationChange(details.Previous, details.Current),
+	}
+	subject := r.Translate("notification.eventChanged", i18n.Values{
+		"Title": details.Title, "Count": max(details.DateCount, 1), "PreviousDate": r.formatDay(details.Previous),
+	})
+	if details.Previous.Start.IsZero() || strings.Join(changes, "") == "" {
+		subject, changes = r.Translate("notification.seriesChanged", i18n.Values{"Title": details.Title}), nil
+	}
+
+	sentences := slices.Concat([]string{subject}, changes, []string{
+		r.describeCount("notification.datesAdded", details.AddedCount),
+		r.describeCount("notification.datesRemoved", details.RemovedCount),
+	})
+	return strings.Join(slices.DeleteFunc(sentences, func(sentence string) bool { return sentence == "" }), " ")
+}
+
+func (r renderer) describeTimeChange(previous, current Occurrence) string {
+	isTimed := !previous.isAllDay() && !current.isAllDay()
+	switch {
+	case isTimed && !previous.Start.Equal(current.Start):
+		return r.describeInstantChange("notification.startChanged", previous.Start, current.Start)
+	case isTimed && !previous.End.Equal(current.End):
+		return r.describeInstantChange("notification.endChanged", previous.End, current.End)
+	case !previous.Date.Equal(current.Date):
+		return r.describeValues("notification.startChanged", r.formatStart(previous), r.formatStart(current))
+	case !previous.End.Equal(current.End):
+		return r.describeValues("notification.endChanged", r.formatLastDay(previous), r.formatLastDay(current))
+	default:
+		return ""
+	}
+}
+
+// describeInstantChange names the dates only if they differ.
+func (r renderer) describeInstantChange(messageID string, previous, current time.Time) string {
+	previous, current = previous.In(r.zone), current.In(r.zone)
+	if localtime.DateOf(previous) == localtime.DateOf(current) {
+		return r.describeValues(messageID, r.FormatTime(previous), r.FormatTime(current))
+	}
+	return r.describeValues(messageID, r.formatDateTime(previous), r.formatDateTime(current))
+}
+
+// formatLastDay formats the last day of an all-day occurrence. Rounding absorbs a daylight saving change.
+func (r renderer) formatLastDay(occurrence Occurrence) string {
+	const day = 24 * time.Hour
+	return r.FormatDate(occurrence.Date.Add(occurrence.End.Sub(occurrence.Start).Round(day) - day))
+}
+
+func (r renderer) describeLocationChange(previous, current Occurrence) string {
+	if previous.Location == current.Location {
+		return ""
+	}
+	unset := r.Translate("notification.noLocation", nil)
+	return r.describeValues("notification.locationChanged", cmp.Or(previous.Location, unset), cmp.Or(current.Location, unset))
+}
+
+func (r renderer) describeValues(messageID, previous, current string) string {
+	return r.Translate(messageID, i18n.Values{"Previous": previous, "Current": current})
+}
+
+func (r renderer) describeCount(messageID string, count int) string {
+	if count == 0 {
+		return ""
+	}
+	return r.Translate(messageID, i18n.Values{"Count": count})
+}
