@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"cubby/server/api"
+	"cubby/server/internal/db"
 )
 
 // Topic says what happened. It selects the notification's kind, its preference category and its text.
@@ -77,4 +78,13 @@ type Occurrence struct {
 	// Date is the calendar date of an all-day event or a sign-up, at midnight UTC. It is zero for a timed event.
 	Date     time.Time `json:"date,omitzero"`
 	Location string    `json:"location,omitempty"`
+}
+
+// NewEventOccurrence returns the time and location of event.
+func NewEventOccurrence(event db.Event) Occurrence {
+	occurrence := Occurrence{Start: event.StartAt, End: event.EndAt, Location: event.Location}
+	if event.StartDate != nil {
+		occurrence.Date = *event.StartDate
+	}
+	return occurrence
 }
