@@ -1,11 +1,17 @@
+import { refreshEvent } from '@/api/events'
 import { invalidateQueryKeys } from '@/api/queryClient'
 import { queryKeys } from '@/api/queryKeys'
+import { invalidateSchedule } from '@/api/scheduleCache'
 
 import type { RealtimeHandlers } from '../types'
 
 export const eventHandlers: RealtimeHandlers = {
-  'event.changed': ({ groupId, resourceId }, queryClient) =>
-    invalidateQueryKeys(queryClient, queryKeys.event(resourceId), queryKeys.attendance(resourceId), queryKeys.series(), queryKeys.schedule(), queryKeys.feed(groupId)),
-  'rsvp.changed': ({ groupId, resourceId }, queryClient) =>
-    invalidateQueryKeys(queryClient, queryKeys.event(resourceId), queryKeys.attendance(resourceId), queryKeys.schedule(), queryKeys.feed(groupId)),
+  'event.changed': ({ groupId }, queryClient) => invalidateSchedule(queryClient, groupId),
+  'rsvp.changed': ({ groupId, resourceId }, queryClient) => {
+    if (!resourceId) return invalidateSchedule(queryClient, groupId)
+    return Promise.all([
+      refreshEvent(queryClient, resourceId),
+      invalidateQueryKeys(queryClient, queryKeys.attendance(resourceId)),
+    ])
+  },
 }

@@ -1,13 +1,16 @@
-import { invalidateQueryKeys } from '@/api/queryClient'
-import { queryKeys } from '@/api/queryKeys'
+import type { QueryClient } from '@tanstack/react-query'
 
-import type { RealtimeHandlers } from '../types'
+import { invalidateSchedule } from '@/api/scheduleCache'
+import { refreshSignUp } from '@/api/signUps'
 
-const invalidateSignUp: RealtimeHandlers['signup.changed'] = ({ groupId, resourceId }, queryClient) =>
-  invalidateQueryKeys(queryClient, queryKeys.signUp(resourceId), queryKeys.eventSignUps(), queryKeys.signUpSeries(), queryKeys.schedule(), queryKeys.feed(groupId))
+import type { RealtimeEvent, RealtimeHandlers } from '../types'
+
+function refreshClaims({ groupId, resourceId }: RealtimeEvent, queryClient: QueryClient): Promise<void> {
+  return resourceId ? refreshSignUp(queryClient, resourceId) : invalidateSchedule(queryClient, groupId)
+}
 
 export const signUpHandlers: RealtimeHandlers = {
-  'signup.changed': invalidateSignUp,
-  'slot.claimed': invalidateSignUp,
-  'slot.released': invalidateSignUp,
+  'signup.changed': ({ groupId }, queryClient) => invalidateSchedule(queryClient, groupId),
+  'slot.claimed': refreshClaims,
+  'slot.released': refreshClaims,
 }

@@ -1,0 +1,95 @@
+import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query'
+
+import { invalidateQueryKeys } from './queryClient'
+import { queryKeys } from './queryKeys'
+import type { Schemas } from './types'
+
+/** The part that a feed item and a schedule item have in common. */
+type ListItem = Pick<Schemas['ScheduleItem'], 'event' | 'signUp'>
+type FeedData = InfiniteData<Schemas['Feed']>
+type Resource = Schemas['Event'] | Schemas['SignUp']
+
+/** Returns the cached event with `eventId`, from its own query or from a list. */
+export function findCachedEvent(queryClient: QueryClient, eventId: string): Schemas['Event'] | undefined {
+  return (
+    queryClient.getQueryData<Schemas['Event']>(queryKeys.event(eventId)) ??
+    listCachedItems(queryClient).find((item) => item.event?.id === eventId)?.event
+  )
+}
+
+/** Returns the cached sign-up with `signUpId`, from its own query or from a list. */
+export function findCachedSignUp(queryClient: QueryClient, signUpId: string): Schemas['SignUp'] | undefined {
+  return (
+    queryClient.getQueryData<Schemas['SignUp']>(queryKeys.signUp(signUpId)) ??
+    listCachedItems(queryClient).find((item) => item.signUp?.id === signUpId)?.signUp
+  )
+}
+
+/** Replaces `event` in the cached lists. Other rows keep their identity, so they do not render again. */
+export function replaceListedEvent(queryClient: QueryClient, event: Schemas['Event']): void {
+  replaceListedResource(queryClient, 'event', event)
+}
+
+/** Replaces `signUp` in the cached lists. Other rows keep their identity, so they do not render again. */
+export function replaceListedSignUp(queryClient: QueryClient, signUp: Schemas['SignUp']): void {
+  replaceListedResource(queryClient, 'signUp', signUp)
+  if (!signUp.eventId) return
+  updateQueries<Schemas['SignUp'][]>(queryClient, queryKeys.eventSignUps(signUp.eventId), (signUps) =>
+    signUps.map((other) => (other.id === signUp.id ? signUp : other))
+  )
+}
+
+/** Invalidates all that a write to an event, a sign-up or a series can change. Resolves when the screens have it. */
+export function invalidateSchedule(queryClient: QueryClient, groupId?: string): Promise<void> {
+  return invalidateQueryKeys(
+    queryClient,
+    queryKeys.feed(groupId),
+    queryKeys.schedule(),
+    queryKeys.event(),
+    queryKeys.attendance(),
+    queryKeys.series(),
+    queryKeys.signUp(),
+    queryKeys.eventSignUps(),
+    queryKeys.signUpSeries()
+  )
+}
+
+function listCachedItems(queryClient: QueryClient): ListItem[] {
+  const listData = <Data>(queryKey: QueryKey) =>
+    queryClient.getQueriesData<Data>({ queryKey }).flatMap(([, data]) => (data ? [data] : []))
+
+  return [
+    ...listData<FeedData>(queryKeys.feed()).flatMap((feed) => feed.pages.flatMap((page) => page.items)),
+    ...listData<ListItem[]>(queryKeys.schedule()).flat(),
+    ...listData<Schemas['SignUp'][]>(queryKeys.eventSignUps())
+      .flat()
+      .map((signUp) => ({ signUp })),
+  ]
+}
+
+function replaceListedResource(queryClient: QueryClient, field: keyof ListItem, resource: Resource): void {
+  const isMatch = (item: ListItem) => item[field]?.id === resource.id
+  const replaceItem = <Item extends ListItem>(item: Item): Item =>
+    isMatch(item) ? { ...item, [field]: resource } : item
+
+  updateQueries<ListItem[]>(queryClient, queryKeys.schedule(), (items) =>
+    items.some(isMatch) ? items.map(replaceItem) : undefined
+  )
+  updateQueries<FeedData>(queryClient, queryKeys.feed(resource.groupId), (feed) => ({
+    ...feed,
+    pages: feed.pages.map((page) => ({ ...page, items: page.items.map(replaceItem) })),
+  }))
+}
+
+/** Applies `update` to the queries under `queryKey` and keeps their staleness. `update` returns undefined to skip. */
+function updateQueries<Data>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  update: (data: Data) => Data | undefined
+): void {
+  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+    const { dataUpdatedAt, isInvalidated } = query.state
+    queryClient.setQueryData<Data>(query.queryKey, (data) => data && update(data), { updatedAt: dataUpdatedAt })
+    if (isInvalidated) query.invalidate()
+  }
+}
