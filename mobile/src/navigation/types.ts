@@ -2,6 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 
+import type { i18n } from '@/i18n'
+
 import type { AccountParamList } from './routes/accountRoutes'
 import type { AuthParamList } from './routes/authRoutes'
 import type { ChatParamList } from './routes/chatRoutes'
@@ -37,6 +39,9 @@ export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenPro
   BottomTabScreenProps<TabParamList, Name>,
   RootScreenProps<'Tabs'>
 >
+
+/** The `t` of the routes files. Keys name their namespace, as in "events:title". */
+export type RoutesTranslate = typeof i18n.t
 
 type AppParamList = RootParamList
 
