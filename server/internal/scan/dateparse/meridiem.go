@@ -1,6 +1,10 @@
 package dateparse
 
-import "cubby/server/internal/localtime"
+import (
+	"cmp"
+
+	"cubby/server/internal/localtime"
+)
 
 const (
 	hoursPerHalfDay = 12
@@ -93,4 +97,21 @@ func (c rawClock) resolveAfter(start localtime.TimeOfDay) localtime.TimeOfDay {
 		return afternoon
 	}
 	return morning
+}
+
+// JoinTimes returns the range from start to end, two KindTime mentions that were found apart.
+// A guessed meridiem is corrected from the other mention, as if they were written as one range.
+func JoinTimes(start, end Mention) Mention {
+	if start.IsMeridiemGuessed && !end.IsMeridiemGuessed {
+		start.Time, start.IsMeridiemGuessed = removeMeridiem(start.Time).resolveBefore(end.Time), false
+	}
+	start.EndTime, start.HasEndTime = end.Time, true
+	if end.IsMeridiemGuessed {
+		start.EndTime = removeMeridiem(end.Time).resolveAfter(start.Time)
+	}
+	return start
+}
+
+func removeMeridiem(timeOfDay localtime.TimeOfDay) rawClock {
+	return rawClock{hour: cmp.Or(timeOfDay.Hour%hoursPerHalfDay, hoursPerHalfDay), minute: timeOfDay.Minute}
 }

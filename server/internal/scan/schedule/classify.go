@@ -41,3 +41,11 @@ func ClassifyEvent(title string) EventType {
 func MentionsAppointment(text string) bool {
 	return appointmentPattern.MatchString(text)
 }
+
+var noEventPattern = regexp.MustCompile(
+	`\bBYE\b|(?i:(^|\t|\bvs\.? )bye(\t|$)|\bbye week\b|\b(cancell?ed|postponed|cancelad[oa]s?|descanso|no (games?|practices?|match))\b)`)
+
+// MentionsNoEvent reports whether text says that nothing takes place, as in a BYE or canceled row.
+func MentionsNoEvent(text string) bool {
+	return noEventPattern.MatchString(text)
+}

@@ -1,0 +1,154 @@
+package freetext
+
+import (
+	"cmp"
+	"regexp"
+	"strings"
+	"unicode"
+	"unicode/utf8"
+
+	"cubby/server/internal/scan/dateparse"
+)
+
+// description is what a segment says besides dates and times.
+type description struct {
+	title    string
+	location string
+}
+
+var (
+	labelPattern         = regexp.MustCompile(`(?i)^(what|event|when|dates?|times?|where|location|place|venue|address|qué|cuándo|fecha|hora|dónde|lugar)\s*:\s*`)
+	locationLabelPattern = regexp.MustCompile(`(?i)^(where|location|place|venue|address|dónde|lugar)\s*:\s*`)
+	fragmentSeparator    = regexp.MustCompile(`\t|\s[-–—]+\s|[|•·—()]|,\s|\.{2,}|[!?]\s`)
+
+	placePattern = regexp.MustCompile(`(?i)\b(park|fields?|gym(nasium)?|courts?|rink|arena|stadium|pool|hall|room|rm|library|` +
+		`cafeteria|auditorium|theat(er|re)|cent(er|re)|church|elementary|(middle|high) school|campus|complex|pavilion|playground|` +
+		`lobby|studio|museum|zoo|farm|house|clubhouse|diamond|pitch|turf|suite|zoom|parque|cancha|campo|gimnasio|biblioteca|salón)\b|` +
+		`^\d+ .*\b(st|street|ave|avenue|rd|road|ln|lane|dr|drive|blvd|way|ct|pl|place|pkwy)\b`)
+	// activityPattern matches words that make "Field Day" or "Pool party" a title, not a place.
+	activityPattern = regexp.MustCompile(`(?i)\b(day|trip|party|night|open house|meeting|practice|fair|visit|tour|clean-?up|vs|closed|show|camp)\b`)
+
+	locationPrefixPattern = regexp.MustCompile(`(?i)^(?:(?:at|in|en)\s+(?:the\s+|el\s+|la\s+)?|@\s*)`)
+	inlineLocationPattern = regexp.MustCompile(`\s(?:at|in|en|@)\s+(the\s+|el\s+|la\s+)?`)
+	locationSuffixPattern = regexp.MustCompile(`\s(for|with|so|and (we|the|will)|where|to|if)\s.*$`)
+
+	leadInPattern = regexp.MustCompile(`(?i)^((hi|hey|hello|hola)( \pL+)?$|(just )?(a )?(quick |friendly )?reminder( that)?:?|don['’]t forget( that| about)?|` +
+		`(please )?(come )?join us( for| at)?|you(['’]re| are) invited( to)?|save the date( for)?:?|mark your calendars?( for)?|` +
+		`(we|there)(['’]ll| will|['’]re| are)? ?(be|is|are|have|having|hold|holding|host|hosting)\b|tenemos|habrá|` +
+		`(also|and|then|finally|next|plus|but|on|for|our|your|the|an?|is|el|la)\b)\s*`)
+	predicatePattern = regexp.MustCompile(`\s(is|are|will|has been|have been|takes? place|starts?|runs?|meets?|moved|es|son|serán?)(\s.*)?$`)
+	danglingPattern  = regexp.MustCompile(`(?i)(^|\s)(on|at|from|to|until|through|by|and|is|the|this|every|starting|beginning|between|for|of|el|de|del|a|las|y|@|&)$`)
+	// asidePattern matches a fragment that is neither a title nor a location.
+	asidePattern = regexp.MustCompile(`(?i)^(\W*|\d+|(week|wk|game) #?\d+|tb[ad]|all day|home|away|arrive.*|doors.*|rsvp.*|except.*|` +
+		`(for )?\d+ weeks|please\b.*|bring\b.*|it|we|they|everyone|all|team|parents|families)$`)
+)
+
+// maskMentions returns text with a tab in place of each mention.
+func maskMentions(text string, mentions []mention) string {
+	var masked strings.Builder
+	start := 0
+	for _, current := range mentions {
+		masked.WriteString(text[start:current.Start] + "\t")
+		start = current.End
+	}
+	return masked.String() + text[start:]
+}
+
+// describe finds the title and location among the words of text that are not mentions.
+func describe(text string, mentions []mention) description {
+	if label := locationLabelPattern.FindString(text); label != "" {
+		return description{location: trimFragment(text[len(label):])}
+	}
+	masked := labelPattern.ReplaceAllString(maskMentions(text, mentions), "")
+	isSentence := isProse(text)
+	hasDate := len(dateparse.FilterMentions(mentions, dateparse.KindDate)) > 0
+
+	const maxFragmentCount = 20
+	var result description
+	for _, fragment := range fragmentSeparator.Split(masked, maxFragmentCount) {
+		result.addFragment(trimFragment(fragment), isSentence, hasDate)
+	}
+	result.title = capitalize(result.title)
+	return result
+}
+
+func (d *description) addFragment(fragment string, isSentence, hasDate bool) {
+	if asidePattern.MatchString(fragment) {
+		return
+	}
+	prefix := locationPrefixPattern.FindString(fragment)
+	isPlace := placePattern.MatchString(fragment) && !activityPattern.MatchString(fragment)
+	// With no title before it, "at Tigers" after a date is an away game.
+	if prefix != "" && (d.title != "" || isPlace || isSentence || !hasDate) {
+		d.addLocation(fragment[len(prefix):])
+		return
+	}
+	title, location := splitInlineLocation(fragment, isSentence)
+	if location == "" && isPlace && (!isSentence || d.location != "") {
+		d.addLocation(fragment)
+		return
+	}
+	if isSentence {
+		title = extractSubject(title)
+	}
+	if !asidePattern.MatchString(title) {
+		d.title = cmp.Or(d.title, title)
+	}
+	if d.location == "" {
+		d.addLocation(location)
+	}
+}
+
+func (d *description) addLocation(location string) {
+	location = trimFragment(locationSuffixPattern.ReplaceAllString(location, ""))
+	if d.location != "" && location != "" {
+		d.location += ", "
+	}
+	d.location += location
+}
+
+// splitInlineLocation splits "Picnic at Elm Park" but not "Tigers at Lions".
+func splitInlineLocation(fragment string, isSentence bool) (title, location string) {
+	match := inlineLocationPattern.FindStringSubmatchIndex(fragment)
+	if match == nil {
+		return fragment, ""
+	}
+	title, location = fragment[:match[0]], fragment[match[1]:]
+	hasArticle := match[2] >= 0
+	if hasArticle || placePattern.MatchString(location) || activityPattern.MatchString(title) || isSentence && location != strings.ToLower(location) {
+		return title, location
+	}
+	return fragment, ""
+}
+
+// extractSubject reduces "Our spring concert will be held" to "spring concert".
+func extractSubject(sentence string) string {
+	for leadIn := leadInPattern.FindString(sentence); leadIn != ""; leadIn = leadInPattern.FindString(sentence) {
+		sentence = sentence[len(leadIn):]
+	}
+	return trimFragment(predicatePattern.ReplaceAllString(sentence, ""))
+}
+
+// trimFragment removes punctuation and the prepositions that led to a mention. It truncates a
+// fragment that is too long to be a title.
+func trimFragment(fragment string) string {
+	const punctuation, maxFragmentBytes = " \t.,:;!?¡¿-–—*_\"“”", 300
+	fragment = strings.ToValidUTF8(fragment[:min(len(fragment), maxFragmentBytes)], "")
+	for {
+		fragment = strings.Trim(fragment, punctuation)
+		dangling := danglingPattern.FindString(fragment)
+		// A capital "A" ends a name, as in "Rink A".
+		if dangling == "" || dangling == " A" {
+			return fragment
+		}
+		fragment = strings.TrimSuffix(fragment, dangling)
+	}
+}
+
+func capitalize(text string) string {
+	first, size := utf8.DecodeRuneInString(text)
+	if size == 0 {
+		return ""
+	}
+	return string(unicode.ToUpper(first)) + text[size:]
+}

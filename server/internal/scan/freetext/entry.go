@@ -1,0 +1,199 @@
+package freetext
+
+import (
+	"cmp"
+	"slices"
+)
+
+// entry is one event on one or more dates, gathered from neighboring segments.
+type entry struct {
+	description
+	dates      []mention
+	times      []mention
+	sourceText string
+}
+
+// merge fills in what e lacks from other.
+func (e *entry) merge(other segment) {
+	before := *e
+	e.title, e.location = cmp.Or(e.title, other.title), cmp.Or(e.location, other.location)
+	if len(e.times) == 0 {
+		e.times = other.times
+	}
+	if e.description != before.description || len(e.times) != len(before.times) {
+		e.sourceText += "\n" + other.text
+	}
+}
+
+// record is an anchor with the segments between it and its neighboring anchors.
+type record struct {
+	before []segment
+	anchor segment
+	after  []segment
+}
+
+func splitRecords(segments []segment) []record {
+	var records []record
+	start := 0
+	for index, current := range segments {
+		if !current.isAnchor() {
+			continue
+		}
+		if len(records) > 0 {
+			records[len(records)-1].after = segments[start:index]
+		}
+		records, start = append(records, record{before: segments[start:index], anchor: current}), index+1
+	}
+	if len(records) > 0 {
+		records[len(records)-1].after = segments[start:]
+	}
+	return records
+}
+
+// gatherEntries returns the events of a document. subject is the title of last resort.
+func gatherEntries(segments []segment, subject string) []entry {
+	records := splitRecords(segments)
+	if len(records) == 0 {
+		return nil
+	}
+	titlesFollowDates := len(records) > 1 && len(listNearbyTitles(records[len(records)-1].listAfterInBlock())) > 0
+	documentTitle := cmp.Or(subject, findDocumentTitle(records[0].before))
+
+	var entries []entry
+	for _, current := range records {
+		if agenda := current.gatherAgenda(); len(agenda) > 0 {
+			entries = append(entries, agenda...)
+		} else if len(records) == 1 {
+			entries = append(entries, current.gatherOnlyEntry(documentTitle))
+		} else {
+			entries = append(entries, current.gatherEntry(titlesFollowDates))
+		}
+	}
+	for index := range entries {
+		entries[index].title = cmp.Or(entries[index].title, documentTitle)
+	}
+	return entries
+}
+
+func (r record) createEntry() entry {
+	result := entry{description: r.anchor.description, dates: r.anchor.dates, sourceText: r.anchor.text}
+	if !r.anchor.isArrival {
+		result.times = r.anchor.times
+	}
+	return result
+}
+
+// gatherAgenda returns one entry for each timed line under the anchor's date, or nil when the
+// lines describe a single event.
+func (r record) gatherAgenda() []entry {
+	var entries []entry
+	hasOwnTime := len(r.anchor.times) > 0
+	if hasOwnTime {
+		entries = append(entries, r.createEntry())
+	}
+	for _, current := range r.after {
+		switch {
+		case len(current.times) > 0 && !current.isProse && !current.isArrival && (!hasOwnTime || current.startsWithTime && current.title != ""):
+			entries = append(entries, entry{description: current.description, dates: r.anchor.dates, times: current.times, sourceText: r.anchor.text + "\n" + current.text})
+		case len(entries) > 0 && current.isPlain() && !current.isProse:
+			entries[len(entries)-1].merge(current)
+		}
+	}
+	if len(entries) < 2 {
+		return nil
+	}
+	for index := range entries {
+		entries[index].description = description{
+			title:    cmp.Or(entries[index].title, r.anchor.title),
+			location: cmp.Or(entries[index].location, r.anchor.location),
+		}
+	}
+	return entries
+}
+
+// gatherOnlyEntry reads a flyer, an invitation or a card, where every line is about one event.
+func (r record) gatherOnlyEntry(documentTitle string) entry {
+	result := r.createEntry()
+	result.title = cmp.Or(result.title, documentTitle)
+	r.mergeDetails(&result, slices.Concat(r.after, reverse(r.before)))
+	return result
+}
+
+// gatherEntry reads one event of a list, where only nearby lines belong to it.
+func (r record) gatherEntry(titlesFollowDates bool) entry {
+	result := r.createEntry()
+	before, after := r.listBeforeInBlock(), r.listAfterInBlock()
+	if result.title == "" && len(result.times) == 0 && len(before)+len(after) == 0 {
+		before, after = reverse(r.before), r.after
+	}
+	titles := slices.Concat(listNearbyTitles(before), listNearbyTitles(after))
+	if titlesFollowDates {
+		titles = slices.Concat(listNearbyTitles(after), listNearbyTitles(before))
+	}
+	if result.title == "" && len(after) > 0 && len(after[0].times) > 0 && !after[0].isProse && !after[0].isArrival {
+		result.merge(after[0])
+	}
+	if result.title == "" && len(titles) > 0 {
+		result.merge(titles[0])
+	}
+	r.mergeDetails(&result, after)
+	return result
+}
+
+// mergeDetails takes a missing time, location and title from neighbors. An arrival time is the
+// start only when there is no other.
+func (r record) mergeDetails(result *entry, neighbors []segment) {
+	for _, neighbor := range neighbors {
+		if !neighbor.isIgnored && !neighbor.isArrival {
+			result.merge(neighbor)
+		}
+	}
+	for _, neighbor := range append([]segment{r.anchor}, neighbors...) {
+		if neighbor.isArrival && len(result.times) == 0 {
+			result.times = neighbor.times
+		}
+	}
+}
+
+func (r record) listAfterInBlock() []segment {
+	return takeBlock(r.after, r.anchor.blockIndex)
+}
+
+// listBeforeInBlock returns the nearest segment first.
+func (r record) listBeforeInBlock() []segment {
+	return takeBlock(reverse(r.before), r.anchor.blockIndex)
+}
+
+func takeBlock(segments []segment, blockIndex int) []segment {
+	if end := slices.IndexFunc(segments, func(current segment) bool { return current.blockIndex != blockIndex }); end >= 0 {
+		return segments[:end]
+	}
+	return segments
+}
+
+func listNearbyTitles(segments []segment) []segment {
+	const maxDistance = 3
+	return slices.DeleteFunc(slices.Clone(segments[:min(len(segments), maxDistance)]), func(current segment) bool {
+		return !current.isPlain() || current.title == "" || current.isProse
+	})
+}
+
+// findDocumentTitle returns a title labelled "What:", or else the first title.
+func findDocumentTitle(segments []segment) string {
+	title := ""
+	for _, current := range segments {
+		if current.title != "" && labelPattern.MatchString(current.text) {
+			return current.title
+		}
+		if title == "" && current.isPlain() && !greetingPattern.MatchString(current.text) {
+			title = current.title
+		}
+	}
+	return title
+}
+
+func reverse(segments []segment) []segment {
+	reversed := slices.Clone(segments)
+	slices.Reverse(reversed)
+	return reversed
+}

@@ -1,0 +1,217 @@
+package freetext
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+
+	"cubby/server/internal/scan/dateparse"
+	"cubby/server/internal/scan/schedule"
+)
+
+type mention = dateparse.Mention
+
+// segment is a line, sentence or clause that describes at most one event, on one or more dates.
+type segment struct {
+	text string
+	// blockIndex is shared by segments with no empty line between them.
+	blockIndex int
+	description
+
+	dates          []mention
+	exceptionDates []mention
+	// times holds one mention for each start, as in "2pm and 7pm".
+	times  []mention
+	repeat *dateparse.Repeat
+
+	isProse        bool
+	startsWithTime bool
+	// isArrival is true when the only time is an arrival time.
+	isArrival bool
+	// isIgnored marks a segment that holds only dates that are not events, or that a repeat rule consumed.
+	isIgnored bool
+}
+
+// isAnchor reports whether s says on which days an event takes place.
+func (s segment) isAnchor() bool {
+	return len(s.dates) > 0 || s.repeat != nil
+}
+
+// isPlain reports whether s is only words, which may be the title or location of a nearby anchor.
+func (s segment) isPlain() bool {
+	return !s.isAnchor() && len(s.times) == 0 && !s.isIgnored
+}
+
+func splitSegments(lines []string, parser *dateparse.Parser) ([]segment, error) {
+	var segments []segment
+	blockIndex := 0
+	for _, line := range lines {
+		if line == "" {
+			blockIndex++
+			continue
+		}
+		mentions := parser.FindMentions(line)
+		if months := dateparse.FilterMentions(mentions, dateparse.KindMonth); len(months) == 1 && len(mentions) == 1 && !isProse(line) {
+			parser = parser.WithMonth(months[0])
+		}
+		for _, sentence := range splitSentences(line, mentions) {
+			for _, clause := range splitClauses(sentence, parser.FindMentions(sentence)) {
+				segments = append(segments, parseSegment(clause, blockIndex, parser))
+			}
+		}
+		if len(segments) > maxLineCount {
+			return nil, ErrTooManyLines
+		}
+	}
+	return segments, nil
+}
+
+var (
+	listConnectorPattern   = regexp.MustCompile(`(?i)^[\s,]*(and|&|\+|y)?\s*(on|el)?\s*$`)
+	rangeConnectorPattern  = regexp.MustCompile(`(?i)^[\s,]*([-–—]|to|until|through)\s*$`)
+	clauseSeparatorPattern = regexp.MustCompile(`,? (and|then|y) |, |\t| \| `)
+)
+
+// splitClauses splits a sentence that names several events, such as "Game on May 1 at 9, party on
+// May 8 at 5", so that each clause has its own dates.
+func splitClauses(sentence string, mentions []mention) []string {
+	if len(dateparse.FilterMentions(mentions, dateparse.KindRepeat)) > 0 && !hasSeveralRules(mentions) {
+		return []string{sentence}
+	}
+	mentions = removeRedundantRelativeDates(mentions)
+	var clauses []string
+	start, hasDays := 0, false
+	for index, current := range mentions {
+		if !beginsEventDays(current, mentions) {
+			continue
+		}
+		if hasDays {
+			if boundary := findClauseBoundary(sentence, mentions, index); boundary > start {
+				clauses, start = append(clauses, sentence[start:boundary]), boundary
+			}
+		}
+		hasDays = true
+	}
+	return append(clauses, sentence[start:])
+}
+
+func hasSeveralRules(mentions []mention) bool {
+	return len(dateparse.FilterMentions(mentions, dateparse.KindRepeat)) > 1 &&
+		len(dateparse.FilterMentions(mentions, dateparse.KindTime)) > 1
+}
+
+// beginsEventDays reports whether current names the days of an event. Beside repeat rules, dates are bounds.
+func beginsEventDays(current mention, mentions []mention) bool {
+	hasRule := slices.ContainsFunc(mentions, func(other mention) bool { return other.Kind == dateparse.KindRepeat })
+	if hasRule {
+		return current.Kind == dateparse.KindRepeat
+	}
+	return current.Kind == dateparse.KindDate && (current.Role == dateparse.RoleEvent || current.Role == dateparse.RoleFrom)
+}
+
+// findClauseBoundary returns the offset at which the clause of mentions[index] starts, or 0 when
+// that mention continues the previous clause.
+func findClauseBoundary(sentence string, mentions []mention, index int) int {
+	if timesPrecedeDates := mentions[0].Kind == dateparse.KindTime; timesPrecedeDates && index > 1 && mentions[index-1].Kind == dateparse.KindTime {
+		index--
+	}
+	previous, current := mentions[index-1], mentions[index]
+	gap := sentence[previous.End:current.Start]
+	isListed := previous.Kind == current.Kind && listConnectorPattern.MatchString(gap) && !strings.Contains(gap, "\t")
+	if isListed || previous.Kind == dateparse.KindTime && rangeConnectorPattern.MatchString(gap) {
+		return 0
+	}
+	separators := clauseSeparatorPattern.FindAllStringIndex(gap, -1)
+	switch {
+	case mentions[0].Start == 0:
+		return current.Start
+	case len(separators) > 0:
+		return previous.End + separators[len(separators)-1][1]
+	default:
+		return previous.End
+	}
+}
+
+// removeRedundantRelativeDates drops a date such as "today" or "Friday" unless a time makes it an
+// event and no calendar date stands beside it.
+func removeRedundantRelativeDates(mentions []mention) []mention {
+	hasTime := slices.ContainsFunc(mentions, func(current mention) bool { return current.Kind == dateparse.KindTime })
+	hasCalendarDate := slices.ContainsFunc(mentions, func(current mention) bool {
+		return current.Kind == dateparse.KindDate && !current.IsRelative && current.Role == dateparse.RoleEvent
+	})
+	if hasTime && !hasCalendarDate {
+		return mentions
+	}
+	return slices.DeleteFunc(slices.Clone(mentions), func(current mention) bool {
+		return current.IsRelative && current.Role != dateparse.RoleFrom
+	})
+}
+
+func parseSegment(text string, blockIndex int, parser *dateparse.Parser) segment {
+	text = strings.TrimSpace(text)
+	mentions := parser.FindMentions(text)
+	result := segment{text: text, blockIndex: blockIndex, isProse: isProse(text), description: describe(text, mentions)}
+	result.startsWithTime = len(mentions) > 0 && mentions[0].Kind == dateparse.KindTime && mentions[0].Start == 0
+
+	mentions = removeRedundantRelativeDates(mentions)
+	for index, current := range mentions {
+		gap := ""
+		if index > 0 {
+			gap = text[mentions[index-1].End:current.Start]
+		}
+		result.addMention(current, gap)
+	}
+	if len(result.times) == 0 && result.isArrival {
+		result.times = dateparse.FilterMentions(mentions, dateparse.KindTime)[:1]
+	}
+	if result.repeat == nil && schedule.MentionsNoEvent(maskMentions(text, mentions)) && len(result.exceptionDates) == 0 {
+		result.exceptionDates, result.dates, result.times, result.isIgnored = result.dates, nil, nil, true
+	}
+	if result.isIgnored = result.isIgnored && !result.isAnchor(); result.isIgnored {
+		result.times = nil
+	}
+	return result
+}
+
+// addMention records current, which gap separates from the previous mention.
+func (s *segment) addMention(current mention, gap string) {
+	switch {
+	case current.Role == dateparse.RoleNonEvent:
+		s.isIgnored = true
+	case current.Kind == dateparse.KindRepeat:
+		s.addRepeat(current.Repeat)
+	case current.Kind == dateparse.KindTime:
+		s.addTime(current, gap)
+	case current.Kind != dateparse.KindDate:
+	case current.Role == dateparse.RoleException:
+		s.exceptionDates, s.isIgnored = append(s.exceptionDates, current), true
+	case len(s.dates) == 1 && s.dates[0].EndDate.IsZero() && current.Date.After(s.dates[0].Date) &&
+		(current.Role == dateparse.RoleUntil || rangeConnectorPattern.MatchString(gap)):
+		s.dates[0].EndDate = current.Date
+	default:
+		s.dates = append(s.dates, current)
+	}
+}
+
+// addRepeat keeps the rule with weekdays when a segment has two, as in "Weekly practice on Tuesdays".
+func (s *segment) addRepeat(repeat dateparse.Repeat) {
+	if s.repeat == nil || len(s.repeat.Weekdays) == 0 {
+		s.repeat = &repeat
+	}
+}
+
+func (s *segment) addTime(current mention, gap string) {
+	switch {
+	case s.isIgnored && len(s.exceptionDates) == 0 && len(strings.TrimSpace(gap)) <= len(", at"):
+		// The time belongs to a date that is not an event, as in "RSVP by May 1 at 5pm".
+	case current.Role == dateparse.RoleArrival:
+		s.isArrival = len(s.times) == 0
+	case len(s.times) == 0:
+		s.times, s.isArrival = []mention{current}, false
+	case s.times[0].HasEndTime && !current.HasEndTime:
+	case current.Role == dateparse.RoleUntil || gap == "\t" || len(s.dates) == 1 && !s.dates[0].EndDate.IsZero() && !s.times[0].HasEndTime:
+		s.times[0] = dateparse.JoinTimes(s.times[0], current)
+	case listConnectorPattern.MatchString(gap):
+		s.times = append(s.times, current)
+	}
+}

@@ -1,0 +1,108 @@
+package table
+
+import (
+	"slices"
+
+	"cubby/server/internal/scan/dateparse"
+	"cubby/server/internal/scan/schedule"
+)
+
+// rowReader turns the rows of one sheet into items, in order.
+type rowReader struct {
+	parser  *dateparse.Parser
+	options schedule.Options
+	// previousDates apply to a row whose date cell is empty, as under a merged cell or a date heading.
+	previousDates []dateparse.Mention
+}
+
+func (r *rowReader) readRow(current row) ([]schedule.Item, error) {
+	if current.header == nil || current.isHeading() {
+		r.readHeading(current)
+		return nil, nil
+	}
+	mentions := r.parser.FindMentions(current.getStartText())
+	times := dateparse.FilterMentions(mentions, dateparse.KindTime)
+	dates, err := r.findDates(current, mentions, len(times) > 0)
+	if err != nil || len(dates) == 0 || !current.isEvent() {
+		return nil, err
+	}
+	if cell := current.getCell(fieldStart); len(times) == 0 && containsDigit(cell) && len(r.parser.FindMentions(normalizeTimeCell(cell))) == 0 {
+		return nil, &CellError{RowNumber: current.number, Value: cell, Expected: "a time such as 6:30 PM"}
+	}
+
+	var items []schedule.Item
+	for _, date := range dates {
+		items = append(items, r.buildItem(current, date, times))
+	}
+	return items, nil
+}
+
+func (r *rowReader) readHeading(current row) {
+	mentions := r.parser.FindMentions(joinNonEmpty(" ", slices.Compact(slices.Clone(current.cells))...))
+	if months := dateparse.FilterMentions(mentions, dateparse.KindMonth); len(months) > 0 {
+		r.parser = r.parser.WithMonth(months[0])
+	}
+	if dates := filterEventDates(mentions); len(dates) > 0 {
+		r.previousDates = dates
+	}
+}
+
+func (r *rowReader) findDates(current row, mentions []dateparse.Mention, hasTime bool) ([]dateparse.Mention, error) {
+	dateCell := current.getCell(fieldDate)
+	if dates := filterEventDates(mentions); len(dates) > 0 {
+		r.previousDates = dates
+		return dates, nil
+	}
+	if dateCell == "" && (hasTime || current.getCell(fieldTitle) != "" || current.getMatchup() != "") {
+		return r.previousDates, nil
+	}
+	if dateCell != "" {
+		r.previousDates = nil
+	}
+	isFootnote := slices.ContainsFunc(mentions, func(mention dateparse.Mention) bool { return mention.Role == dateparse.RoleNonEvent })
+	if containsDigit(dateCell) && !isFootnote {
+		return nil, &CellError{RowNumber: current.number, Value: dateCell, Expected: "a date such as 2027-03-06"}
+	}
+	return nil, nil
+}
+
+func filterEventDates(mentions []dateparse.Mention) []dateparse.Mention {
+	return slices.DeleteFunc(dateparse.FilterMentions(mentions, dateparse.KindDate), func(date dateparse.Mention) bool {
+		return date.IsRelative || date.Role == dateparse.RoleNonEvent
+	})
+}
+
+func (r *rowReader) buildItem(current row, date dateparse.Mention, times []dateparse.Mention) schedule.Item {
+	endText := current.getEndText()
+	endMentions := r.parser.FindMentions(endText)
+	if endDates := filterEventDates(endMentions); len(endDates) > 0 && endDates[0].Date.After(date.Date) {
+		date.EndDate = endDates[0].Date
+	}
+	timeOfDay := r.selectTime(current, times, dateparse.FilterMentions(endMentions, dateparse.KindTime))
+
+	item := dateparse.BuildItem(date, timeOfDay, r.options)
+	duration := parseDuration(current.getCell(fieldDuration), current.header.isDurationInHours)
+	if !item.IsAllDay && item.End.IsZero() && duration > 0 {
+		item.End = item.Start.Add(duration)
+	}
+	item.Title, item.Location, item.Type = current.getTitle(), current.getLocation(), current.getType()
+	item.SourceText = joinNonEmpty(" · ", current.cells...)
+	return item
+}
+
+// selectTime returns the row's time range, or nil for an all-day row.
+func (r *rowReader) selectTime(current row, startTimes, endTimes []dateparse.Mention) *dateparse.Mention {
+	if len(startTimes) == 0 || current.isAllDay() {
+		return nil
+	}
+	// A date cell exported as "2027-03-06 00:00" precedes the time column's value.
+	start := startTimes[0]
+	if start.Time.SinceMidnight() == 0 {
+		start = startTimes[len(startTimes)-1]
+	}
+	if len(endTimes) == 0 {
+		return &start
+	}
+	start = dateparse.JoinTimes(start, endTimes[len(endTimes)-1])
+	return &start
+}
