@@ -59,12 +59,13 @@ CREATE TABLE comments (
     text       text NOT NULL CHECK (char_length(text) BETWEEN 1 AND 4000),
     created_at timestamptz NOT NULL
 );
-CREATE INDEX ON comments (post_id, created_at, id);
+CREATE INDEX ON comments (post_id, created_at, id) INCLUDE (author_id);
 CREATE INDEX ON comments (author_id);
 
--- Who may see each post.
+-- Who may see each post. It repeats the post's columns so that a query needs no second join on posts.
 CREATE VIEW post_viewers AS
-SELECT p.id AS post_id, m.user_id, m.role
+SELECT p.id AS post_id, m.user_id, m.role,
+       p.group_id, p.author_id, p.text, p.pinned, p.event_id, p.sign_up_id, p.created_at, p.edited_at
 FROM posts p
 JOIN active_memberships m ON m.group_id = p.group_id
 WHERE (p.event_id IS NULL
@@ -72,3 +73,14 @@ WHERE (p.event_id IS NULL
   AND (p.sign_up_id IS NULL
        OR EXISTS (SELECT FROM sign_up_viewers v WHERE v.sign_up_id = p.sign_up_id AND v.user_id = m.user_id))
   AND NOT EXISTS (SELECT FROM blocks b WHERE b.user_id = m.user_id AND b.blocked_user_id = p.author_id);
+
+-- The event or sign-up of each linked post. The post expires when that ends or is deleted.
+CREATE VIEW post_links AS
+SELECT p.id AS post_id, p.event_id, p.sign_up_id, e.title, e.start_at, e.start_date AS date, e.deleted_at,
+       least(e.end_at, e.deleted_at)::timestamptz AS expires_at
+FROM posts p
+JOIN events e ON e.id = p.event_id
+UNION ALL
+SELECT p.id, p.event_id, p.sign_up_id, s.title, s.start_at, s.event_date, s.deleted_at, least(s.end_at, s.deleted_at)
+FROM posts p
+JOIN sign_ups s ON s.id = p.sign_up_id;

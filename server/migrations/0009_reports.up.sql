@@ -14,5 +14,6 @@ CREATE TABLE reports (
     resolved_at      timestamptz
 );
 CREATE INDEX ON reports (group_id, created_at DESC, id DESC);
+CREATE UNIQUE INDEX ON reports (group_id, target_id, target_type, reporter_id) WHERE resolution IS NULL;
 CREATE INDEX ON reports (reporter_id);
 CREATE INDEX ON reports (reported_user_id);

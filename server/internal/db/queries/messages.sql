@@ -1,0 +1,41 @@
+-- name: CreateMessage :one
+-- Returns no row if the author is not an active member of the thread's group, or if id exists.
+WITH thread AS (
+    SELECT t.id, t.group_id
+    FROM threads t
+    JOIN active_memberships m ON m.group_id = t.group_id
+    WHERE t.id = @thread_id AND m.user_id = @author_id
+), message AS (
+    INSERT INTO messages (id, thread_id, author_id, text, created_at)
+    SELECT @id, thread.id, @author_id, @text, @created_at FROM thread
+    ON CONFLICT (id) DO NOTHING
+    RETURNING messages.sequence, messages.created_at
+)
+SELECT thread.group_id, message.sequence, message.created_at,
+       author.display_name AS author_name, author.photo_upload_id AS author_photo_upload_id
+FROM thread, message, users author
+WHERE author.id = @author_id;
+
+-- name: GetMessage :one
+SELECT sqlc.embed(m), author.display_name AS author_name, author.photo_upload_id AS author_photo_upload_id
+FROM messages m
+LEFT JOIN users author ON author.id = m.author_id
+WHERE m.id = @id;
+
+-- name: ListMessages :many
+-- Returns no row unless user_id is an active member of the thread's group.
+SELECT sqlc.embed(m), author.display_name AS author_name, author.photo_upload_id AS author_photo_upload_id
+FROM messages m
+LEFT JOIN users author ON author.id = m.author_id
+WHERE m.thread_id = @thread_id AND m.sequence < @before_sequence AND m.deleted_at IS NULL
+  AND NOT EXISTS (SELECT FROM blocks b WHERE b.user_id = @user_id AND b.blocked_user_id = m.author_id)
+  AND EXISTS (
+      SELECT FROM threads t
+      JOIN active_memberships viewer ON viewer.group_id = t.group_id
+      WHERE t.id = @thread_id AND viewer.user_id = @user_id
+  )
+ORDER BY m.sequence DESC
+LIMIT @row_limit::integer;
+
+-- name: DeleteMessage :exec
+UPDATE messages SET text = '', deleted_at = @deleted_at::timestamptz WHERE id = @id AND deleted_at IS NULL;

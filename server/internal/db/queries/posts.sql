@@ -1,0 +1,84 @@
+-- name: CreatePost :execrows
+INSERT INTO posts (id, group_id, author_id, text, created_at)
+VALUES (@id, @group_id, @author_id::uuid, @text, @created_at)
+ON CONFLICT (id) DO NOTHING;
+
+-- name: GetPostViewer :one
+SELECT * FROM post_viewers WHERE post_id = @post_id AND user_id = @user_id;
+
+-- name: LockPost :exec
+SELECT id FROM posts WHERE id = @id FOR NO KEY UPDATE;
+
+-- name: ListPostViewerIDs :many
+SELECT user_id FROM post_viewers WHERE post_id = @post_id;
+
+-- name: ListPostDetails :many
+SELECT v.post_id, v.group_id, v.role, v.text, v.pinned, v.created_at, v.edited_at,
+       v.author_id, author.display_name AS author_name, author.photo_upload_id AS author_photo_upload_id,
+       polls.id AS poll_id, polls.multi AS poll_multi,
+       (SELECT count(*)
+        FROM comments c
+        WHERE c.post_id = v.post_id
+          AND NOT EXISTS (SELECT FROM blocks b WHERE b.user_id = @user_id AND b.blocked_user_id = c.author_id)
+       )::integer AS comment_count,
+       (v.event_id IS NOT NULL OR v.sign_up_id IS NOT NULL)::boolean AS is_linked
+FROM post_viewers v
+LEFT JOIN users author ON author.id = v.author_id
+LEFT JOIN polls ON polls.post_id = v.post_id
+WHERE v.post_id = ANY (@post_ids::uuid[]) AND v.user_id = @user_id;
+
+-- name: ListPostLinks :many
+SELECT * FROM post_links WHERE post_id = ANY (@post_ids::uuid[]);
+
+-- name: SetPostText :exec
+UPDATE posts SET text = @text, edited_at = @edited_at::timestamptz WHERE id = @id;
+
+-- name: SetPostLink :exec
+UPDATE posts SET event_id = @event_id, sign_up_id = @sign_up_id WHERE id = @id;
+
+-- name: GetLinkableEventEnd :one
+SELECT e.end_at
+FROM events e
+JOIN event_viewers v ON v.event_id = e.id
+WHERE e.id = @event_id AND e.group_id = @group_id AND e.deleted_at IS NULL AND v.user_id = @user_id;
+
+-- name: GetLinkableSignUpEnd :one
+SELECT s.end_at
+FROM sign_ups s
+JOIN sign_up_viewers v ON v.sign_up_id = s.id
+WHERE s.id = @sign_up_id AND s.group_id = @group_id AND s.deleted_at IS NULL AND v.user_id = @user_id;
+
+-- name: LockGroupPins :exec
+SELECT id FROM groups WHERE id = @group_id FOR NO KEY UPDATE;
+
+-- name: SetPostPinned :exec
+UPDATE posts SET pinned = @pinned WHERE id = @id;
+
+-- name: CountPinnedPosts :one
+-- An expired post has left the feed, so it does not count.
+SELECT count(*)::integer
+FROM posts p
+WHERE p.group_id = @group_id AND p.pinned
+  AND NOT EXISTS (SELECT FROM post_links l WHERE l.post_id = p.id AND l.expires_at <= @now::timestamptz);
+
+-- name: DeletePost :exec
+DELETE FROM posts WHERE id = @id;
+
+-- name: ListAttachments :many
+SELECT a.id, a.post_id, a.link_url, a.upload_id, u.kind, u.name, u.content_type, u.size_bytes, u.width, u.height
+FROM attachments a
+LEFT JOIN uploads u ON u.id = a.upload_id
+WHERE a.post_id = ANY (@post_ids::uuid[])
+ORDER BY a.upload_id IS NULL, a.position;
+
+-- name: ReplaceUploadAttachments :exec
+WITH deleted AS (DELETE FROM attachments WHERE post_id = @post_id AND upload_id IS NOT NULL)
+INSERT INTO attachments (id, post_id, upload_id, position)
+SELECT gen_random_uuid(), @post_id, item.upload_id, item.position
+FROM unnest(@upload_ids::uuid[]) WITH ORDINALITY AS item (upload_id, position);
+
+-- name: ReplaceLinkAttachments :exec
+WITH deleted AS (DELETE FROM attachments WHERE post_id = @post_id AND link_url IS NOT NULL)
+INSERT INTO attachments (id, post_id, link_url, position)
+SELECT gen_random_uuid(), @post_id, item.link_url, item.position
+FROM unnest(@link_urls::text[]) WITH ORDINALITY AS item (link_url, position);

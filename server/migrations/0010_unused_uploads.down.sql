@@ -1,0 +1,1 @@
+DROP VIEW unused_uploads;
