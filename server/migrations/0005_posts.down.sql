@@ -1,2 +1,2 @@
-DROP VIEW post_links, post_viewers;
+DROP VIEW schedule_entries, post_links, post_viewers;
 DROP TABLE comments, poll_votes, poll_options, polls, attachments, posts;

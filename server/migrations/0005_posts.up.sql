@@ -16,6 +16,7 @@ CREATE INDEX ON posts (group_id, created_at DESC, id DESC);
 CREATE INDEX ON posts (group_id) WHERE pinned;
 CREATE INDEX ON posts (event_id) WHERE event_id IS NOT NULL;
 CREATE INDEX ON posts (sign_up_id) WHERE sign_up_id IS NOT NULL;
+CREATE INDEX ON posts (coalesce(event_id, sign_up_id)) WHERE coalesce(event_id, sign_up_id) IS NOT NULL;
 CREATE INDEX ON posts (author_id);
 
 CREATE TABLE attachments (
@@ -84,3 +85,13 @@ UNION ALL
 SELECT p.id, p.event_id, p.sign_up_id, s.title, s.start_at, s.event_date, s.deleted_at, least(s.end_at, s.deleted_at)
 FROM posts p
 JOIN sign_ups s ON s.id = p.sign_up_id;
+
+-- The events and sign-ups that each user may see, without deleted ones.
+CREATE VIEW schedule_entries AS
+SELECT event_id AS id, true::boolean AS is_event, group_id, series_id, start_at, end_at, user_id
+FROM event_viewers
+WHERE deleted_at IS NULL
+UNION ALL
+SELECT sign_up_id, false, group_id, series_id, start_at, end_at, user_id
+FROM sign_up_viewers
+WHERE deleted_at IS NULL;

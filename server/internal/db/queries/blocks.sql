@@ -1,9 +1,17 @@
 -- name: CanBlockUser :one
--- The blocked user may have been removed from the shared group, where their content remains.
+-- The blocked user may have left the shared group, where their content remains.
 SELECT EXISTS (
     SELECT FROM active_memberships blocker
-    JOIN memberships blocked ON blocked.group_id = blocker.group_id
-    WHERE blocker.user_id = @user_id AND blocked.user_id = @blocked_user_id
+    WHERE blocker.user_id = @user_id
+      AND blocker.group_id IN (
+          SELECT m.group_id FROM memberships m WHERE m.user_id = @blocked_user_id::uuid
+          UNION ALL
+          SELECT p.group_id FROM posts p WHERE p.author_id = @blocked_user_id::uuid
+          UNION ALL
+          SELECT p.group_id FROM comments c JOIN posts p ON p.id = c.post_id WHERE c.author_id = @blocked_user_id::uuid
+          UNION ALL
+          SELECT t.group_id FROM messages m JOIN threads t ON t.id = m.thread_id WHERE m.author_id = @blocked_user_id::uuid
+      )
 );
 
 -- name: CreateBlock :exec

@@ -26,5 +26,5 @@ FROM post_viewers v
 WHERE v.post_id = @post_id
   AND (v.user_id = v.author_id OR v.user_id IN (SELECT c.author_id FROM comments c WHERE c.post_id = @post_id));
 
--- name: DeleteComment :exec
-DELETE FROM comments WHERE id = @id;
+-- name: DeleteComment :one
+DELETE FROM comments c USING posts p WHERE c.id = @id AND p.id = c.post_id AND p.group_id = @group_id RETURNING c.post_id;

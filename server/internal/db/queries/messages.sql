@@ -37,5 +37,15 @@ WHERE m.thread_id = @thread_id AND m.sequence < @before_sequence AND m.deleted_a
 ORDER BY m.sequence DESC
 LIMIT @row_limit::integer;
 
--- name: DeleteMessage :exec
-UPDATE messages SET text = '', deleted_at = @deleted_at::timestamptz WHERE id = @id AND deleted_at IS NULL;
+-- name: GetMessageDelivery :one
+SELECT sqlc.embed(m), author.display_name AS author_name, author.photo_upload_id AS author_photo_upload_id,
+       ARRAY(SELECT b.user_id FROM blocks b WHERE b.blocked_user_id = m.author_id)::uuid[] AS blocker_ids
+FROM messages m
+LEFT JOIN users author ON author.id = m.author_id
+WHERE m.id = @id AND m.deleted_at IS NULL;
+
+-- name: DeleteMessage :one
+UPDATE messages m SET text = '', deleted_at = @deleted_at::timestamptz
+FROM threads t
+WHERE m.id = @id AND m.deleted_at IS NULL AND t.id = m.thread_id AND t.group_id = @group_id
+RETURNING m.thread_id;

@@ -16,6 +16,7 @@ SELECT user_id FROM post_viewers WHERE post_id = @post_id;
 SELECT v.post_id, v.group_id, v.role, v.text, v.pinned, v.created_at, v.edited_at,
        v.author_id, author.display_name AS author_name, author.photo_upload_id AS author_photo_upload_id,
        polls.id AS poll_id, polls.multi AS poll_multi,
+       (SELECT count(DISTINCT votes.user_id) FROM poll_votes votes WHERE votes.poll_id = polls.id)::integer AS voter_count,
        (SELECT count(*)
         FROM comments c
         WHERE c.post_id = v.post_id
@@ -36,17 +37,8 @@ UPDATE posts SET text = @text, edited_at = @edited_at::timestamptz WHERE id = @i
 -- name: SetPostLink :exec
 UPDATE posts SET event_id = @event_id, sign_up_id = @sign_up_id WHERE id = @id;
 
--- name: GetLinkableEventEnd :one
-SELECT e.end_at
-FROM events e
-JOIN event_viewers v ON v.event_id = e.id
-WHERE e.id = @event_id AND e.group_id = @group_id AND e.deleted_at IS NULL AND v.user_id = @user_id;
-
--- name: GetLinkableSignUpEnd :one
-SELECT s.end_at
-FROM sign_ups s
-JOIN sign_up_viewers v ON v.sign_up_id = s.id
-WHERE s.id = @sign_up_id AND s.group_id = @group_id AND s.deleted_at IS NULL AND v.user_id = @user_id;
+-- name: GetLinkTargetEnd :one
+SELECT end_at FROM schedule_entries WHERE id = @id AND is_event = @is_event AND group_id = @group_id AND user_id = @user_id;
 
 -- name: LockGroupPins :exec
 SELECT id FROM groups WHERE id = @group_id FOR NO KEY UPDATE;
@@ -62,7 +54,7 @@ WHERE p.group_id = @group_id AND p.pinned
   AND NOT EXISTS (SELECT FROM post_links l WHERE l.post_id = p.id AND l.expires_at <= @now::timestamptz);
 
 -- name: DeletePost :exec
-DELETE FROM posts WHERE id = @id;
+DELETE FROM posts WHERE id = @id AND group_id = @group_id;
 
 -- name: ListAttachments :many
 SELECT a.id, a.post_id, a.link_url, a.upload_id, u.kind, u.name, u.content_type, u.size_bytes, u.width, u.height

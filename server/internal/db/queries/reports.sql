@@ -37,10 +37,18 @@ WHERE r.group_id = @group_id AND r.resolution IS NULL AND r.reported_user_id IS 
 ORDER BY r.created_at DESC, r.id DESC
 LIMIT @row_limit::integer;
 
--- name: ResolveReport :execrows
-UPDATE reports SET resolution = @resolution::text, resolved_at = @resolved_at::timestamptz
-WHERE id = @id AND resolution IS NULL;
+-- name: LockResolvableReport :one
+-- An admin may not resolve a report about themselves.
+SELECT r.*
+FROM reports r
+JOIN active_memberships m ON m.group_id = r.group_id AND m.role = 'admin'
+WHERE r.id = @id AND m.user_id = @admin_id AND r.reported_user_id IS DISTINCT FROM m.user_id
+FOR UPDATE OF r;
 
--- name: ResolveReportsOfRemovedContent :exec
-UPDATE reports SET resolution = 'contentRemoved', resolved_at = @resolved_at::timestamptz
-WHERE group_id = @group_id AND target_id = @target_id AND target_type = @target_type AND resolution IS NULL;
+-- name: ResolveReports :exec
+-- Resolves the report id and, if its content was removed, the other reports of that content.
+UPDATE reports r SET resolution = @resolution::text, resolved_at = @resolved_at::timestamptz
+FROM reports resolved
+WHERE resolved.id = @id AND r.resolution IS NULL
+  AND (r.group_id, r.target_id, r.target_type) = (resolved.group_id, resolved.target_id, resolved.target_type)
+  AND (r.id = resolved.id OR @resolution::text = 'contentRemoved');

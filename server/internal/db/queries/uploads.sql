@@ -3,12 +3,16 @@ INSERT INTO uploads (id, created_by, kind, name, content_type, size_bytes, width
 VALUES (@id, @created_by::uuid, @kind, @name, @content_type, @size_bytes, @width, @height, @created_at)
 RETURNING *;
 
--- name: GetUpload :one
-SELECT * FROM uploads WHERE id = @id;
+-- name: GetInvitePhoto :one
+SELECT u.*
+FROM invites i
+JOIN groups g ON g.id = i.group_id
+JOIN uploads u ON u.id = g.photo_upload_id
+WHERE i.code = @code AND i.expires_at > @now AND i.used_by IS NULL;
 
 -- name: LockOwnUploads :many
 -- The lock keeps the cleanup job from deleting an upload that the transaction is about to use.
-SELECT * FROM uploads WHERE id = ANY (@ids::uuid[]) AND created_by = @user_id::uuid FOR KEY SHARE;
+SELECT * FROM uploads WHERE id = ANY (@upload_ids::uuid[]) AND created_by = @user_id::uuid FOR KEY SHARE;
 
 -- name: GetVisibleUpload :one
 SELECT u.*
@@ -49,5 +53,5 @@ FOR UPDATE OF u SKIP LOCKED;
 
 -- name: DeleteUnusedUploads :many
 DELETE FROM uploads
-WHERE uploads.id IN (SELECT unused.id FROM unused_uploads unused WHERE unused.id = ANY (@ids::uuid[]))
+WHERE uploads.id IN (SELECT unused.id FROM unused_uploads unused WHERE unused.id = ANY (@upload_ids::uuid[]))
 RETURNING uploads.id;

@@ -28,6 +28,3 @@ SET display_name = @display_name,
     language = @language
 WHERE id = @id
 RETURNING *;
-
--- name: IsOwnPhoto :one
-SELECT EXISTS (SELECT FROM uploads WHERE id = @upload_id AND created_by = @user_id::uuid AND kind = 'photo');

@@ -1,0 +1,91 @@
+package post
+
+import (
+	"context"
+	"fmt"
+	"maps"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"cubby/server/api"
+	"cubby/server/internal/apperror"
+	"cubby/server/internal/db"
+	"cubby/server/internal/normalize"
+)
+
+// pollIndex maps poll ids to the polls that are being loaded.
+type pollIndex map[uuid.UUID]*api.Poll
+
+// SetPollVote replaces userID's votes in the poll of postID with optionIDs.
+func (s *Service) SetPollVote(ctx context.Context, userID, postID uuid.UUID, optionIDs []uuid.UUID) (api.Post, error) {
+	return db.RunInTxWithResult(ctx, s.store, func(tx *db.Tx) (api.Post, error) {
+		// The row lock keeps two concurrent requests of one user from leaving two votes in a single-choice poll.
+		if _, err := lockPost(ctx, tx, userID, postID); err != nil {
+			return api.Post{}, err
+		}
+		post, err := loadPost(ctx, tx.Queries, userID, postID)
+		if err != nil {
+			return api.Post{}, err
+		}
+		if err := validateVote(post.Poll, optionIDs); err != nil {
+			return api.Post{}, err
+		}
+		if err := tx.DeletePollVotes(ctx, db.DeletePollVotesParams{PollID: post.Poll.ID, UserID: userID}); err != nil {
+			return api.Post{}, fmt.Errorf("delete votes in poll %s: %w", post.Poll.ID, err)
+		}
+		if err := tx.CreatePollVotes(ctx, db.CreatePollVotesParams{PollID: post.Poll.ID, UserID: userID, OptionIds: optionIDs}); err != nil {
+			return api.Post{}, fmt.Errorf("create votes in poll %s: %w", post.Poll.ID, err)
+		}
+		return finishEdit(ctx, tx, userID, postID)
+	})
+}
+
+func validateVote(poll *api.Poll, optionIDs []uuid.UUID) error {
+	if poll == nil {
+		return apperror.NotFound("poll")
+	}
+	if !poll.Multi && len(optionIDs) > 1 {
+		return apperror.Invalid("optionIds", "a single-choice poll takes one option at most")
+	}
+	for _, optionID := range optionIDs {
+		if !slices.ContainsFunc(poll.Options, func(option api.PollOption) bool { return option.ID == optionID }) {
+			return apperror.Invalid("optionIds", fmt.Sprintf("option %s does not belong to the poll", optionID))
+		}
+	}
+	return nil
+}
+
+// createPoll adds a poll to postID, unless input is nil.
+func createPoll(ctx context.Context, tx *db.Tx, postID uuid.UUID, input *api.PollInput) error {
+	if input == nil {
+		return nil
+	}
+	labels := make([]string, len(input.Options))
+	for index, option := range input.Options {
+		label, err := normalize.RequiredText(fmt.Sprintf("poll.options.%d", index), option)
+		if err != nil {
+			return err
+		}
+		labels[index] = label
+	}
+	if err := tx.CreatePoll(ctx, db.CreatePollParams{PostID: postID, Multi: input.Multi, Labels: labels}); err != nil {
+		return fmt.Errorf("create poll of post %s: %w", postID, err)
+	}
+	return nil
+}
+
+func loadPollOptions(ctx context.Context, queries *db.Queries, userID uuid.UUID, polls pollIndex) error {
+	if len(polls) == 0 {
+		return nil
+	}
+	rows, err := queries.ListPollOptions(ctx, db.ListPollOptionsParams{PollIds: slices.Collect(maps.Keys(polls)), UserID: userID})
+	if err != nil {
+		return fmt.Errorf("list poll options: %w", err)
+	}
+	for _, row := range rows {
+		poll := polls[row.PollID]
+		poll.Options = append(poll.Options, api.PollOption{ID: row.ID, Label: row.Label, VoteCount: row.VoteCount, IsSelected: row.IsSelected})
+	}
+	return nil
+}
