@@ -17,7 +17,7 @@ export const queryKeys = {
   invite: (code?: string) => createKey('invite', code),
   members: (groupId?: string) => createKey('members', groupId),
   households: (groupId?: string) => createKey('households', groupId),
-  householdSearch: (groupId?: string, search?: string) => createKey('householdSearch', groupId, search),
+  householdInvite: (groupId?: string) => createKey('householdInvite', groupId),
   myHousehold: (groupId?: string) => createKey('myHousehold', groupId),
   householdSuggestion: () => createKey('householdSuggestion'),
 

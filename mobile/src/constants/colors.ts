@@ -1,6 +1,7 @@
 export const lightColors = {
   background: '#EFF6F3',
   surface: '#FFFFFF',
+  transparentSurface: '#FFFFFF00',
   outline: '#D8E4DF',
   /** Fill of tracks, skeletons and disabled buttons. */
   muted: '#DCE7E2',
@@ -37,6 +38,7 @@ export type ColorName = keyof Colors
 export const darkColors: Colors = {
   background: '#0D1715',
   surface: '#172522',
+  transparentSurface: '#17252200',
   outline: '#2A3C38',
   muted: '#243531',
   switchTrack: '#5A726B',

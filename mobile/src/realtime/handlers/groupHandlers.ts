@@ -1,12 +1,31 @@
+import type { QueryClient } from '@tanstack/react-query'
+
+import { evictGroup, groupsQuery, invalidateMembership } from '@/api/groups'
 import { invalidateQueryKeys } from '@/api/queryClient'
 import { queryKeys } from '@/api/queryKeys'
+import type { Schemas } from '@/api/types'
 
 import type { RealtimeHandlers } from '../types'
 
-const invalidateGroup: RealtimeHandlers['group.changed'] = ({ groupId }, queryClient) =>
-  invalidateQueryKeys(queryClient, queryKeys.groups(), queryKeys.members(groupId), queryKeys.households(groupId), queryKeys.householdSearch(groupId), queryKeys.myHousehold(groupId))
+function getCachedGroup(queryClient: QueryClient, groupId: string | undefined): Schemas['Group'] | undefined {
+  return queryClient.getQueryData(groupsQuery.queryKey)?.find((group) => group.id === groupId)
+}
+
+async function refreshGroup({ groupId }: Schemas['RealtimeEvent'], queryClient: QueryClient): Promise<void> {
+  const previousGroup = getCachedGroup(queryClient, groupId)
+  await Promise.all([invalidateMembership(queryClient, groupId), invalidateQueryKeys(queryClient, queryKeys.reports(groupId))])
+  if (!previousGroup) return
+
+  const group = getCachedGroup(queryClient, groupId)
+  if (!group) {
+    evictGroup(queryClient, previousGroup.id)
+  } else if (group.role !== previousGroup.role || group.status !== previousGroup.status) {
+    // The user's role and status determine the content of almost every response.
+    await queryClient.invalidateQueries()
+  }
+}
 
 export const groupHandlers: RealtimeHandlers = {
-  'group.changed': invalidateGroup,
-  'member.joined': invalidateGroup,
+  'group.changed': refreshGroup,
+  'member.joined': refreshGroup,
 }

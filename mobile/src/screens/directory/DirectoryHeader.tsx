@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import type { Schemas } from '@/api/types'
+import { Button } from '@/components/Button'
+import { Notice } from '@/components/Notice'
+import { SectionLabel } from '@/components/SectionLabel'
+import { spacing } from '@/constants/layout'
+
+interface DirectoryHeaderProps {
+  group: Schemas['Group']
+  householdCount: number
+}
+
+export function DirectoryHeader({ group, householdCount }: DirectoryHeaderProps) {
+  const { t } = useTranslation(['directory', 'common', 'members'])
+  const navigation = useNavigation()
+  const openMembers = () => navigation.navigate('Members', { groupId: group.id })
+
+  return (
+    <View>
+      {group.pendingCount > 0 && (
+        <Notice kind="warning" icon="user-plus" message={t('members:pending', { count: group.pendingCount })} onPress={openMembers} style={styles.notice} />
+      )}
+      <View style={styles.row}>
+        <SectionLabel style={styles.count}>{t('common:householdCount', { count: householdCount })}</SectionLabel>
+        {group.role === 'admin' && (
+          <Button label={t('inviteShort')} icon="user-plus" variant="text" size="compact" onPress={() => navigation.navigate('Invite', { groupId: group.id })} />
+        )}
+        <Button label={t('members:title')} icon="users" variant="text" size="compact" onPress={openMembers} />
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  notice: { marginTop: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  count: { flexGrow: 1, marginTop: 0 },
+})

@@ -1,0 +1,60 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useNavigation } from '@react-navigation/native'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import { useMyHousehold, useUpdateMyHousehold } from '@/api/households'
+import type { Schemas } from '@/api/types'
+import { FormScreen } from '@/components/form/FormScreen'
+import { HouseholdFields } from '@/components/household/HouseholdFields'
+import { createHouseholdInput, createHouseholdValues, householdSchema, type HouseholdValues } from '@/components/household/householdForm'
+import { ListCard } from '@/components/ListCard'
+import { ListRow } from '@/components/ListRow'
+import { PersonAvatar } from '@/components/PersonAvatar'
+import { QueryBoundary } from '@/components/QueryBoundary'
+import { SectionLabel } from '@/components/SectionLabel'
+import type { RootScreenProps } from '@/navigation/types'
+import { showSnackbar } from '@/stores/snackbarStore'
+
+export function EditHouseholdScreen({ route }: RootScreenProps<'EditHousehold'>) {
+  const { t } = useTranslation('groups')
+  const { groupId } = route.params
+  const householdQuery = useMyHousehold(groupId)
+
+  return (
+    <QueryBoundary query={householdQuery} notFoundTitle={t('notFound')}>
+      {(household) => <EditHouseholdForm groupId={groupId} household={household} />}
+    </QueryBoundary>
+  )
+}
+
+function EditHouseholdForm({ groupId, household }: { groupId: string; household: Schemas['Household'] }) {
+  const { t } = useTranslation('directory')
+  const navigation = useNavigation()
+  const updateHousehold = useUpdateMyHousehold(groupId)
+  const form = useForm<HouseholdValues>({
+    resolver: zodResolver(householdSchema),
+    // A save replaces the whole household, so unedited fields follow the other adult's changes.
+    values: createHouseholdValues(household),
+    resetOptions: { keepDirtyValues: true },
+  })
+
+  async function saveHousehold(values: HouseholdValues) {
+    await updateHousehold.mutateAsync(createHouseholdInput(values))
+    showSnackbar({ message: t('form.saved') })
+    navigation.goBack()
+  }
+
+  return (
+    <FormScreen form={form} onSubmit={saveHousehold} submitLabel={t('form.save')}>
+      <HouseholdFields control={form.control} />
+      <SectionLabel>{t('form.adults')}</SectionLabel>
+      <ListCard>
+        {household.adults.map((adult) => (
+          <ListRow key={adult.id} leading={<PersonAvatar person={adult} />} title={adult.displayName} />
+        ))}
+        <ListRow icon="user-plus" title={t('adult.title')} subtitle={t('adult.hint')} onPress={() => navigation.navigate('HouseholdInvite', { groupId })} />
+      </ListCard>
+    </FormScreen>
+  )
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next'
+
+import { useHouseholdInvite } from '@/api/invites'
+import type { Schemas } from '@/api/types'
+import { Button } from '@/components/Button'
+import { GroupBoundary } from '@/components/GroupBoundary'
+import { Notice } from '@/components/Notice'
+import { QueryBoundary } from '@/components/QueryBoundary'
+import { Screen, ScrollScreen } from '@/components/Screen'
+import { ScreenFooter } from '@/components/ScreenFooter'
+import { Skeleton, SkeletonScreen } from '@/components/Skeleton'
+import { radii } from '@/constants/layout'
+import { useDeviceServices } from '@/device/DeviceServicesContext'
+import { formatLongDate } from '@/i18n/format'
+import type { RootScreenProps } from '@/navigation/types'
+
+import { InviteCard } from './InviteCard'
+import { formatInviteCode } from './inviteCode'
+
+export function HouseholdInviteScreen({ route }: RootScreenProps<'HouseholdInvite'>) {
+  return <GroupBoundary groupId={route.params.groupId}>{(group) => <HouseholdInvite group={group} />}</GroupBoundary>
+}
+
+function HouseholdInvite({ group }: { group: Schemas['Group'] }) {
+  const { t } = useTranslation(['directory', 'groups'])
+  const device = useDeviceServices()
+  const inviteQuery = useHouseholdInvite(group.id)
+  const skeleton = (
+    <SkeletonScreen>
+      <Skeleton height={460} radius={radii.card} />
+    </SkeletonScreen>
+  )
+
+  return (
+    <QueryBoundary query={inviteQuery} skeleton={skeleton}>
+      {({ code, url, expiresAt }) => (
+        <Screen>
+          <ScrollScreen>
+            <InviteCard title={t('adult.cardTitle')} code={code} url={url} />
+            <Notice message={t('adult.explanation')} />
+          </ScrollScreen>
+          <ScreenFooter note={t('adult.expiry', { date: formatLongDate(expiresAt) })}>
+            <Button
+              label={t('groups:invite.shareLink')}
+              icon="share"
+              size="large"
+              onPress={() => device.shareText(t('adult.message', { name: group.name, url, code: formatInviteCode(code) }))}
+            />
+          </ScreenFooter>
+        </Screen>
+      )}
+    </QueryBoundary>
+  )
+}
