@@ -24,7 +24,9 @@ export function useApproveMember(groupId: string) {
 
 export function useSetMemberRole(groupId: string) {
   return useMembershipMutation(groupId, ({ userId, role }: { userId: string; role: Schemas['Role'] }) =>
-    unwrapResponse(api.PUT('/groups/{groupId}/members/{userId}/role', { params: { path: { groupId, userId } }, body: { role } }))
+    unwrapResponse(
+      api.PUT('/groups/{groupId}/members/{userId}/role', { params: { path: { groupId, userId } }, body: { role } })
+    )
   )
 }
 

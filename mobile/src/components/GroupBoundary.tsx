@@ -18,6 +18,8 @@ export function GroupBoundary({ groupId, children }: GroupBoundaryProps) {
   const groupQuery = useGroup(groupId)
 
   return (
-    <QueryBoundary query={groupQuery}>{(group) => (group ? children(group) : <NotFoundState title={t('notFound')} />)}</QueryBoundary>
+    <QueryBoundary query={groupQuery}>
+      {(group) => (group ? children(group) : <NotFoundState title={t('notFound')} />)}
+    </QueryBoundary>
   )
 }

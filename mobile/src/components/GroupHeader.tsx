@@ -21,12 +21,19 @@ export function GroupHeader() {
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
-      <IconButton icon="grid" label={t('header.allGroups')} color="headingText" onPress={() => navigation.navigate('GroupPicker')} />
+      <IconButton
+        icon="grid"
+        label={t('header.allGroups')}
+        color="headingText"
+        onPress={() => navigation.navigate('GroupPicker')}
+      />
       <GroupSwitcher />
       <View>
         <IconButton
           icon="bell"
-          label={unreadCount > 0 ? t('header.notificationsWithUnread', { count: unreadCount }) : t('header.notifications')}
+          label={
+            unreadCount > 0 ? t('header.notificationsWithUnread', { count: unreadCount }) : t('header.notifications')
+          }
           color="headingText"
           onPress={() => navigation.navigate('Notifications')}
         />

@@ -31,10 +31,7 @@ export function QueryBoundary<Data>({
   if (!query.error) return skeleton
   return (
     <ScrollScreen>
-      <ErrorState
-        message={getErrorMessage(query.error)}
-        onRetry={() => query.refetch()}
-      />
+      <ErrorState message={getErrorMessage(query.error)} onRetry={() => query.refetch()} />
     </ScrollScreen>
   )
 }

@@ -23,14 +23,27 @@ export function HouseholdFields({ control }: HouseholdFieldsProps) {
     <>
       <SectionLabel>{t('form.household')}</SectionLabel>
       <Card>
-        <TextField control={control} name="name" label={t('form.name')} placeholder={t('form.namePlaceholder')} autoCapitalize="words" />
+        <TextField
+          control={control}
+          name="name"
+          label={t('form.name')}
+          placeholder={t('form.namePlaceholder')}
+          autoCapitalize="words"
+        />
         <ChildFields control={control} />
         <Divider />
         <ShareToggle control={control} name="shareChildren" />
       </Card>
       <SectionLabel>{t('form.contact')}</SectionLabel>
       <Card>
-        <TextField control={control} name="phone" label={t('form.phone')} isOptional inputMode="tel" autoComplete="tel" />
+        <TextField
+          control={control}
+          name="phone"
+          label={t('form.phone')}
+          isOptional
+          inputMode="tel"
+          autoComplete="tel"
+        />
         <ShareToggle control={control} name="sharePhone" />
         <Divider />
         <TextField
@@ -64,21 +77,39 @@ function ChildFields({ control }: HouseholdFieldsProps) {
           autoCapitalize="words"
           autoComplete="off"
           autoCorrect={false}
-          trailing={<IconButton icon="x" label={t('form.removeChild', { number: index + 1 })} onPress={() => remove(index)} />}
+          trailing={
+            <IconButton icon="x" label={t('form.removeChild', { number: index + 1 })} onPress={() => remove(index)} />
+          }
         />
       ))}
       {fields.length < MAX_CHILD_COUNT && (
-        <Button label={t('form.addChild')} icon="plus" variant="tonal" onPress={() => append({ name: '' })} style={styles.addButton} />
+        <Button
+          label={t('form.addChild')}
+          icon="plus"
+          variant="tonal"
+          onPress={() => append({ name: '' })}
+          style={styles.addButton}
+        />
       )}
     </>
   )
 }
 
-function ShareToggle({ control, name }: HouseholdFieldsProps & { name: 'shareChildren' | 'sharePhone' | 'shareEmail' }) {
+function ShareToggle({
+  control,
+  name,
+}: HouseholdFieldsProps & { name: 'shareChildren' | 'sharePhone' | 'shareEmail' }) {
   const { t } = useTranslation('directory')
   const isShared = useWatch({ control, name })
 
-  return <SwitchField control={control} name={name} label={t(`form.${name}`)} hint={t(isShared ? 'form.shared' : 'form.unshared')} />
+  return (
+    <SwitchField
+      control={control}
+      name={name}
+      label={t(`form.${name}`)}
+      hint={t(isShared ? 'form.shared' : 'form.unshared')}
+    />
+  )
 }
 
 const styles = StyleSheet.create({ addButton: { alignSelf: 'flex-start' } })

@@ -38,7 +38,12 @@ export function createHouseholdValues(household: Schemas['HouseholdInput']): Hou
   }
 }
 
-export function createHouseholdInput({ children, phone, email, ...values }: HouseholdValues): Schemas['HouseholdInput'] {
+export function createHouseholdInput({
+  children,
+  phone,
+  email,
+  ...values
+}: HouseholdValues): Schemas['HouseholdInput'] {
   return {
     ...values,
     children: children.filter((child) => child.name !== '').map((child) => ({ id: child.childId, name: child.name })),

@@ -13,7 +13,10 @@ function getCachedGroup(queryClient: QueryClient, groupId: string | undefined): 
 
 async function refreshGroup({ groupId }: Schemas['RealtimeEvent'], queryClient: QueryClient): Promise<void> {
   const previousGroup = getCachedGroup(queryClient, groupId)
-  await Promise.all([invalidateMembership(queryClient, groupId), invalidateQueryKeys(queryClient, queryKeys.reports(groupId))])
+  await Promise.all([
+    invalidateMembership(queryClient, groupId),
+    invalidateQueryKeys(queryClient, queryKeys.reports(groupId)),
+  ])
   if (!previousGroup) return
 
   const group = getCachedGroup(queryClient, groupId)

@@ -21,12 +21,24 @@ export function DirectoryHeader({ group, householdCount }: DirectoryHeaderProps)
   return (
     <View>
       {group.pendingCount > 0 && (
-        <Notice kind="warning" icon="user-plus" message={t('members:pending', { count: group.pendingCount })} onPress={openMembers} style={styles.notice} />
+        <Notice
+          kind="warning"
+          icon="user-plus"
+          message={t('members:pending', { count: group.pendingCount })}
+          onPress={openMembers}
+          style={styles.notice}
+        />
       )}
       <View style={styles.row}>
         <SectionLabel style={styles.count}>{t('common:householdCount', { count: householdCount })}</SectionLabel>
         {group.role === 'admin' && (
-          <Button label={t('inviteShort')} icon="user-plus" variant="text" size="compact" onPress={() => navigation.navigate('Invite', { groupId: group.id })} />
+          <Button
+            label={t('inviteShort')}
+            icon="user-plus"
+            variant="text"
+            size="compact"
+            onPress={() => navigation.navigate('Invite', { groupId: group.id })}
+          />
         )}
         <Button label={t('members:title')} icon="users" variant="text" size="compact" onPress={openMembers} />
       </View>

@@ -45,10 +45,18 @@ function Directory({ group }: { group: Schemas['Group'] }) {
           <FlashList
             data={matches}
             keyExtractor={(household) => household.id}
-            renderItem={({ item }) => <HouseholdCard household={item} onEdit={item.id === group.householdId ? editHousehold : undefined} />}
+            renderItem={({ item }) => (
+              <HouseholdCard household={item} onEdit={item.id === group.householdId ? editHousehold : undefined} />
+            )}
             ItemSeparatorComponent={CardSeparator}
             ListHeaderComponent={<DirectoryHeader group={group} householdCount={matches.length} />}
-            ListEmptyComponent={<EmptyState illustration="search" title={t('noResults', { search: search.trim() })} message={t('noResultsMessage')} />}
+            ListEmptyComponent={
+              <EmptyState
+                illustration="search"
+                title={t('noResults', { search: search.trim() })}
+                message={t('noResultsMessage')}
+              />
+            }
             ListFooterComponent={households.length === 1 && search === '' ? <InvitePrompt group={group} /> : null}
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardDismissMode="on-drag"
@@ -68,7 +76,13 @@ function InvitePrompt({ group }: { group: Schemas['Group'] }) {
 
   return (
     <EmptyState illustration="directory" title={t('onlyYou')} message={t('onlyYouMessage')}>
-      {group.role === 'admin' && <Button label={t('invite')} icon="user-plus" onPress={() => navigation.navigate('Invite', { groupId: group.id })} />}
+      {group.role === 'admin' && (
+        <Button
+          label={t('invite')}
+          icon="user-plus"
+          onPress={() => navigation.navigate('Invite', { groupId: group.id })}
+        />
+      )}
     </EmptyState>
   )
 }

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useNavigation } from '@react-navigation/native'
+import { useEffect, useEffectEvent } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
@@ -7,7 +8,12 @@ import { useMyHousehold, useUpdateMyHousehold } from '@/api/households'
 import type { Schemas } from '@/api/types'
 import { FormScreen } from '@/components/form/FormScreen'
 import { HouseholdFields } from '@/components/household/HouseholdFields'
-import { createHouseholdInput, createHouseholdValues, householdSchema, type HouseholdValues } from '@/components/household/householdForm'
+import {
+  createHouseholdInput,
+  createHouseholdValues,
+  householdSchema,
+  type HouseholdValues,
+} from '@/components/household/householdForm'
 import { ListCard } from '@/components/ListCard'
 import { ListRow } from '@/components/ListRow'
 import { PersonAvatar } from '@/components/PersonAvatar'
@@ -34,10 +40,15 @@ function EditHouseholdForm({ groupId, household }: { groupId: string; household:
   const updateHousehold = useUpdateMyHousehold(groupId)
   const form = useForm<HouseholdValues>({
     resolver: zodResolver(householdSchema),
-    // A save replaces the whole household, so unedited fields follow the other adult's changes.
-    values: createHouseholdValues(household),
-    resetOptions: { keepDirtyValues: true },
+    defaultValues: createHouseholdValues(household),
   })
+  const { isDirty } = form.formState
+  const followHousehold = useEffectEvent((latestHousehold: Schemas['Household']) => {
+    if (!isDirty) form.reset(createHouseholdValues(latestHousehold))
+  })
+
+  // The first render may use a cached household that the other adult has changed since.
+  useEffect(() => followHousehold(household), [household])
 
   async function saveHousehold(values: HouseholdValues) {
     await updateHousehold.mutateAsync(createHouseholdInput(values))
@@ -53,7 +64,12 @@ function EditHouseholdForm({ groupId, household }: { groupId: string; household:
         {household.adults.map((adult) => (
           <ListRow key={adult.id} leading={<PersonAvatar person={adult} />} title={adult.displayName} />
         ))}
-        <ListRow icon="user-plus" title={t('adult.title')} subtitle={t('adult.hint')} onPress={() => navigation.navigate('HouseholdInvite', { groupId })} />
+        <ListRow
+          icon="user-plus"
+          title={t('adult.title')}
+          subtitle={t('adult.hint')}
+          onPress={() => navigation.navigate('HouseholdInvite', { groupId })}
+        />
       </ListCard>
     </FormScreen>
   )

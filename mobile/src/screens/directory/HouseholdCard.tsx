@@ -42,7 +42,11 @@ export function HouseholdCard({ household, onEdit }: HouseholdCardProps) {
           <DetailLine icon="mail" text={email} />
         </View>
       </View>
-      {onEdit ? <Button label={t('form.title')} icon="edit-2" variant="outline" onPress={onEdit} /> : <ContactButtons household={household} />}
+      {onEdit ? (
+        <Button label={t('form.title')} icon="edit-2" variant="outline" onPress={onEdit} />
+      ) : (
+        <ContactButtons household={household} />
+      )}
     </Card>
   )
 }

@@ -4,7 +4,10 @@ type Household = Schemas['Household']
 
 /** Lowercases `text` and removes its diacritics. */
 function normalizeText(text: string): string {
-  return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '').toLowerCase()
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
 }
 
 /** Returns the households in which every word of `search` is part of the household's, an adult's or a child's name. */
@@ -12,7 +15,9 @@ export function searchHouseholds(households: Household[], search: string): House
   const words = normalizeText(search).split(/\s+/)
 
   return households.filter(({ name, adults, children }) => {
-    const names = normalizeText([name, ...adults.map((adult) => adult.displayName), ...children.map((child) => child.name)].join(' '))
+    const names = normalizeText(
+      [name, ...adults.map((adult) => adult.displayName), ...children.map((child) => child.name)].join(' ')
+    )
     return words.every((word) => names.includes(word))
   })
 }

@@ -27,7 +27,12 @@ function EditGroupForm({ group }: { group: Schemas['Group'] }) {
   const uploadPhoto = useUploadPhoto()
   const form = useForm<GroupValues>({
     resolver: zodResolver(groupSchema),
-    defaultValues: { name: group.name, description: group.description, privacy: group.privacy, photo: group.photoUrl ?? null },
+    defaultValues: {
+      name: group.name,
+      description: group.description,
+      privacy: group.privacy,
+      photo: group.photoUrl ?? null,
+    },
   })
 
   async function saveGroup({ photo, ...values }: GroupValues) {
@@ -40,7 +45,11 @@ function EditGroupForm({ group }: { group: Schemas['Group'] }) {
       <GroupFields control={form.control} />
       <SectionLabel>{t('form.people')}</SectionLabel>
       <ListCard>
-        <ListRow icon="user-plus" title={t('invite.title')} onPress={() => navigation.navigate('Invite', { groupId: group.id })} />
+        <ListRow
+          icon="user-plus"
+          title={t('invite.title')}
+          onPress={() => navigation.navigate('Invite', { groupId: group.id })}
+        />
         <ListRow
           icon="users"
           title={t('members:title')}

@@ -25,15 +25,26 @@ export function GroupCard({ group, isActive, onPress }: GroupCardProps) {
   const hasUnread = group.unreadCount > 0
   const details = isPending
     ? [t('picker.waiting')]
-    : [t('common:householdCount', { count: group.householdCount }), ...(group.role === 'admin' ? [t('common:organizer')] : [])]
+    : [
+        t('common:householdCount', { count: group.householdCount }),
+        ...(group.role === 'admin' ? [t('common:organizer')] : []),
+      ]
   const unreadText = hasUnread ? [t('picker.unread', { count: group.unreadCount })] : []
 
   return (
-    <Card aria-label={[group.name, ...details, ...unreadText].join(', ')} onPress={onPress} style={[styles.card, isActive && styles.active]}>
+    <Card
+      aria-label={[group.name, ...details, ...unreadText].join(', ')}
+      onPress={onPress}
+      style={[styles.card, isActive && styles.active]}
+    >
       <GroupAvatar group={{ ...group, photoUrl: group.thumbnailUrl }} size={56} />
       <View style={styles.text}>
         <Text variant="cardTitle">{group.name}</Text>
-        {isPending ? <Badge label={t('picker.waiting')} icon="clock" tone="warning" /> : <Text variant="secondary">{details.join(' · ')}</Text>}
+        {isPending ? (
+          <Badge label={t('picker.waiting')} icon="clock" tone="warning" />
+        ) : (
+          <Text variant="secondary">{details.join(' · ')}</Text>
+        )}
       </View>
       {hasUnread && <UnreadBadge count={group.unreadCount} />}
       <Icon name="chevron-right" />
@@ -42,7 +53,13 @@ export function GroupCard({ group, isActive, onPress }: GroupCardProps) {
 }
 
 const useStyles = createStyles((colors) => ({
-  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md, borderWidth: 2, borderColor: colors.surface },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.md,
+    borderWidth: 2,
+    borderColor: colors.surface,
+  },
   active: { borderColor: colors.primary },
   text: { flex: 1, gap: 2 },
 }))

@@ -19,7 +19,13 @@ export function GroupFields({ control }: { control: Control<GroupValues> }) {
     <>
       <Card>
         <PhotoField control={control} name="photo" shape="banner" />
-        <TextField control={control} name="name" label={t('form.name')} placeholder={t('form.namePlaceholder')} autoCapitalize="words" />
+        <TextField
+          control={control}
+          name="name"
+          label={t('form.name')}
+          placeholder={t('form.namePlaceholder')}
+          autoCapitalize="words"
+        />
         <TextField
           control={control}
           name="description"

@@ -24,7 +24,9 @@ export function GroupPickerScreen({ navigation }: RootScreenProps<'GroupPicker'>
 
   useLayoutEffect(() => {
     navigation.setOptions({
-      headerRight: () => <HeaderButton icon="user" label={t('picker.profile')} onPress={() => navigation.navigate('Account')} />,
+      headerRight: () => (
+        <HeaderButton icon="user" label={t('picker.profile')} onPress={() => navigation.navigate('Account')} />
+      ),
     })
   }, [navigation, t])
 
@@ -36,7 +38,12 @@ export function GroupPickerScreen({ navigation }: RootScreenProps<'GroupPicker'>
   const actions = (
     <>
       <Button label={t('picker.create')} icon="plus" size="large" onPress={() => navigation.navigate('CreateGroup')} />
-      <Button label={t('picker.join')} variant="tonal" size="large" onPress={() => navigation.navigate('JoinWithCode')} />
+      <Button
+        label={t('picker.join')}
+        variant="tonal"
+        size="large"
+        onPress={() => navigation.navigate('JoinWithCode')}
+      />
     </>
   )
 
@@ -51,7 +58,12 @@ export function GroupPickerScreen({ navigation }: RootScreenProps<'GroupPicker'>
               </EmptyState>
             )}
             {groups.map((group) => (
-              <GroupCard key={group.id} group={group} isActive={group.id === activeGroupId} onPress={() => openGroup(group)} />
+              <GroupCard
+                key={group.id}
+                group={group}
+                isActive={group.id === activeGroupId}
+                onPress={() => openGroup(group)}
+              />
             ))}
           </ScrollScreen>
           {groups.length > 0 && <ScreenFooter>{actions}</ScreenFooter>}

@@ -44,7 +44,9 @@ function HouseholdInvite({ group }: { group: Schemas['Group'] }) {
               label={t('groups:invite.shareLink')}
               icon="share"
               size="large"
-              onPress={() => device.shareText(t('adult.message', { name: group.name, url, code: formatInviteCode(code) }))}
+              onPress={() =>
+                device.shareText(t('adult.message', { name: group.name, url, code: formatInviteCode(code) }))
+              }
             />
           </ScreenFooter>
         </Screen>

@@ -37,7 +37,9 @@ export function InviteCard({ title, code, url }: InviteCardProps) {
 
   function shareQrCode() {
     qrCodeRef.current?.toDataURL((base64) => {
-      device.sharePngImage({ name: 'cubby-invite.png', base64 }).catch(() => device.showAlert({ title: t('invite.shareFailed') }))
+      device
+        .sharePngImage({ name: 'cubby-invite.png', base64 })
+        .catch(() => device.showAlert({ title: t('invite.shareFailed') }))
     })
   }
 
@@ -63,7 +65,11 @@ export function InviteCard({ title, code, url }: InviteCardProps) {
           }}
         />
       </View>
-      <Touchable aria-label={t('invite.copyCode', { code })} onPress={() => copyText(code, t('invite.codeCopied'))} style={styles.codeBox}>
+      <Touchable
+        aria-label={t('invite.copyCode', { code })}
+        onPress={() => copyText(code, t('invite.codeCopied'))}
+        style={styles.codeBox}
+      >
         <Text variant="label">{t('invite.code')}</Text>
         <View style={styles.codeRow}>
           <Text variant="title" color="primary" isCentered style={styles.code}>
@@ -73,16 +79,42 @@ export function InviteCard({ title, code, url }: InviteCardProps) {
         </View>
       </Touchable>
       <View style={styles.buttons}>
-        <Button label={t('invite.copyLink')} icon="link" variant="tonal" size="compact" onPress={() => copyText(url, t('invite.linkCopied'))} style={styles.button} />
-        <Button label={t('invite.shareQrCode')} icon="image" variant="tonal" size="compact" onPress={shareQrCode} style={styles.button} />
+        <Button
+          label={t('invite.copyLink')}
+          icon="link"
+          variant="tonal"
+          size="compact"
+          onPress={() => copyText(url, t('invite.linkCopied'))}
+          style={styles.button}
+        />
+        <Button
+          label={t('invite.shareQrCode')}
+          icon="image"
+          variant="tonal"
+          size="compact"
+          onPress={shareQrCode}
+          style={styles.button}
+        />
       </View>
     </Card>
   )
 }
 
 const useStyles = createStyles((colors) => ({
-  qrCode: { alignSelf: 'center', borderRadius: radii.card, borderWidth: 1, borderColor: colors.outline, overflow: 'hidden' },
-  codeBox: { alignItems: 'center', gap: 2, padding: spacing.md, borderRadius: radii.tile, backgroundColor: colors.background },
+  qrCode: {
+    alignSelf: 'center',
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    overflow: 'hidden',
+  },
+  codeBox: {
+    alignItems: 'center',
+    gap: 2,
+    padding: spacing.md,
+    borderRadius: radii.tile,
+    backgroundColor: colors.background,
+  },
   codeRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   code: { flexShrink: 1, letterSpacing: 2 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

@@ -28,7 +28,12 @@ function GroupInvite({ group }: { group: Schemas['Group'] }) {
 
   function confirmReset() {
     return runConfirmedAction(
-      { title: t('invite.resetTitle'), message: t('invite.resetMessage'), confirmLabel: t('invite.resetConfirm'), isDestructive: true },
+      {
+        title: t('invite.resetTitle'),
+        message: t('invite.resetMessage'),
+        confirmLabel: t('invite.resetConfirm'),
+        isDestructive: true,
+      },
       async () => {
         await resetInviteCode.mutateAsync()
         showSnackbar({ message: t('invite.resetDone') })
@@ -47,7 +52,13 @@ function GroupInvite({ group }: { group: Schemas['Group'] }) {
     <Screen>
       <ScrollScreen>
         <InviteCard title={name} code={code} url={url} />
-        <Button label={t('invite.reset')} icon="rotate-ccw" variant="text" isLoading={resetInviteCode.isPending} onPress={confirmReset} />
+        <Button
+          label={t('invite.reset')}
+          icon="rotate-ccw"
+          variant="text"
+          isLoading={resetInviteCode.isPending}
+          onPress={confirmReset}
+        />
       </ScrollScreen>
       <ScreenFooter note={t(`invite.${group.privacy}Note`)}>
         <Button

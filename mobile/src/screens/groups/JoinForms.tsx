@@ -9,7 +9,12 @@ import { Avatar } from '@/components/Avatar'
 import { FormScreen } from '@/components/form/FormScreen'
 import { GroupBanner } from '@/components/GroupBanner'
 import { HouseholdFields } from '@/components/household/HouseholdFields'
-import { createHouseholdInput, createHouseholdValues, householdSchema, type HouseholdValues } from '@/components/household/householdForm'
+import {
+  createHouseholdInput,
+  createHouseholdValues,
+  householdSchema,
+  type HouseholdValues,
+} from '@/components/household/householdForm'
 import { ListCard } from '@/components/ListCard'
 import { ListRow } from '@/components/ListRow'
 import { Notice } from '@/components/Notice'
@@ -39,7 +44,10 @@ export function JoinWithHouseholdForm(props: JoinFormProps) {
 function HouseholdForm({ code, invite, suggestion }: JoinFormProps & { suggestion: Schemas['HouseholdInput'] }) {
   const { t } = useTranslation('groups')
   const { joinGroup, ...footerProps } = useJoin({ code, invite })
-  const form = useForm<HouseholdValues>({ resolver: zodResolver(householdSchema), defaultValues: createHouseholdValues(suggestion) })
+  const form = useForm<HouseholdValues>({
+    resolver: zodResolver(householdSchema),
+    defaultValues: createHouseholdValues(suggestion),
+  })
 
   return (
     <FormScreen
@@ -67,7 +75,11 @@ export function JoinAsAdultForm({ code, invite }: JoinFormProps) {
       <InviteBanner invite={invite} />
       <SectionLabel>{t('join.joinAs')}</SectionLabel>
       <ListCard>
-        <ListRow leading={<Avatar name={householdName} maxInitials={1} size={46} />} title={householdName} subtitle={t('join.householdMessage')} />
+        <ListRow
+          leading={<Avatar name={householdName} maxInitials={1} size={46} />}
+          title={householdName}
+          subtitle={t('join.householdMessage')}
+        />
       </ListCard>
     </FormScreen>
   )
@@ -94,7 +106,8 @@ function useJoin({ code, invite }: JoinFormProps) {
   const enterGroup = useEnterGroup()
 
   return {
-    joinGroup: async (household?: Schemas['HouseholdInput']) => enterGroup(await acceptInvite.mutateAsync({ household })),
+    joinGroup: async (household?: Schemas['HouseholdInput']) =>
+      enterGroup(await acceptInvite.mutateAsync({ household })),
     submitLabel: t(invite.requiresApproval ? 'join.request' : 'join.submit'),
     footerNote: invite.requiresApproval ? t('join.approvalNote') : undefined,
   }

@@ -40,7 +40,15 @@ export function JoinWithCodeScreen({ navigation }: RootScreenProps<'JoinWithCode
     >
       <EmptyState illustration="groups" title={t('code.heading')} message={t('code.message')} />
       <Card>
-        <TextField control={form.control} name="code" label={t('code.label')} autoFocus autoCapitalize="characters" autoComplete="off" autoCorrect={false} />
+        <TextField
+          control={form.control}
+          name="code"
+          label={t('code.label')}
+          autoFocus
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+        />
       </Card>
     </FormScreen>
   )

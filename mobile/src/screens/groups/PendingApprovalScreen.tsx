@@ -25,7 +25,9 @@ export function PendingApprovalScreen({ navigation, route }: RootScreenProps<'Pe
     if (isApproved) openGroupTab(groupId)
   }, [isApproved, groupId])
 
-  const viewGroupsButton = <Button label={t('pending.viewGroups')} variant="tonal" onPress={() => navigation.popTo('GroupPicker')} />
+  const viewGroupsButton = (
+    <Button label={t('pending.viewGroups')} variant="tonal" onPress={() => navigation.popTo('GroupPicker')} />
+  )
 
   return (
     <QueryBoundary query={groupQuery}>
@@ -33,7 +35,11 @@ export function PendingApprovalScreen({ navigation, route }: RootScreenProps<'Pe
         group ? (
           <ScrollScreen refreshControl={refreshControl}>
             <GroupBanner group={group} />
-            <EmptyState illustration="waiting" title={t('pending.heading')} message={t('pending.message', { name: group.name })}>
+            <EmptyState
+              illustration="waiting"
+              title={t('pending.heading')}
+              message={t('pending.message', { name: group.name })}
+            >
               {viewGroupsButton}
               <Button label={t('pending.withdraw')} variant="text" onPress={() => confirmWithdraw(group)} />
             </EmptyState>

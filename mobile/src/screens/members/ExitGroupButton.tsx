@@ -31,7 +31,12 @@ export function ExitGroupButton({ group }: { group: Schemas['Group'] }) {
         variant="destructive"
         onPress={() => (isLastAdmin(group) ? setIsSheetVisible(true) : confirmLeave(group))}
       />
-      <PromoteAdminSheet group={group} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} onPromoted={handlePromoted} />
+      <PromoteAdminSheet
+        group={group}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        onPromoted={handlePromoted}
+      />
     </>
   )
 }

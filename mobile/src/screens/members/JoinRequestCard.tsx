@@ -33,17 +33,40 @@ export function JoinRequestCard({ groupId, member }: { groupId: string; member: 
 
   function confirmDecline() {
     return runConfirmedAction(
-      { title: t('declineTitle', { name }), message: t('declineMessage'), confirmLabel: t('decline'), isDestructive: true },
+      {
+        title: t('declineTitle', { name }),
+        message: t('declineMessage'),
+        confirmLabel: t('decline'),
+        isDestructive: true,
+      },
       () => removeMember.mutateAsync(userId)
     )
   }
 
   return (
     <Card style={styles.card}>
-      <ListRow leading={<PersonAvatar person={member.user} />} title={name} subtitle={`${member.householdName} · ${formatTimeAgo(member.joinedAt)}`} />
+      <ListRow
+        leading={<PersonAvatar person={member.user} />}
+        title={name}
+        subtitle={`${member.householdName} · ${formatTimeAgo(member.joinedAt)}`}
+      />
       <View style={styles.buttons}>
-        <Button label={t('decline')} aria-label={t('declineLabel', { name })} variant="outline" isLoading={removeMember.isPending} onPress={confirmDecline} style={styles.button} />
-        <Button label={t('approve')} aria-label={t('approveLabel', { name })} icon="check" isLoading={approveMember.isPending} onPress={approveRequest} style={styles.button} />
+        <Button
+          label={t('decline')}
+          aria-label={t('declineLabel', { name })}
+          variant="outline"
+          isLoading={removeMember.isPending}
+          onPress={confirmDecline}
+          style={styles.button}
+        />
+        <Button
+          label={t('approve')}
+          aria-label={t('approveLabel', { name })}
+          icon="check"
+          isLoading={approveMember.isPending}
+          onPress={approveRequest}
+          style={styles.button}
+        />
       </View>
     </Card>
   )

@@ -42,7 +42,12 @@ export function MemberRow({ member, actions, isFirst, isLast }: MemberRowProps) 
           <Text variant="secondary">{member.householdName}</Text>
         </View>
         {actions.length > 0 && (
-          <IconButton icon="more-horizontal" label={t('options', { name })} onPress={() => device.showActionSheet({ title: name, actions })} style={styles.options} />
+          <IconButton
+            icon="more-horizontal"
+            label={t('options', { name })}
+            onPress={() => device.showActionSheet({ title: name, actions })}
+            style={styles.options}
+          />
         )}
       </View>
       {!isLast && <Divider />}

@@ -44,7 +44,12 @@ function MemberList({ group }: { group: Schemas['Group'] }) {
             data={activeMembers}
             keyExtractor={(member) => member.user.id}
             renderItem={({ item, index }) => (
-              <MemberRow member={item} actions={listMemberActions(item)} isFirst={index === 0} isLast={index === activeMembers.length - 1} />
+              <MemberRow
+                member={item}
+                actions={listMemberActions(item)}
+                isFirst={index === 0}
+                isLast={index === activeMembers.length - 1}
+              />
             )}
             ListHeaderComponent={<MemberListHeader group={group} members={members} />}
             ListFooterComponent={<ExitGroupButton group={group} />}
@@ -68,10 +73,16 @@ function MemberListHeader({ group, members }: { group: Schemas['Group']; members
     <View style={styles.header}>
       {group.role === 'admin' && (
         <ListCard>
-          <ListRow icon="user-plus" title={t('groups:invite.title')} onPress={() => navigation.navigate('Invite', { groupId: group.id })} />
+          <ListRow
+            icon="user-plus"
+            title={t('groups:invite.title')}
+            onPress={() => navigation.navigate('Invite', { groupId: group.id })}
+          />
         </ListCard>
       )}
-      {pendingMembers.length > 0 && <SectionLabel color="warning">{t('pending', { count: pendingMembers.length })}</SectionLabel>}
+      {pendingMembers.length > 0 && (
+        <SectionLabel color="warning">{t('pending', { count: pendingMembers.length })}</SectionLabel>
+      )}
       {pendingMembers.map((member) => (
         <JoinRequestCard key={member.user.id} groupId={group.id} member={member} />
       ))}

@@ -29,13 +29,20 @@ export function PromoteAdminSheet({ group, isVisible, onClose, onPromoted }: Pro
   const [selectedUserId, setSelectedUserId] = useState<string>()
 
   function promoteMember() {
-    if (selectedUserId) setMemberRole.mutate({ userId: selectedUserId, role: 'admin' }, { onSuccess: () => onPromoted() })
+    if (selectedUserId)
+      setMemberRole.mutate({ userId: selectedUserId, role: 'admin' }, { onSuccess: () => onPromoted() })
   }
 
   const footer = (
     <>
       {setMemberRole.error && <Notice kind="error" message={getErrorMessage(setMemberRole.error)} />}
-      <Button label={t('lastAdmin.confirm')} size="large" isDisabled={!selectedUserId} isLoading={setMemberRole.isPending} onPress={promoteMember} />
+      <Button
+        label={t('lastAdmin.confirm')}
+        size="large"
+        isDisabled={!selectedUserId}
+        isLoading={setMemberRole.isPending}
+        onPress={promoteMember}
+      />
     </>
   )
 

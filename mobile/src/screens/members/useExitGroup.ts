@@ -53,7 +53,12 @@ export function useExitGroup() {
   function confirmDelete(group: Group) {
     const { name } = group
     return runConfirmedAction(
-      { title: t('deleteTitle', { name }), message: t('deleteMessage'), confirmLabel: t('delete'), isDestructive: true },
+      {
+        title: t('deleteTitle', { name }),
+        message: t('deleteMessage'),
+        confirmLabel: t('delete'),
+        isDestructive: true,
+      },
       async () => {
         await deleteGroup(group.id)
         closeGroup(group, t('deleted', { name }))

@@ -19,7 +19,12 @@ export function useMemberActions(group: Schemas['Group']): (member: Member) => S
   function createAction(key: 'promote' | 'demote' | 'stepDown' | 'remove', { user }: Member): SheetAction {
     const label = t(key)
     const isDestructive = key === 'remove'
-    const confirmation = { title: t(`${key}Title`, { name: user.displayName }), message: t(`${key}Message`), confirmLabel: label, isDestructive }
+    const confirmation = {
+      title: t(`${key}Title`, { name: user.displayName }),
+      message: t(`${key}Message`),
+      confirmLabel: label,
+      isDestructive,
+    }
     const sendRequest = () =>
       key === 'remove'
         ? removeMember.mutateAsync(user.id)
