@@ -37,6 +37,15 @@ func ClassifyEvent(title string) EventType {
 	return TypeOther
 }
 
+// ClassifyCategory returns the event type that a category or a type column names. It returns ""
+// when category names none, which leaves the choice to Finalize.
+func ClassifyCategory(category string) EventType {
+	if eventType := ClassifyEvent(category); eventType != TypeOther {
+		return eventType
+	}
+	return ""
+}
+
 // MentionsAppointment reports whether text describes a private appointment.
 func MentionsAppointment(text string) bool {
 	return appointmentPattern.MatchString(text)

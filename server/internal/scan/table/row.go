@@ -117,14 +117,6 @@ func (r row) getOtherText() string {
 	return ""
 }
 
-// getType returns "" when only the title can tell.
-func (r row) getType() schedule.EventType {
-	if eventType := schedule.ClassifyEvent(r.getCell(fieldType)); eventType != schedule.TypeOther {
-		return eventType
-	}
-	return ""
-}
-
 func (r row) getLocation() string {
 	detail := r.getCell(fieldVenueDetail)
 	if isDayNumber(detail) {

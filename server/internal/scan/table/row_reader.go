@@ -85,7 +85,8 @@ func (r *rowReader) buildItem(current row, date dateparse.Mention, times []datep
 	if !item.IsAllDay && item.End.IsZero() && duration > 0 {
 		item.End = item.Start.Add(duration)
 	}
-	item.Title, item.Location, item.Type = current.getTitle(), current.getLocation(), current.getType()
+	item.Title, item.Location = current.getTitle(), current.getLocation()
+	item.Type = schedule.ClassifyCategory(current.getCell(fieldType))
 	item.SourceText = joinNonEmpty(" · ", current.cells...)
 	return item
 }

@@ -1,0 +1,117 @@
+package document_test
+
+import (
+	"archive/zip"
+	"bytes"
+	"strconv"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+	"github.com/xuri/excelize/v2"
+
+	"cubby/server/internal/scan/scantest"
+	"cubby/server/internal/scan/schedule"
+	"cubby/server/internal/scan/table"
+)
+
+const firstSheet = "Sheet1"
+
+type cells = []any
+
+func createWorkbook(t testing.TB, rows ...cells) *excelize.File {
+	t.Helper()
+	file := excelize.NewFile()
+	addRows(t, file, firstSheet, rows...)
+	return file
+}
+
+func addRows(t testing.TB, file *excelize.File, sheet string, rows ...cells) {
+	t.Helper()
+	_, err := file.NewSheet(sheet)
+	require.NoError(t, err)
+	for index, row := range rows {
+		require.NoError(t, file.SetSheetRow(sheet, "A"+strconv.Itoa(index+1), &row))
+	}
+}
+
+func setNumberFormat(t *testing.T, file *excelize.File, cell, format string) {
+	t.Helper()
+	style, err := file.NewStyle(&excelize.Style{CustomNumFmt: &format})
+	require.NoError(t, err)
+	require.NoError(t, file.SetCellStyle(firstSheet, cell, cell, style))
+}
+
+func encodeWorkbook(t testing.TB, file *excelize.File) []byte {
+	t.Helper()
+	content, err := file.WriteToBuffer()
+	require.NoError(t, err)
+	return content.Bytes()
+}
+
+func readWorkbook(t *testing.T, file *excelize.File) []string {
+	t.Helper()
+	items, err := readContent(t, encodeWorkbook(t, file))
+	require.NoError(t, err)
+	return scantest.FormatItems(items)
+}
+
+func TestReadWorkbookUsesStoredDateWhateverItsFormat(t *testing.T) {
+	t.Parallel()
+	file := createWorkbook(t, cells{"League"}, cells{}, cells{"Date", "Time", "Event"}, cells{46452, 7.0 / 24, "Swim"})
+	setNumberFormat(t, file, "A4", "d/m")
+	setNumberFormat(t, file, "B4", "h:mm AM/PM")
+
+	require.Equal(t, []string{"2027-03-06 07:00 | Swim"}, readWorkbook(t, file))
+}
+
+func TestReadWorkbookAppliesThe1904Epoch(t *testing.T) {
+	t.Parallel()
+	file := createWorkbook(t, cells{"Date", "Event"}, cells{44990, "Swim"})
+	setNumberFormat(t, file, "A2", "m/d/yy")
+	require.NoError(t, file.SetWorkbookProps(&excelize.WorkbookPropsOptions{Date1904: new(true)}))
+
+	require.Equal(t, []string{"2027-03-06 | Swim"}, readWorkbook(t, file))
+}
+
+func TestReadWorkbookReadsEveryVisibleSheet(t *testing.T) {
+	t.Parallel()
+	file := createWorkbook(t, cells{"Notes from March 1"})
+	addRows(t, file, "Games", cells{"Date", "Event"}, cells{"Mar 6", "Opener"})
+	addRows(t, file, "Draft", cells{"Date", "Event"}, cells{"Mar 7", "Hidden"})
+	addRows(t, file, "Socials", cells{"Date", "Event"}, cells{"Mar 8", "Picnic"})
+	require.NoError(t, file.SetSheetVisible("Draft", false))
+
+	require.Equal(t, []string{"2027-03-06 | Opener", "2027-03-08 | Picnic"}, readWorkbook(t, file))
+}
+
+func TestReadWorkbookReadsSheetWithoutHeaderAsText(t *testing.T) {
+	t.Parallel()
+	file := createWorkbook(t, cells{time.Date(2027, time.March, 6, 9, 0, 0, 0, time.UTC), "Swim"})
+
+	require.Equal(t, []string{"2027-03-06 09:00 | Swim"}, readWorkbook(t, file))
+}
+
+func TestReadWorkbookRejectsTruncatedFile(t *testing.T) {
+	t.Parallel()
+	content := encodeWorkbook(t, createWorkbook(t, cells{"Date", "Event"}))
+
+	_, err := readContent(t, content[:len(content)-100])
+
+	require.ErrorIs(t, err, schedule.ErrMalformed)
+}
+
+func TestReadWorkbookRejectsUnzippedSizePastLimit(t *testing.T) {
+	t.Parallel()
+	var content bytes.Buffer
+	archive := zip.NewWriter(&content)
+	entry, err := archive.Create("xl/worksheets/sheet1.xml")
+	require.NoError(t, err)
+	_, err = entry.Write(make([]byte, 9*schedule.Megabyte))
+	require.NoError(t, err)
+	require.NoError(t, archive.Close())
+
+	_, err = readContent(t, content.Bytes())
+
+	require.ErrorIs(t, err, table.ErrWorkbookTooLarge)
+}
