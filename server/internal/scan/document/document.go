@@ -11,6 +11,7 @@ import (
 	"github.com/gabriel-vasile/mimetype"
 	"golang.org/x/text/encoding/unicode"
 	"golang.org/x/text/transform"
+	"golang.org/x/text/unicode/norm"
 
 	"cubby/server/internal/scan/freetext"
 	"cubby/server/internal/scan/ics"
@@ -72,7 +73,7 @@ func ReadText(ctx context.Context, text string, options schedule.Options) ([]sch
 	if len(text) > schedule.MaxFileBytes {
 		return nil, schedule.ErrFileTooLarge
 	}
-	text = textNormalizer.Replace(text)
+	text = norm.NFC.String(textNormalizer.Replace(text))
 	if ics.IsCalendar(text) {
 		return ics.Read(ctx, text, options)
 	}

@@ -62,11 +62,17 @@ func newExpansion(events []event, options schedule.Options) *expansion {
 	return result
 }
 
+// listItems leaves out the history of a calendar that has upcoming items.
 func (e *expansion) listItems() []schedule.Item {
-	if len(e.pastItems)+len(e.upcomingItems) > schedule.MaxItemCount && len(e.upcomingItems) > 0 {
+	if len(e.upcomingItems) == 0 {
+		return e.pastItems
+	}
+	if len(e.pastItems)+len(e.upcomingItems) > schedule.MaxItemCount {
 		return e.upcomingItems
 	}
-	return slices.Concat(e.pastItems, e.upcomingItems)
+	yearAgo := e.options.ReferenceTime.AddDate(-1, 0, 0)
+	recentItems := slices.DeleteFunc(e.pastItems, func(item schedule.Item) bool { return item.Start.Before(yearAgo) })
+	return slices.Concat(recentItems, e.upcomingItems)
 }
 
 func (e *expansion) addEvent(current event) error {

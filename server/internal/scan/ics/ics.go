@@ -27,7 +27,8 @@ func IsCalendar(text string) bool {
 }
 
 // Read returns the occurrences of the events in text, without canceled and excluded ones.
-// Past occurrences are left out when they would take the result past schedule.MaxItemCount.
+// Beside upcoming occurrences, past ones are left out when they are over a year old or would take
+// the result past schedule.MaxItemCount.
 func Read(ctx context.Context, text string, options schedule.Options) ([]schedule.Item, error) {
 	events, err := parseEvents(text, options)
 	if err != nil {

@@ -54,6 +54,8 @@ func TestRead(t *testing.T) {
 		{"a moved occurrence", formatEvent("UID:1", "DTSTART:20270306T090000", "RRULE:FREQ=WEEKLY;COUNT=2") +
 			formatEvent("UID:1", "RECURRENCE-ID:20270313T090000", "DTSTART:20270313T110000"),
 			[]string{"2027-03-06 09:00", "2027-03-13 11:00"}},
+		{"an event of earlier years beside an upcoming one", formatEvent("DTSTART:19691231T165959") + formatEvent("DTSTART:20270306T090000"),
+			[]string{"2027-03-06 09:00"}},
 		{"a canceled event", formatEvent("DTSTART:20270306T090000", "STATUS:CANCELLED"), nil},
 	}
 	for _, testCase := range testCases {

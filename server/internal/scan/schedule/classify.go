@@ -21,7 +21,7 @@ var typePatterns = []struct {
 	{TypePractice, regexp.MustCompile(`(?i)\b(practices?|training|rehearsals?|workouts?|pr[aá]cticas?|entrenamientos?|ensayos?)\b`)},
 	{TypeTournament, regexp.MustCompile(`(?i)\b(tournaments?|tourney|championships?|invitational|jamboree|playoffs?|torneos?|campeonatos?)\b`)},
 	{TypeOther, regexp.MustCompile(`(?i)\b(game night|board games?|meet (and|&|the|your)|party)\b`)},
-	{TypeGame, regexp.MustCompile(`(?i)^@|^at |\b(vs?|versus|games?|match(es)?|scrimmages?|meet|partidos?|juegos?|contra)\b`)},
+	{TypeGame, regexp.MustCompile(`(?i)^@|^at |\sv\.?\s|\b(vs|versus|games?|match(es)?|scrimmages?|meet|partidos?|juegos?|contra)\b`)},
 }
 
 var appointmentPattern = regexp.MustCompile(

@@ -8,6 +8,8 @@ import (
 	"time"
 
 	"github.com/xuri/excelize/v2"
+	"golang.org/x/text/unicode/norm"
+	"golang.org/x/text/width"
 )
 
 // rewriteRule respells a whole cell. A column's header makes spellings such as "1830" certain,
@@ -38,6 +40,12 @@ var (
 	dayNumberPattern   = regexp.MustCompile(`^\d\d?$`)
 	durationPattern    = regexp.MustCompile(`(?i)^(?:(\d\d?):(\d\d)(?::00)?|(?:(\d\d?(?:\.\d+)?) ?h[a-z]*)? ?(?:(\d{1,4}) ?(?:m[a-z]*)?)?)$`)
 )
+
+// normalizeCell truncates cell, collapses its white space and unifies Unicode spellings.
+func normalizeCell(cell string) string {
+	cell = norm.NFC.String(width.Fold.String(cell[:min(len(cell), maxCellLength)]))
+	return strings.Join(strings.Fields(cell), " ")
+}
 
 func normalizeDateCell(cell string) string {
 	if date, ok := formatDateSerial(cell, false); ok {
@@ -92,8 +100,11 @@ func formatSplitDate(year, month, day string) string {
 
 // parseDuration reads "1:30", "90", "90 min" and "1.5 hours". It returns 0 for any other text.
 func parseDuration(cell string, isInHours bool) time.Duration {
-	if _, err := strconv.ParseFloat(cell, 64); err == nil && isInHours {
-		cell += "h"
+	if number, err := strconv.ParseFloat(strings.Replace(cell, ",", ".", 1), 64); err == nil {
+		if isInHours {
+			number *= time.Hour.Minutes()
+		}
+		cell = strconv.FormatFloat(number, 'f', 0, 64)
 	}
 	match := durationPattern.FindStringSubmatch(cell)
 	if match == nil {

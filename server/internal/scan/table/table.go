@@ -69,8 +69,7 @@ type sheet struct {
 func (s *sheet) addRow(number int, rawCells []string) error {
 	cells := make([]string, min(len(rawCells), maxColumnCount))
 	for index := range cells {
-		cell := rawCells[index]
-		cells[index] = strings.Join(strings.Fields(cell[:min(len(cell), maxCellLength)]), " ")
+		cells[index] = normalizeCell(rawCells[index])
 	}
 	if len(removeEmpty(cells)) == 0 {
 		return nil

@@ -52,6 +52,8 @@ func TestReadDelimited(t *testing.T) {
 		{"spreadsheet serial numbers", "Date,Time,Event\n46452,0.75,Swim", []string{"2027-03-06 18:00 | Swim"}},
 		{"BYE, canceled and undated rows", "Date,Time,Opponent,Status\nMar 6,,BYE,\nMar 13,9am,Eels,Cancelled\nTBD,9am,Crabs,\nMar 20,TBD,Seals,",
 			[]string{"2027-03-20 | vs Seals"}},
+		{"decimal durations", "Date,Time,Length (hours)\nMar 6,9am,1.5", []string{"2027-03-06 09:00-10:30"}},
+		{"decomposed accents and full-width digits", "Di\u0301a,Evento\n６ de marzo,Gala", []string{"2027-03-06 | Gala"}},
 		{"a bare quote", "Date,Event\nMar 6,12\" ball clinic", []string{"2027-03-06 | 12\" ball clinic"}},
 		{"a second section with other columns", "Date,Event\nMar 6,Clinic\nOpponent,Date\nSeals,Mar 13",
 			[]string{"2027-03-06 | Clinic", "2027-03-13 | vs Seals"}},
