@@ -8,6 +8,7 @@ import (
 	"net/mail"
 	"net/netip"
 	"net/url"
+	"reflect"
 	"slices"
 	"strings"
 
@@ -16,7 +17,7 @@ import (
 
 const minJWTSecretBytes = 32
 
-// Config is the validated configuration. An empty gateway URL turns that gateway off.
+// Config is the validated configuration. A nil gateway URL turns that gateway off.
 type Config struct {
 	DatabaseURL   string     `env:"DATABASE_URL,notEmpty"`
 	ListenAddress string     `env:"LISTEN_ADDRESS" envDefault:":8080"`
@@ -25,11 +26,11 @@ type Config struct {
 	BlobURL       string     `env:"BLOB_URL" envDefault:"file://./.data/uploads?create_dir=true&no_tmp_dir=true"`
 	LogLevel      slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 
-	PushGatewayURL  string `env:"PUSH_GATEWAY_URL"`
-	PushIOSBundleID string `env:"PUSH_IOS_BUNDLE_ID"`
-	SMSGatewayURL   string `env:"SMS_GATEWAY_URL"`
-	SMTPURL         string `env:"SMTP_URL"`
-	EmailFrom       string `env:"EMAIL_FROM"`
+	PushGatewayURL  *url.URL `env:"PUSH_GATEWAY_URL"`
+	PushIOSBundleID string   `env:"PUSH_IOS_BUNDLE_ID"`
+	SMSGatewayURL   *url.URL `env:"SMS_GATEWAY_URL"`
+	SMTPURL         *url.URL `env:"SMTP_URL"`
+	EmailFrom       string   `env:"EMAIL_FROM"`
 
 	SupportEmail string `env:"SUPPORT_EMAIL"`
 	SupportPhone string `env:"SUPPORT_PHONE"`
@@ -43,7 +44,10 @@ type Config struct {
 
 // Parse builds a Config from environment, a map of variable names to values. Its error lists every invalid variable.
 func Parse(environment map[string]string) (Config, error) {
-	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	config, err := env.ParseAsWithOptions[Config](env.Options{
+		Environment: environment,
+		FuncMap:     map[reflect.Type]env.ParserFunc{reflect.TypeFor[url.URL](): parseURL},
+	})
 	if err != nil {
 		return Config{}, fmt.Errorf("parse configuration: %w", err)
 	}
@@ -56,25 +60,35 @@ func Parse(environment map[string]string) (Config, error) {
 }
 
 func (c Config) validate() error {
+	publicURL, err := url.Parse(c.PublicURL)
 	return errors.Join(
-		validateURL("PUBLIC_URL", c.PublicURL, "http", "https"),
+		check(err == nil, "PUBLIC_URL is not a URL"),
+		validateURL("PUBLIC_URL", publicURL, "http", "https"),
 		validateURL("PUSH_GATEWAY_URL", c.PushGatewayURL, "http", "https"),
 		validateURL("SMS_GATEWAY_URL", c.SMSGatewayURL, "http", "https"),
 		validateURL("SMTP_URL", c.SMTPURL, "smtp", "smtps"),
 		validateEmail("EMAIL_FROM", c.EmailFrom),
 		validateEmail("SUPPORT_EMAIL", c.SupportEmail),
 		check(len(c.JWTSecret) >= minJWTSecretBytes, "JWT_SECRET must have at least %d bytes", minJWTSecretBytes),
-		check(c.SMTPURL == "" || c.EmailFrom != "", "EMAIL_FROM is required when SMTP_URL is set"),
-		check(c.PushGatewayURL == "" || c.PushIOSBundleID != "", "PUSH_IOS_BUNDLE_ID is required when PUSH_GATEWAY_URL is set"),
+		check(c.SMTPURL == nil || c.EmailFrom != "", "EMAIL_FROM is required when SMTP_URL is set"),
+		check(c.PushGatewayURL == nil || c.PushIOSBundleID != "", "PUSH_IOS_BUNDLE_ID is required when PUSH_GATEWAY_URL is set"),
 		check(c.AddressRateLimit > 0, "ADDRESS_RATE_LIMIT must be positive"),
 	)
 }
 
-// validateURL accepts an empty value. Its error omits the value, which can contain a password.
-func validateURL(name, value string, schemes ...string) error {
+// parseURL replaces the default parser, whose error repeats the URL and with it the password.
+func parseURL(value string) (any, error) {
 	parsed, err := url.Parse(value)
-	isValid := err == nil && parsed.Host != "" && slices.Contains(schemes, parsed.Scheme)
-	return check(value == "" || isValid, "%s must be an absolute %s URL", name, strings.Join(schemes, " or "))
+	if err != nil {
+		return nil, errors.New("value is not a URL")
+	}
+	return *parsed, nil
+}
+
+// validateURL accepts a nil value.
+func validateURL(name string, value *url.URL, schemes ...string) error {
+	isValid := value == nil || value.Host != "" && slices.Contains(schemes, value.Scheme)
+	return check(isValid, "%s must be an absolute %s URL", name, strings.Join(schemes, " or "))
 }
 
 // validateEmail accepts an empty value.

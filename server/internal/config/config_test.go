@@ -51,3 +51,25 @@ func TestParseNamesInvalidVariable(t *testing.T) {
 		})
 	}
 }
+
+func TestParseTreatsEmptyGatewayURLAsOff(t *testing.T) {
+	t.Parallel()
+	environment := createEnvironment()
+	environment["SMS_GATEWAY_URL"] = ""
+
+	actual, err := config.Parse(environment)
+
+	require.NoError(t, err)
+	require.Nil(t, actual.SMSGatewayURL)
+}
+
+func TestParseOmitsPasswordFromError(t *testing.T) {
+	t.Parallel()
+	environment := createEnvironment()
+	environment["SMTP_URL"] = "smtp://user:hunter2@mail.example.com:port"
+
+	_, err := config.Parse(environment)
+
+	require.Error(t, err)
+	require.NotContains(t, err.Error(), "hunter2")
+}

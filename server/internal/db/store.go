@@ -28,6 +28,11 @@ func Open(ctx context.Context, databaseURL string) (*Store, error) {
 	if err != nil {
 		return nil, fmt.Errorf("parse database URL: %w", err)
 	}
+	return OpenConfig(ctx, poolConfig)
+}
+
+// OpenConfig is Open for a parsed pool configuration, which it modifies.
+func OpenConfig(ctx context.Context, poolConfig *pgxpool.Config) (*Store, error) {
 	if poolConfig.ConnConfig.ConnectTimeout == 0 {
 		poolConfig.ConnConfig.ConnectTimeout = defaultConnectTimeout
 	}

@@ -45,3 +45,16 @@ func RequireAdmin(ctx context.Context, queries *db.Queries, userID, groupID uuid
 func IsAdmin(role string) bool {
 	return api.Role(role) == api.RoleAdmin
 }
+
+// LockGroup serializes the transactions that change groupID's settings, memberships or households. Authorize after
+// calling it, so that the caller's role cannot change before the commit.
+func LockGroup(ctx context.Context, tx *db.Tx, groupID uuid.UUID) (db.Group, error) {
+	group, err := tx.LockGroup(ctx, groupID)
+	if db.IsNotFound(err) {
+		return group, ErrGroupNotFound
+	}
+	if err != nil {
+		return group, fmt.Errorf("lock group %s: %w", groupID, err)
+	}
+	return group, nil
+}

@@ -1,0 +1,72 @@
+// Command dev runs the server for development and browser tests. It creates the database, passes recording fakes in
+// place of the gateways, and adds the /dev routes. Run it with -help for its flags.
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"net"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"gocloud.dev/blob"
+	_ "gocloud.dev/blob/fileblob"
+	_ "gocloud.dev/blob/memblob"
+
+	"cubby/server/internal/app"
+	"cubby/server/internal/config"
+)
+
+func main() {
+	if err := runServer(parseOptions()); err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		os.Exit(1)
+	}
+}
+
+func runServer(options options) error {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+	config, err := buildConfig(options)
+	if err != nil {
+		return err
+	}
+	store, err := openDatabase(ctx, config.DatabaseURL, options.shouldReset)
+	if err != nil {
+		return err
+	}
+	defer store.Close()
+	bucket, err := blob.OpenBucket(ctx, config.BlobURL)
+	if err != nil {
+		return fmt.Errorf("open BLOB_URL: %w", err)
+	}
+	defer bucket.Close()
+
+	// The fakes log at the info level whatever LOG_LEVEL is, because sign-in codes appear only there.
+	fakes := newFakes(slog.New(slog.NewTextHandler(os.Stdout, nil)))
+	application, err := app.New(config, app.Dependencies{
+		Logger:      slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: config.LogLevel})),
+		Clock:       &fakes.clock,
+		Store:       store,
+		Bucket:      bucket,
+		PushSender:  &fakes.pushes,
+		SMSSender:   &fakes.sms,
+		EmailSender: &fakes.emails,
+	})
+	if err != nil {
+		return err
+	}
+	application.Handler = allowCrossOriginRequests(fakes.addRoutes(application.Handler))
+	return serveApp(ctx, config, application)
+}
+
+func serveApp(ctx context.Context, config config.Config, application *app.App) error {
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", config.ListenAddress)
+	if err != nil {
+		return fmt.Errorf("listen on %s (set PORT to use another port): %w", config.ListenAddress, err)
+	}
+	fmt.Printf("Cubby dev server: %s. Push, SMS and email are fakes that print here.\n", config.PublicURL)
+	return application.Serve(ctx, listener)
+}

@@ -1,0 +1,78 @@
+// Package httpapi serves the OpenAPI operations. A handler passes the caller and the decoded request to a service and
+// wraps the result; the generated code ignores the response when the error is not nil. Each resource has one file.
+package httpapi
+
+import (
+	"log/slog"
+	"net/http"
+
+	"cubby/server/api"
+	"cubby/server/internal/account"
+	"cubby/server/internal/apperror"
+	"cubby/server/internal/auth"
+	"cubby/server/internal/config"
+	"cubby/server/internal/db"
+	"cubby/server/internal/group"
+	"cubby/server/internal/household"
+	"cubby/server/internal/notification"
+	"cubby/server/internal/realtime"
+)
+
+// Services are the domain services that the handlers call.
+type Services struct {
+	Account      *account.Service
+	Auth         *auth.Service
+	Group        *group.Service
+	Household    *household.Service
+	Notification *notification.Service
+}
+
+// Options are the inputs of NewHandler.
+type Options struct {
+	Config config.Config
+	// ServerConfig is the response of GET /config.
+	ServerConfig api.ServerConfig
+	Logger       *slog.Logger
+	Store        *db.Store
+	Hub          *realtime.Hub
+	Services     Services
+}
+
+// handler implements api.StrictServerInterface.
+type handler struct {
+	api.StrictServerInterface
+	Services
+	serverConfig api.ServerConfig
+	store        *db.Store
+	hub          *realtime.Hub
+}
+
+// NewHandler returns the handler of every route.
+func NewHandler(options Options) (http.Handler, error) {
+	spec, err := api.LoadSpec()
+	if err != nil {
+		return nil, err
+	}
+	h := &handler{Services: options.Services, serverConfig: options.ServerConfig, store: options.Store, hub: options.Hub}
+	limiter := newRateLimiter(options.Config.AddressRateLimit, options.Config.TrustedProxies)
+	operations := api.NewStrictHandlerWithOptions(h, []api.StrictMiddlewareFunc{limiter.limitOperations},
+		api.StrictHTTPServerOptions{RequestErrorHandlerFunc: writeDecodeError, ResponseErrorHandlerFunc: writeError})
+
+	mux := http.NewServeMux()
+	api.HandlerWithOptions(operations, api.StdHTTPServerOptions{
+		BaseRouter:       operationRouter{ServeMux: mux, spec: spec, auth: h.Auth},
+		ErrorHandlerFunc: writeDecodeError,
+	})
+	mux.HandleFunc("GET /ws", h.serveWebSocket)
+	mux.HandleFunc("/", func(w http.ResponseWriter, r *http.Request) { writeError(w, r, apperror.NotFound("route")) })
+	return logRequests(options.Logger, recoverPanics(setDefaultHeaders(mux))), nil
+}
+
+// setDefaultHeaders keeps responses out of caches and stops content sniffing. A handler can override them.
+func setDefaultHeaders(next http.Handler) http.Handler {
+	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		w.Header().Set("Cache-Control", "no-store")
+		w.Header().Set("X-Content-Type-Options", "nosniff")
+		next.ServeHTTP(w, r)
+	})
+}
