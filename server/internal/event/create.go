@@ -1,0 +1,172 @@
+package event
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"cubby/server/api"
+	"cubby/server/internal/apperror"
+	"cubby/server/internal/db"
+	"cubby/server/internal/membership"
+	"cubby/server/internal/notification"
+	"cubby/server/internal/optional"
+)
+
+// maxBatchEventCount limits the events of one batch, counting each date of a series.
+const maxBatchEventCount = 2000
+
+var errTooManyEvents = apperror.BadRequest(
+	api.ErrorCodeTooManyItems, "items", fmt.Sprintf("items produce more than %d events", maxBatchEventCount))
+
+// itemError is the refusal of the input at index.
+type itemError struct {
+	index int
+	cause error
+}
+
+func (e *itemError) Error() string {
+	return fmt.Sprintf("item %d: %v", e.index, e.cause)
+}
+
+func (e *itemError) Unwrap() error {
+	return e.cause
+}
+
+// creation is the outcome of validating the inputs of one request.
+type creation struct {
+	series []db.InsertSeriesParams
+	events []db.Event
+	// replayedEvents are the existing events whose id an input repeats.
+	replayedEvents []db.Event
+}
+
+// CreateEvent creates an event, or with input.Repeat one for each date, and notifies the invitees once.
+// Repeating the call with the same input.ID returns the existing events.
+func (s *Service) CreateEvent(ctx context.Context, userID, groupID uuid.UUID, input api.EventInput) (api.EventList, error) {
+	return s.createEvents(ctx, userID, groupID, []api.EventInput{input})
+}
+
+// CreateEventBatch is CreateEvent for all of batch.Items or none. An error's field starts with items.INDEX.
+func (s *Service) CreateEventBatch(ctx context.Context, userID, groupID uuid.UUID, batch api.EventBatchInput) (api.EventList, error) {
+	list, err := s.createEvents(ctx, userID, groupID, batch.Items)
+	item, isItemError := errors.AsType[*itemError](err)
+	if refusal, isRefusal := errors.AsType[*apperror.Error](err); isItemError && isRefusal {
+		return list, refusal.WithField(fmt.Sprintf("items.%d.%s", item.index, refusal.Field))
+	}
+	return list, err
+}
+
+func (s *Service) createEvents(ctx context.Context, userID, groupID uuid.UUID, inputs []api.EventInput) (api.EventList, error) {
+	return db.RunInTxWithResult(ctx, s.store, func(tx *db.Tx) (api.EventList, error) {
+		if err := membership.LockActive(ctx, tx, userID, groupID); err != nil {
+			return api.EventList{}, err
+		}
+		write, err := s.loadWriteContext(ctx, tx.Queries, userID, groupID)
+		if err != nil {
+			return api.EventList{}, err
+		}
+		existingEvents, err := tx.ListEventsByIDs(ctx, listInputIDs(inputs))
+		if err != nil {
+			return api.EventList{}, fmt.Errorf("list events with the requested ids: %w", err)
+		}
+		plan, err := write.planCreation(inputs, existingEvents)
+		if err != nil {
+			return api.EventList{}, err
+		}
+		addedTopic := notification.TopicEventCreated
+		if len(inputs) > 1 {
+			addedTopic = notification.TopicEventsImported
+		}
+		if err := s.saveCreation(ctx, tx, write, plan, addedTopic); err != nil {
+			return api.EventList{}, err
+		}
+		return loadCreatedEvents(ctx, tx, userID, plan)
+	})
+}
+
+func (w writeContext) planCreation(inputs []api.EventInput, existingEvents []db.Event) (creation, error) {
+	var plan creation
+	for index, input := range inputs {
+		if err := w.addInput(&plan, input, existingEvents); err != nil {
+			return creation{}, &itemError{index: index, cause: err}
+		}
+		if len(plan.events) > maxBatchEventCount {
+			return creation{}, errTooManyEvents
+		}
+	}
+	slices.SortStableFunc(plan.events, func(first, second db.Event) int { return first.StartAt.Compare(second.StartAt) })
+	return plan, nil
+}
+
+func (w writeContext) addInput(plan *creation, input api.EventInput, existingEvents []db.Event) error {
+	existingIndex := slices.IndexFunc(existingEvents, func(event db.Event) bool { return optional.Is(input.ID, event.ID) })
+	if existingIndex >= 0 {
+		existing := existingEvents[existingIndex]
+		if existing.GroupID != w.groupID || !optional.Is(existing.CreatedBy, w.actorID) {
+			return apperror.ErrIDConflict
+		}
+		plan.replayedEvents = append(plan.replayedEvents, existing)
+		return nil
+	}
+	rows, err := w.buildDraft(input)
+	if err != nil {
+		return err
+	}
+	if rows.series != nil {
+		plan.series = append(plan.series, db.InsertSeriesParams(*rows.series))
+	}
+	plan.events = append(plan.events, rows.events...)
+	return nil
+}
+
+func (s *Service) saveCreation(ctx context.Context, tx *db.Tx, write writeContext, plan creation, addedTopic notification.Topic) error {
+	if len(plan.events) == 0 {
+		return nil
+	}
+	if len(plan.series) > 0 {
+		if _, err := tx.InsertSeries(ctx, plan.series); err != nil {
+			return fmt.Errorf("insert %d series: %w", len(plan.series), err)
+		}
+	}
+	changes := make([]change, len(plan.events))
+	for index, event := range plan.events {
+		changes[index] = change{after: event}
+	}
+	if err := insertAddedEvents(ctx, tx, changes); err != nil {
+		return err
+	}
+	return s.announceChanges(ctx, tx, write, changes, addedTopic)
+}
+
+func loadCreatedEvents(ctx context.Context, tx *db.Tx, userID uuid.UUID, plan creation) (api.EventList, error) {
+	var eventIDs, replayedSeriesIDs []uuid.UUID
+	for _, event := range plan.events {
+		eventIDs = append(eventIDs, event.ID)
+	}
+	for _, event := range plan.replayedEvents {
+		eventIDs = append(eventIDs, event.ID)
+		if event.SeriesID != nil {
+			replayedSeriesIDs = append(replayedSeriesIDs, *event.SeriesID)
+		}
+	}
+	occurrenceIDs, err := tx.ListEventIDsOfSeries(ctx, replayedSeriesIDs)
+	if err != nil {
+		return api.EventList{}, fmt.Errorf("list occurrences of %d series: %w", len(replayedSeriesIDs), err)
+	}
+	events, err := LoadEvents(ctx, tx.Queries, userID, append(eventIDs, occurrenceIDs...))
+	return api.EventList{Items: events}, err
+}
+
+func listInputIDs(inputs []api.EventInput) []uuid.UUID {
+	var ids []uuid.UUID
+	for _, input := range inputs {
+		if input.ID != nil {
+			ids = append(ids, *input.ID)
+		}
+	}
+	return ids
+}

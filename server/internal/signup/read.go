@@ -1,0 +1,132 @@
+package signup
+
+import (
+	"context"
+	"encoding/json"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/oapi-codegen/runtime/types"
+
+	"cubby/server/api"
+	"cubby/server/internal/db"
+	"cubby/server/internal/membership"
+	"cubby/server/internal/recurrence"
+)
+
+// maxListedSignUpCount limits the sign-ups that are listed for one event, oldest first.
+const maxListedSignUpCount = 100
+
+// slotRow is an element of the slots column of ListSignUpDetails.
+type slotRow struct {
+	ID       uuid.UUID  `json:"id"`
+	Key      uuid.UUID  `json:"key"`
+	Label    string     `json:"label"`
+	Capacity int        `json:"capacity"`
+	Claims   []claimRow `json:"claims"`
+}
+
+type claimRow struct {
+	UserID        uuid.UUID  `json:"userId"`
+	DisplayName   string     `json:"displayName"`
+	PhotoUploadID *uuid.UUID `json:"photoUploadId"`
+	HouseholdName string     `json:"householdName"`
+	Note          string     `json:"note"`
+}
+
+// GetSignUp returns signUpID with its slots and claims.
+func (s *Service) GetSignUp(ctx context.Context, userID, signUpID uuid.UUID) (api.SignUp, error) {
+	return loadSignUp(ctx, s.store.Queries, userID, signUpID)
+}
+
+// ListEventSignUps returns the sign-ups that are linked to eventID.
+func (s *Service) ListEventSignUps(ctx context.Context, userID, eventID uuid.UUID) (api.SignUpList, error) {
+	row, err := s.store.GetVisibleEvent(ctx, db.GetVisibleEventParams{ID: eventID, UserID: userID})
+	if db.IsNotFound(err) || row.Event.DeletedAt != nil {
+		return api.SignUpList{}, errEventNotFound
+	}
+	if err != nil {
+		return api.SignUpList{}, fmt.Errorf("get event %s: %w", eventID, err)
+	}
+	signUpIDs, err := s.store.ListSignUpIDsOfEvent(ctx, db.ListSignUpIDsOfEventParams{EventID: eventID, RowLimit: maxListedSignUpCount})
+	if err != nil {
+		return api.SignUpList{}, fmt.Errorf("list sign-ups of event %s: %w", eventID, err)
+	}
+	signUps, err := LoadSignUps(ctx, s.store.Queries, userID, signUpIDs)
+	return api.SignUpList{Items: signUps}, err
+}
+
+// LoadSignUps returns the sign-ups among signUpIDs that userID sees, in start order, with one statement.
+func LoadSignUps(ctx context.Context, queries *db.Queries, userID uuid.UUID, signUpIDs []uuid.UUID) ([]api.SignUp, error) {
+	if len(signUpIDs) == 0 {
+		return []api.SignUp{}, nil
+	}
+	rows, err := queries.ListSignUpDetails(ctx, db.ListSignUpDetailsParams{Ids: signUpIDs, UserID: userID})
+	if err != nil {
+		return nil, fmt.Errorf("load %d sign-ups: %w", len(signUpIDs), err)
+	}
+	signUps := make([]api.SignUp, len(rows))
+	for index, row := range rows {
+		if signUps[index], err = buildSignUp(row, userID); err != nil {
+			return nil, err
+		}
+	}
+	return signUps, nil
+}
+
+func loadSignUp(ctx context.Context, queries *db.Queries, userID, signUpID uuid.UUID) (api.SignUp, error) {
+	signUps, err := LoadSignUps(ctx, queries, userID, []uuid.UUID{signUpID})
+	if err != nil {
+		return api.SignUp{}, err
+	}
+	if len(signUps) == 0 {
+		return api.SignUp{}, errSignUpNotFound
+	}
+	return signUps[0], nil
+}
+
+func buildSignUp(row db.ListSignUpDetailsRow, userID uuid.UUID) (api.SignUp, error) {
+	slots, err := decodeSlots(row.Slots)
+	signUp := api.SignUp{
+		ID:         row.SignUp.ID,
+		GroupID:    row.SignUp.GroupID,
+		SeriesID:   row.SignUp.SeriesID,
+		Detached:   row.SignUp.Detached,
+		EventID:    row.SignUp.EventID,
+		EventTitle: row.EventTitle,
+		Title:      row.SignUp.Title,
+		EventDate:  types.Date{Time: row.SignUp.EventDate},
+		TimeZone:   row.SignUp.TimeZone,
+		Start:      row.SignUp.StartAt,
+		End:        row.SignUp.EndAt,
+		Status:     api.ScheduleStatus(row.SignUp.Status),
+		Slots:      slots,
+		CanEdit:    membership.IsAuthorOrAdmin(userID, row.Role, row.SignUp.CreatedBy),
+		CreatedBy:  row.SignUp.CreatedBy,
+		Version:    row.SignUp.Version,
+	}
+	if row.UntilDate != nil {
+		signUp.Repeat = new(recurrence.NewRule(row.Weekdays, *row.UntilDate).ToAPI())
+	}
+	return signUp, err
+}
+
+func decodeSlots(encoded []byte) ([]api.Slot, error) {
+	var rows []slotRow
+	if err := json.Unmarshal(encoded, &rows); err != nil {
+		return nil, fmt.Errorf("decode slots: %w", err)
+	}
+	slots := make([]api.Slot, len(rows))
+	for slotIndex, row := range rows {
+		claims := make([]api.Claim, len(row.Claims))
+		for claimIndex, claim := range row.Claims {
+			claims[claimIndex] = api.Claim{
+				User:          api.NewPerson(claim.UserID, claim.DisplayName, claim.PhotoUploadID),
+				HouseholdName: claim.HouseholdName,
+				Note:          claim.Note,
+			}
+		}
+		slots[slotIndex] = api.Slot{ID: row.ID, Key: row.Key, Label: row.Label, Capacity: row.Capacity, Claims: claims}
+	}
+	return slots, nil
+}
