@@ -16,7 +16,6 @@ CREATE INDEX ON posts (group_id, created_at DESC, id DESC);
 CREATE INDEX ON posts (group_id) WHERE pinned;
 CREATE INDEX ON posts (event_id) WHERE event_id IS NOT NULL;
 CREATE INDEX ON posts (sign_up_id) WHERE sign_up_id IS NOT NULL;
-CREATE INDEX ON posts (coalesce(event_id, sign_up_id)) WHERE coalesce(event_id, sign_up_id) IS NOT NULL;
 CREATE INDEX ON posts (author_id);
 
 CREATE TABLE attachments (

@@ -4,7 +4,7 @@ paths:
       operationId: getFeed
       tags: [feed]
       description: The first page has the pinned posts, up to 10 undated posts of the last 3 days, the upcoming items, and
-        earlier posts until it holds 20 items. Later pages have 20 earlier posts.
+        earlier posts until it holds 20 items and at least one undated post. Later pages have 20 earlier posts.
       parameters:
         - name: groupId
           in: path

@@ -12,6 +12,7 @@ import (
 	"cubby/server/api"
 	"cubby/server/internal/account"
 	"cubby/server/internal/auth"
+	"cubby/server/internal/chat"
 	"cubby/server/internal/clock"
 	"cubby/server/internal/config"
 	"cubby/server/internal/db"
@@ -21,7 +22,10 @@ import (
 	"cubby/server/internal/httpapi"
 	"cubby/server/internal/notification"
 	"cubby/server/internal/optional"
+	"cubby/server/internal/post"
 	"cubby/server/internal/realtime"
+	"cubby/server/internal/safety"
+	"cubby/server/internal/upload"
 )
 
 // Dependencies are the resources that an entry opens, passes in and closes. A nil sender turns its feature off.
@@ -84,12 +88,18 @@ func buildServices(config config.Config, dependencies Dependencies, notifier *no
 	services.Household = household.NewService(store, clock)
 	services.Account = account.NewService(store, clock, services.Group)
 	services.Notification = notification.NewService(store, clock)
+	services.Upload = upload.NewService(store, dependencies.Bucket, clock)
+	services.Post = post.NewService(store, clock, notifier)
+	services.Chat = chat.NewService(store, clock, notifier)
+	services.Safety = safety.NewService(store, clock, dependencies.EmailSender, config.SupportEmail)
 	return services
 }
 
 func buildHub(dependencies Dependencies, services httpapi.Services) *realtime.Hub {
 	hub := realtime.NewHub(dependencies.Store, dependencies.Logger)
 	hub.RegisterLoader(services.Notification.LoadCreatedDelivery, api.RealtimeEventTypeNotificationCreated)
+	hub.RegisterLoader(services.Post.LoadChange, api.RealtimeEventTypePostChanged)
+	hub.RegisterLoader(services.Chat.LoadMessageChange, api.RealtimeEventTypeChatMessage)
 	return hub
 }
 

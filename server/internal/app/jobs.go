@@ -8,6 +8,7 @@ import (
 	"cubby/server/internal/auth"
 	"cubby/server/internal/httpapi"
 	"cubby/server/internal/notification"
+	"cubby/server/internal/upload"
 )
 
 const (
@@ -24,6 +25,8 @@ func buildJobConfig(dependencies Dependencies, services httpapi.Services) *river
 	workers := river.NewWorkers()
 	river.AddWorker(workers, river.WorkFunc(services.Auth.SendCode))
 	river.AddWorker(workers, river.WorkFunc(services.Auth.DeleteExpired))
+	river.AddWorker(workers, river.WorkFunc(services.Upload.DeleteExpiredUploads))
+	river.AddWorker(workers, river.WorkFunc(services.Safety.SendReportEmail))
 	river.AddWorker(workers, notification.NewPushWorker(dependencies.Store, dependencies.Clock, dependencies.PushSender, dependencies.Logger))
 
 	return &river.Config{
@@ -34,6 +37,7 @@ func buildJobConfig(dependencies Dependencies, services httpapi.Services) *river
 		},
 		PeriodicJobs: []*river.PeriodicJob{
 			newPeriodicJob(time.Hour, auth.DeleteExpiredArgs{}),
+			newPeriodicJob(time.Hour, upload.CleanupArgs{}),
 		},
 		Logger:                      dependencies.Logger,
 		RescueStuckJobsAfter:        jobRescueDelay,

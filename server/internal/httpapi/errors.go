@@ -21,14 +21,15 @@ var (
 	errClientClosed = apperror.New(statusClientClosedRequest, api.ErrorCodeUnavailable, "client closed the request")
 )
 
-// writeError responds with the coded form of err. The text of an uncoded error goes to the request log only.
+// writeError responds with the coded form of err. The text of an uncoded or wrapping error goes to the request log only.
 func writeError(w http.ResponseWriter, _ *http.Request, err error) {
 	coded, isCoded := errors.AsType[*apperror.Error](err)
 	if !isCoded {
 		coded = classifyError(err)
-		if recorder, ok := w.(*responseRecorder); ok && coded != errClientClosed {
-			recorder.cause = err
-		}
+	}
+	isLogged := coded.Status >= http.StatusInternalServerError || (!isCoded && coded != errClientClosed)
+	if recorder, ok := w.(*responseRecorder); ok && isLogged {
+		recorder.cause = err
 	}
 	w.Header().Set("Content-Type", "application/json")
 	w.WriteHeader(coded.Status)

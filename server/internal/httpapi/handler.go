@@ -10,21 +10,29 @@ import (
 	"cubby/server/internal/account"
 	"cubby/server/internal/apperror"
 	"cubby/server/internal/auth"
+	"cubby/server/internal/chat"
 	"cubby/server/internal/config"
 	"cubby/server/internal/db"
 	"cubby/server/internal/group"
 	"cubby/server/internal/household"
 	"cubby/server/internal/notification"
+	"cubby/server/internal/post"
 	"cubby/server/internal/realtime"
+	"cubby/server/internal/safety"
+	"cubby/server/internal/upload"
 )
 
 // Services are the domain services that the handlers call.
 type Services struct {
 	Account      *account.Service
 	Auth         *auth.Service
+	Chat         *chat.Service
 	Group        *group.Service
 	Household    *household.Service
 	Notification *notification.Service
+	Post         *post.Service
+	Safety       *safety.Service
+	Upload       *upload.Service
 }
 
 // Options are the inputs of NewHandler.

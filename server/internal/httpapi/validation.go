@@ -16,18 +16,16 @@ import (
 
 	"cubby/server/api"
 	"cubby/server/internal/apperror"
+	"cubby/server/internal/upload"
 )
 
 const (
 	maxJSONBodyBytes = 1 << 20
-	// maxMultipartBodyBytes is the 25 MiB file limit plus room for the other parts.
-	maxMultipartBodyBytes = 26 << 20
+	// maxMultipartBodyBytes is the file limit plus room for the other parts.
+	maxMultipartBodyBytes = upload.MaxFileBytes + 1<<20
 )
 
-var (
-	errBodyTooLarge = apperror.New(http.StatusRequestEntityTooLarge, api.ErrorCodeBodyTooLarge, "request body exceeds 1 MB")
-	errFileTooLarge = apperror.New(http.StatusRequestEntityTooLarge, api.ErrorCodeFileTooLarge, "file exceeds 25 MB").WithField("file")
-)
+var errBodyTooLarge = apperror.New(http.StatusRequestEntityTooLarge, api.ErrorCodeBodyTooLarge, "request body exceeds 1 MB")
 
 var validationOptions = &openapi3filter.Options{
 	// The router has authenticated the request.
@@ -55,7 +53,7 @@ func newTimeValidator(layout string) openapi3.StringFormatValidator {
 // limitMultipartBody bounds an upload without reading it, because its handler streams it.
 func limitMultipartBody(w http.ResponseWriter, r *http.Request) error {
 	if r.ContentLength > maxMultipartBodyBytes {
-		return errFileTooLarge
+		return upload.ErrFileTooLarge
 	}
 	r.Body = http.MaxBytesReader(w, r.Body, maxMultipartBodyBytes)
 	return nil

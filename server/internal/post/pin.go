@@ -36,8 +36,8 @@ func (s *Service) setPinned(ctx context.Context, tx *db.Tx, viewer db.PostViewer
 		return membership.ErrAdminRequired
 	}
 	// The group's row lock serializes concurrent pins, so that they cannot exceed maxPinnedCount together.
-	if err := tx.LockGroupPins(ctx, viewer.GroupID); err != nil {
-		return fmt.Errorf("lock group %s: %w", viewer.GroupID, err)
+	if _, err := membership.LockGroup(ctx, tx, viewer.GroupID); err != nil {
+		return err
 	}
 	if err := tx.SetPostPinned(ctx, db.SetPostPinnedParams{ID: viewer.PostID, Pinned: isPinned}); err != nil {
 		return fmt.Errorf("set pin of post %s: %w", viewer.PostID, err)

@@ -10,9 +10,6 @@ import (
 	"cubby/server/internal/db"
 )
 
-// CleanupInterval is the period of the cleanup job.
-const CleanupInterval = time.Hour
-
 const (
 	unusedUploadLifetime = 24 * time.Hour
 	cleanupBatchSize     = 100

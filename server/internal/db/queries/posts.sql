@@ -40,9 +40,6 @@ UPDATE posts SET event_id = @event_id, sign_up_id = @sign_up_id WHERE id = @id;
 -- name: GetLinkTargetEnd :one
 SELECT end_at FROM schedule_entries WHERE id = @id AND is_event = @is_event AND group_id = @group_id AND user_id = @user_id;
 
--- name: LockGroupPins :exec
-SELECT id FROM groups WHERE id = @group_id FOR NO KEY UPDATE;
-
 -- name: SetPostPinned :exec
 UPDATE posts SET pinned = @pinned WHERE id = @id;
 
