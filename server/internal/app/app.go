@@ -16,6 +16,7 @@ import (
 	"cubby/server/internal/clock"
 	"cubby/server/internal/config"
 	"cubby/server/internal/db"
+	"cubby/server/internal/feed"
 	"cubby/server/internal/gateway"
 	"cubby/server/internal/group"
 	"cubby/server/internal/household"
@@ -90,6 +91,7 @@ func buildServices(config config.Config, dependencies Dependencies, notifier *no
 	services.Notification = notification.NewService(store, clock)
 	services.Upload = upload.NewService(store, dependencies.Bucket, clock)
 	services.Post = post.NewService(store, clock, notifier)
+	services.Feed = feed.NewService(store, clock)
 	services.Chat = chat.NewService(store, clock, notifier)
 	services.Safety = safety.NewService(store, clock, dependencies.EmailSender, config.SupportEmail)
 	return services

@@ -13,6 +13,7 @@ import (
 	"cubby/server/internal/chat"
 	"cubby/server/internal/config"
 	"cubby/server/internal/db"
+	"cubby/server/internal/feed"
 	"cubby/server/internal/group"
 	"cubby/server/internal/household"
 	"cubby/server/internal/notification"
@@ -27,6 +28,7 @@ type Services struct {
 	Account      *account.Service
 	Auth         *auth.Service
 	Chat         *chat.Service
+	Feed         *feed.Service
 	Group        *group.Service
 	Household    *household.Service
 	Notification *notification.Service
