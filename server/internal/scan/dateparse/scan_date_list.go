@@ -57,7 +57,7 @@ func scanDaysBeforeMonth(position cursor) []listedDate {
 		}
 		day, afterDay, isDay := scanDay(position)
 		next, isSpan, hasConnector := scanConnector(afterDay)
-		if !isDay || !hasConnector {
+		if !isDay || !hasConnector || len(dates) > 0 && day <= dates[len(dates)-1].date.day {
 			return nil
 		}
 		dates = append(dates, listedDate{date: rawDate{day: day}, start: position, end: afterDay, endsSpan: endsSpan})

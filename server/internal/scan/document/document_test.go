@@ -12,8 +12,10 @@ import (
 	"golang.org/x/text/encoding/unicode"
 
 	"cubby/server/internal/scan/document"
+	"cubby/server/internal/scan/freetext"
 	"cubby/server/internal/scan/scantest"
 	"cubby/server/internal/scan/schedule"
+	"cubby/server/internal/scan/table"
 )
 
 const (
@@ -91,6 +93,21 @@ func TestReadRejectsImagePastSizeLimit(t *testing.T) {
 	_, err := readContent(t, append(encodeImage(t), make([]byte, document.MaxImageBytes)...))
 
 	require.ErrorIs(t, err, document.ErrImageTooLarge)
+}
+
+func TestReadTextRejectsTextThatExpandsPastLimits(t *testing.T) {
+	t.Parallel()
+	for text, expected := range map[string]error{
+		strings.Repeat("1/2 ", 6000):                                   freetext.ErrTooManyMentions,
+		strings.Repeat("May 1, ", 100) + strings.Repeat("5pm & ", 100): schedule.ErrTooManyItems,
+		strings.Repeat("daily 5pm Jan 11 - Dec 30\n", 20):              schedule.ErrTooManyItems,
+		"Date,Event\n" + strings.Repeat("TBD,Game\n", 10_000):          table.ErrTooManyRows,
+		"Date,Event\n" + strings.Repeat(",", 1_000_000):                table.ErrTooManyCells,
+	} {
+		_, err := document.ReadText(t.Context(), text, scantest.CreateOptions(t))
+
+		require.ErrorIs(t, err, expected, "text %.30q", text)
+	}
 }
 
 func TestReadRemovesControlCharactersFromTitle(t *testing.T) {

@@ -15,6 +15,8 @@ import (
 const (
 	maxTextBytes = 256 << 10
 	maxLineCount = 10_000
+	// maxMentionCount also bounds the dates generated before exceptions and duplicates are removed.
+	maxMentionCount = 5 * schedule.MaxItemCount
 	// maxDailySpanDays is the longest span, such as a week of camp, whose time applies to each day.
 	maxDailySpanDays = 14
 )
@@ -24,6 +26,8 @@ var (
 	ErrTextTooLong = &schedule.LimitError{Name: "text size", Maximum: maxTextBytes >> 10, Unit: "KB"}
 	// ErrTooManyLines reports free text with more than maxLineCount lines and sentences.
 	ErrTooManyLines = &schedule.LimitError{Name: "line count", Maximum: maxLineCount, Unit: "lines"}
+	// ErrTooManyMentions reports free text with more than maxMentionCount dates and times.
+	ErrTooManyMentions = &schedule.LimitError{Name: "date and time count", Maximum: maxMentionCount, Unit: "dates and times"}
 )
 
 // Read returns the events in text. An empty line separates blocks, and a tab separates cells.
@@ -60,7 +64,11 @@ func Read(text string, options schedule.Options) ([]schedule.Item, error) {
 
 func buildItems(entries []entry, options schedule.Options) ([]schedule.Item, error) {
 	var items []schedule.Item
+	candidateCount := 0
 	for _, current := range entries {
+		if candidateCount += len(current.dates) * max(1, len(current.times)); candidateCount > maxMentionCount {
+			return nil, schedule.ErrTooManyItems
+		}
 		for _, date := range current.dates {
 			for _, item := range buildItemsOnDate(date, current.times, options) {
 				item.Title, item.Location, item.SourceText = current.title, current.location, current.sourceText

@@ -39,15 +39,22 @@ func expandRepeatRules(segments []segment, today localtime.Date) error {
 	}
 
 	var consumedIndexes []int
+	dateCount := 0
 	for _, index := range ruleIndexes {
 		rule := &segments[index]
-		bounds := rule.dates
-		if len(bounds) == 0 && (len(rule.times) > 0 || hasTimeInNextSegment(segments, index)) {
+		bounds, hasTime := rule.dates, len(rule.times) > 0 || hasTimeInNextSegment(segments, index)
+		if len(bounds) == 0 && hasTime {
 			for _, boundIndex := range selectBoundIndexes(segments, boundIndexes, index) {
 				bounds, consumedIndexes = append(bounds, segments[boundIndex].dates...), append(consumedIndexes, boundIndex)
 			}
 		}
-		rule.expand(bounds, exceptionDates, today, len(rule.times) > 0 || hasTimeInNextSegment(segments, index))
+		if !rule.expand(bounds, today, hasTime) {
+			continue
+		}
+		if dateCount += len(rule.dates); dateCount > maxMentionCount {
+			return schedule.ErrTooManyItems
+		}
+		rule.dates = slices.DeleteFunc(rule.dates, func(date mention) bool { return containsDate(exceptionDates, date.Date) })
 	}
 	for _, index := range consumedIndexes {
 		segments[index].dates, segments[index].isIgnored = nil, true
@@ -105,8 +112,9 @@ func selectBoundIndexes(segments []segment, boundIndexes []int, ruleIndex int) [
 	return []int{nearest}
 }
 
-// expand sets s.dates to the dates of its rule, or drops the rule when the text does not support one.
-func (s *segment) expand(bounds, exceptionDates []mention, today localtime.Date, hasTime bool) {
+// expand sets s.dates to the dates of its rule, or drops the rule and returns false when the text
+// does not support one.
+func (s *segment) expand(bounds []mention, today localtime.Date, hasTime bool) bool {
 	repeat := *s.repeat
 	s.repeat = nil
 	first, last, isDateList := findBounds(bounds)
@@ -119,7 +127,7 @@ func (s *segment) expand(bounds, exceptionDates []mention, today localtime.Date,
 		if s.isIgnored {
 			s.times = nil
 		}
-		return
+		return false
 	}
 
 	first = cmp.Or(first, today)
@@ -131,10 +139,9 @@ func (s *segment) expand(bounds, exceptionDates []mention, today localtime.Date,
 	}
 	s.dates = nil
 	for _, date := range repeat.ListDates(first, last) {
-		if !slices.ContainsFunc(exceptionDates, func(exception mention) bool { return containsDate(exception, date) }) {
-			s.dates = append(s.dates, mention{Kind: dateparse.KindDate, Date: date, IsDateOrderGuessed: len(bounds) > 0 && bounds[0].IsDateOrderGuessed})
-		}
+		s.dates = append(s.dates, mention{Kind: dateparse.KindDate, Date: date, IsDateOrderGuessed: len(bounds) > 0 && bounds[0].IsDateOrderGuessed})
 	}
+	return true
 }
 
 // findBounds returns zero for a bound that is not stated. isDateList is true for "Tuesdays: May 4, 11 and 18".
@@ -160,6 +167,8 @@ func parseWeekCount(text string) int {
 	return defaultRepeatWeekCount
 }
 
-func containsDate(span mention, date localtime.Date) bool {
-	return !date.Before(span.Date) && !date.After(cmp.Or(span.EndDate, span.Date))
+func containsDate(spans []mention, date localtime.Date) bool {
+	return slices.ContainsFunc(spans, func(span mention) bool {
+		return !date.Before(span.Date) && !date.After(cmp.Or(span.EndDate, span.Date))
+	})
 }

@@ -44,13 +44,16 @@ func (s segment) isPlain() bool {
 
 func splitSegments(lines []string, parser *dateparse.Parser) ([]segment, error) {
 	var segments []segment
-	blockIndex := 0
+	blockIndex, mentionCount := 0, 0
 	for _, line := range lines {
 		if line == "" {
 			blockIndex++
 			continue
 		}
 		mentions := parser.FindMentions(line)
+		if mentionCount += len(mentions); mentionCount > maxMentionCount {
+			return nil, ErrTooManyMentions
+		}
 		if months := dateparse.FilterMentions(mentions, dateparse.KindMonth); len(months) == 1 && len(mentions) == 1 && !isProse(line) {
 			parser = parser.WithMonth(months[0])
 		}
@@ -75,14 +78,15 @@ var (
 // splitClauses splits a sentence that names several events, such as "Game on May 1 at 9, party on
 // May 8 at 5", so that each clause has its own dates.
 func splitClauses(sentence string, mentions []mention) []string {
-	if len(dateparse.FilterMentions(mentions, dateparse.KindRepeat)) > 0 && !hasSeveralRules(mentions) {
+	hasRule := len(dateparse.FilterMentions(mentions, dateparse.KindRepeat)) > 0
+	if hasRule && !hasSeveralRules(mentions) {
 		return []string{sentence}
 	}
 	mentions = removeRedundantRelativeDates(mentions)
 	var clauses []string
 	start, hasDays := 0, false
 	for index, current := range mentions {
-		if !beginsEventDays(current, mentions) {
+		if !beginsEventDays(current, hasRule) {
 			continue
 		}
 		if hasDays {
@@ -101,8 +105,7 @@ func hasSeveralRules(mentions []mention) bool {
 }
 
 // beginsEventDays reports whether current names the days of an event. Beside repeat rules, dates are bounds.
-func beginsEventDays(current mention, mentions []mention) bool {
-	hasRule := slices.ContainsFunc(mentions, func(other mention) bool { return other.Kind == dateparse.KindRepeat })
+func beginsEventDays(current mention, hasRule bool) bool {
 	if hasRule {
 		return current.Kind == dateparse.KindRepeat
 	}

@@ -7,7 +7,12 @@ import (
 	"cubby/server/internal/scan/schedule"
 )
 
-const maxOccurrenceCount = 200_000
+const (
+	maxOccurrenceCount = 200_000
+	// gapPerOccurrence is the gap between two dates of a rule that counts as one more occurrence,
+	// because rrule-go visits each day of it.
+	gapPerOccurrence = 30 * day
+)
 
 // ErrTooManyOccurrences reports repeat rules that generate more than maxOccurrenceCount dates,
 // past and excluded ones included.
@@ -108,17 +113,20 @@ func (e *expansion) expandRule(current event, addStart func(dateTime) error) err
 	if parsed.count <= 0 && parsed.end.IsZero() {
 		parsed.end = localtime.Resolve(e.options.ReferenceDate().AddDays(schedule.OpenEndedRepeatDays), localtime.TimeOfDay{}, e.options.TimeZone)
 	}
+	previousWallClock := current.start.wallClock
 	for index := 0; parsed.count <= 0 || index < parsed.count; index++ {
 		wallClock, ok := parsed.next()
 		if !ok && index == 0 {
 			return newRuleError(current.rule, "no date matches")
 		}
+		e.occurrenceCount += 1 + int(wallClock.Sub(previousWallClock).Abs()/gapPerOccurrence)
+		if e.occurrenceCount > maxOccurrenceCount {
+			return ErrTooManyOccurrences
+		}
+		previousWallClock = wallClock
 		start := dateTime{wallClock: wallClock, zone: current.start.zone, isDate: current.start.isDate}
 		if !ok || !parsed.end.IsZero() && !start.resolve().Before(parsed.end) {
 			return nil
-		}
-		if e.occurrenceCount++; e.occurrenceCount > maxOccurrenceCount {
-			return ErrTooManyOccurrences
 		}
 		if err := addStart(start); err != nil {
 			return err

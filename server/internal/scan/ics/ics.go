@@ -4,6 +4,7 @@ package ics
 import (
 	"context"
 	"fmt"
+	"slices"
 	"strings"
 
 	ical "github.com/arran4/golang-ical"
@@ -12,9 +13,10 @@ import (
 )
 
 const (
-	firstLine    = "BEGIN:VCALENDAR"
-	lastLine     = "END:VCALENDAR"
-	maxLineCount = 200_000
+	firstLine         = "BEGIN:VCALENDAR"
+	lastLine          = "END:VCALENDAR"
+	maxLineCount      = 200_000
+	maxParameterCount = 200
 )
 
 // ErrTooManyLines reports a calendar with more than maxLineCount lines.
@@ -72,17 +74,25 @@ func parseEvents(text string, options schedule.Options) ([]event, error) {
 	return events, nil
 }
 
-// parseProperty makes names case-insensitive, as RFC 5545 requires. It skips a line that is not a
-// property, which exporters produce by leaving a line break in a description unescaped.
+// usedProperties are the properties that the reader uses.
+var usedProperties = strings.Fields(
+	"UID SUMMARY DESCRIPTION LOCATION CATEGORIES STATUS DTSTART DTEND DURATION RRULE RDATE EXDATE RECURRENCE-ID TZID TZOFFSETTO")
+
+// parseProperty makes names case-insensitive, as RFC 5545 requires. It skips unused properties and
+// the stray lines that an unescaped line break in a description leaves.
 func parseProperty(line ical.ContentLine) (*ical.BaseProperty, error) {
 	text := strings.TrimSpace(string(line))
-	nameLength := strings.IndexAny(text, ":;")
-	if nameLength <= 0 {
-		return nil, ical.ErrPropertySkipped
-	}
+	nameLength := max(0, strings.IndexAny(text, ":;"))
 	name := strings.ToUpper(text[:nameLength])
-	if name == "BEGIN" || name == "END" {
+	switch {
+	case name == "BEGIN" || name == "END":
 		return ical.ParseProperty(ical.ContentLine(strings.ToUpper(text)))
+	case !slices.Contains(usedProperties, name):
+		return nil, ical.ErrPropertySkipped
+	case strings.Count(text, ";")-strings.Count(text, `\;`) > maxParameterCount:
+		// golang-ical takes quadratic time in the number of parameters.
+		return nil, fmt.Errorf("%s has more than %d parameters", name, maxParameterCount)
+	default:
+		return ical.ParseProperty(ical.ContentLine(name + text[nameLength:]))
 	}
-	return ical.SkipPropertyParser(ical.ContentLine(name + text[nameLength:]))
 }

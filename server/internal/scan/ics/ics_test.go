@@ -41,6 +41,7 @@ func TestRead(t *testing.T) {
 		{"a floating time", formatEvent("DTSTART:20270306T090000", "DURATION:PT1H30M"), []string{"2027-03-06 09:00-10:30"}},
 		{"tab folding and escapes", formatEvent("DTSTART:20270306T140000Z", "SUMMARY:Otters vs\n\t Seals", `LOCATION:Elm\, Rink 2`),
 			[]string{"2027-03-06 09:00 | Otters vs Seals | Elm, Rink 2"}},
+		{"an unescaped line break in a description", formatEvent("DTSTART:20270306", "DESCRIPTION:Bring", "a towel"), []string{"2027-03-06"}},
 		{"lower-case names", "begin:vevent\ndtstart:20270306T090000\nend:vevent\n", []string{"2027-03-06 09:00"}},
 		{"an all-day span", formatEvent("DTSTART;VALUE=DATE:20270322", "DTEND;VALUE=DATE:20270327"), []string{"2027-03-22..2027-03-26"}},
 		{"a date-valued UNTIL and comma-separated EXDATE",

@@ -4,6 +4,7 @@ import (
 	"slices"
 	"strings"
 	"unicode"
+	"unicode/utf8"
 )
 
 const (
@@ -40,6 +41,8 @@ func finalizeItem(item Item, options Options) Item {
 
 // normalizeText returns at most maxLength characters of text as valid UTF-8 on one line.
 func normalizeText(text string, maxLength int) string {
+	// The margin leaves room for the white space that is collapsed.
+	text = text[:min(len(text), 2*utf8.UTFMax*maxLength)]
 	var characters []rune
 	isSeparator := func(character rune) bool { return unicode.IsSpace(character) || unicode.IsControl(character) }
 	for word := range strings.FieldsFuncSeq(text, isSeparator) {

@@ -48,11 +48,17 @@ func (r row) getStartText() string {
 	if date == "" {
 		weekday = ""
 	}
-	return joinNonEmpty("; ", joinNonEmpty(" ", weekday, date), normalizeTimeCell(r.getCell(fieldStart)))
+	return joinDateAndTime(joinNonEmpty(" ", weekday, date), r.getCell(fieldStart))
 }
 
 func (r row) getEndText() string {
-	return joinNonEmpty("; ", normalizeDateCell(r.getCell(fieldEndDate)), normalizeTimeCell(r.getCell(fieldEnd)))
+	return joinDateAndTime(normalizeDateCell(r.getCell(fieldEndDate)), r.getCell(fieldEnd))
+}
+
+// joinDateAndTime truncates both parts, which bounds the parsing cost of a row.
+func joinDateAndTime(date, timeCell string) string {
+	const maxDateLength, maxTimeLength = 150, 60
+	return joinNonEmpty("; ", date[:min(len(date), maxDateLength)], normalizeTimeCell(timeCell[:min(len(timeCell), maxTimeLength)]))
 }
 
 var (
