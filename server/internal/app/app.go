@@ -12,10 +12,12 @@ import (
 	"cubby/server/api"
 	"cubby/server/internal/account"
 	"cubby/server/internal/auth"
+	"cubby/server/internal/calendar"
 	"cubby/server/internal/chat"
 	"cubby/server/internal/clock"
 	"cubby/server/internal/config"
 	"cubby/server/internal/db"
+	"cubby/server/internal/event"
 	"cubby/server/internal/feed"
 	"cubby/server/internal/gateway"
 	"cubby/server/internal/group"
@@ -26,6 +28,7 @@ import (
 	"cubby/server/internal/post"
 	"cubby/server/internal/realtime"
 	"cubby/server/internal/safety"
+	"cubby/server/internal/signup"
 	"cubby/server/internal/upload"
 )
 
@@ -94,6 +97,9 @@ func buildServices(config config.Config, dependencies Dependencies, notifier *no
 	services.Feed = feed.NewService(store, clock)
 	services.Chat = chat.NewService(store, clock, notifier)
 	services.Safety = safety.NewService(store, clock, dependencies.EmailSender, config.SupportEmail)
+	services.Event = event.NewService(store, clock, notifier)
+	services.SignUp = signup.NewService(store, clock, notifier)
+	services.Calendar = calendar.NewService(store)
 	return services
 }
 
@@ -102,6 +108,10 @@ func buildHub(dependencies Dependencies, services httpapi.Services) *realtime.Hu
 	hub.RegisterLoader(services.Notification.LoadCreatedDelivery, api.RealtimeEventTypeNotificationCreated)
 	hub.RegisterLoader(services.Post.LoadChange, api.RealtimeEventTypePostChanged)
 	hub.RegisterLoader(services.Chat.LoadMessageChange, api.RealtimeEventTypeChatMessage)
+	hub.RegisterLoader(services.Event.LoadEventDelivery, api.RealtimeEventTypeEventChanged)
+	hub.RegisterLoader(services.Event.LoadRsvpDelivery, api.RealtimeEventTypeRsvpChanged)
+	hub.RegisterLoader(services.SignUp.LoadDelivery,
+		api.RealtimeEventTypeSignupChanged, api.RealtimeEventTypeSlotClaimed, api.RealtimeEventTypeSlotReleased)
 	return hub
 }
 

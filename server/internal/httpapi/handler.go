@@ -10,9 +10,11 @@ import (
 	"cubby/server/internal/account"
 	"cubby/server/internal/apperror"
 	"cubby/server/internal/auth"
+	"cubby/server/internal/calendar"
 	"cubby/server/internal/chat"
 	"cubby/server/internal/config"
 	"cubby/server/internal/db"
+	"cubby/server/internal/event"
 	"cubby/server/internal/feed"
 	"cubby/server/internal/group"
 	"cubby/server/internal/household"
@@ -20,6 +22,7 @@ import (
 	"cubby/server/internal/post"
 	"cubby/server/internal/realtime"
 	"cubby/server/internal/safety"
+	"cubby/server/internal/signup"
 	"cubby/server/internal/upload"
 )
 
@@ -27,13 +30,16 @@ import (
 type Services struct {
 	Account      *account.Service
 	Auth         *auth.Service
+	Calendar     *calendar.Service
 	Chat         *chat.Service
+	Event        *event.Service
 	Feed         *feed.Service
 	Group        *group.Service
 	Household    *household.Service
 	Notification *notification.Service
 	Post         *post.Service
 	Safety       *safety.Service
+	SignUp       *signup.Service
 	Upload       *upload.Service
 }
 
