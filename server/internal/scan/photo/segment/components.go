@@ -1,0 +1,90 @@
+package segment
+
+import "image"
+
+// ruleLabel is the label of grid line pixels. Background pixels have label 0.
+const ruleLabel = -1
+
+// component is a set of connected ink pixels.
+type component struct {
+	label int32
+	box        image.Rectangle
+	pixelCount int
+	// darkest is the lowest gray level among the pixels.
+	darkest uint8
+}
+
+// layer holds the components of one polarity. Its page always has dark ink on a light background.
+type layer struct {
+	page *image.Gray
+	// labels holds, for each pixel, its index in components plus 1.
+	labels     []int32
+	components []component
+}
+
+// newLayer thresholds page, removes its grid lines and labels the 8-connected components.
+func newLayer(page *image.Gray) *layer {
+	mask := thresholdInk(page)
+	markRules(mask)
+	result := &layer{page: page, labels: make([]int32, len(mask.Pix))}
+	for index, value := range mask.Pix {
+		switch {
+		case value == maskRule:
+			result.labels[index] = ruleLabel
+		case value == maskInk && result.labels[index] == 0:
+			result.fillComponent(mask, index)
+		}
+	}
+	return result
+}
+
+// fillComponent flood-fills the component that contains the pixel at seedIndex.
+func (l *layer) fillComponent(mask *image.Gray, seedIndex int) {
+	width, height := mask.Rect.Dx(), mask.Rect.Dy()
+	label := int32(len(l.components) + 1)
+	filled := component{label: label, darkest: 255}
+	l.labels[seedIndex] = label
+	stack := []image.Point{{seedIndex % width, seedIndex / width}}
+	for len(stack) > 0 {
+		pixel := stack[len(stack)-1]
+		stack = stack[:len(stack)-1]
+		filled.box = filled.box.Union(image.Rect(pixel.X, pixel.Y, pixel.X+1, pixel.Y+1))
+		filled.pixelCount++
+		filled.darkest = min(filled.darkest, l.page.Pix[pixel.Y*width+pixel.X])
+		for y := max(0, pixel.Y-1); y < min(height, pixel.Y+2); y++ {
+			for x := max(0, pixel.X-1); x < min(width, pixel.X+2); x++ {
+				if index := y*width + x; mask.Pix[index] == maskInk && l.labels[index] == 0 {
+					l.labels[index] = label
+					stack = append(stack, image.Pt(x, y))
+				}
+			}
+		}
+	}
+	l.components = append(l.components, filled)
+}
+
+// measureContrast compares c's ink with the pixels just outside its box. It returns the median
+// level of those pixels minus the ink level, and the fraction of them that are near that median.
+func (l *layer) measureContrast(c component) (contrast int, uniformity float64) {
+	ring := c.box.Inset(-2).Intersect(l.page.Rect)
+	var histogram [256]int
+	for x := ring.Min.X; x < ring.Max.X; x++ {
+		histogram[l.page.GrayAt(x, ring.Min.Y).Y]++
+		histogram[l.page.GrayAt(x, ring.Max.Y-1).Y]++
+	}
+	for y := ring.Min.Y; y < ring.Max.Y; y++ {
+		histogram[l.page.GrayAt(ring.Min.X, y).Y]++
+		histogram[l.page.GrayAt(ring.Max.X-1, y).Y]++
+	}
+	sampleCount := 2 * (ring.Dx() + ring.Dy())
+	median := 0
+	for count := histogram[0]; 2*count < sampleCount; count += histogram[median] {
+		median++
+	}
+	contrast = median - int(c.darkest)
+	nearCount := 0
+	for level := max(0, median-contrast/5); level <= min(255, median+contrast/5); level++ {
+		nearCount += histogram[level]
+	}
+	return contrast, float64(nearCount) / float64(sampleCount)
+}

@@ -1,0 +1,51 @@
+// Package segment finds the runs of text on a level page, dark on light and light on dark, and
+// renders each as black on white without grid lines or shadows.
+package segment
+
+import (
+	"cmp"
+	"image"
+	"slices"
+)
+
+// maxSegmentCount bounds the OCR time of a page whose texture resembles text.
+const maxSegmentCount = 1200
+
+// Segment is a run of text on one line, without a wide gap.
+type Segment struct {
+	// Box bounds the letters, and CropBox the area that Image shows, in page coordinates.
+	Box, CropBox image.Rectangle
+	// TextHeight is the approximate height of a capital letter in pixels.
+	TextHeight int
+	Image      *image.Gray
+}
+
+// Find returns the segments of page, those with the most glyphs first. page must start at the origin.
+func Find(page *image.Gray) []Segment {
+	chains := append(newLayer(page).findChains(), newLayer(invertImage(page)).findChains()...)
+	chains = slices.DeleteFunc(chains, func(c *chain) bool { return !c.resemblesText() })
+	slices.SortStableFunc(chains, func(a, b *chain) int { return cmp.Compare(len(b.glyphs), len(a.glyphs)) })
+	chains = chains[:min(len(chains), 4*maxSegmentCount)]
+	var segments []Segment
+	for _, candidate := range chains {
+		if len(segments) == maxSegmentCount {
+			break
+		}
+		if slices.ContainsFunc(chains, candidate.isPartOf) {
+			continue
+		}
+		cropBox := candidate.getCropBox()
+		segments = append(segments, Segment{candidate.box, cropBox, candidate.measureTextHeight(), candidate.layer.renderCrop(cropBox)})
+	}
+	return segments
+}
+
+// resemblesText requires a cleaner background of a short chain, which texture forms by chance.
+func (c *chain) resemblesText() bool {
+	darkest := slices.MinFunc(c.glyphs, func(a, b component) int { return cmp.Compare(a.darkest, b.darkest) }).darkest
+	contrast, uniformity := c.layer.measureContrast(component{box: c.box, darkest: darkest})
+	if len(c.glyphs) <= 2 {
+		return contrast >= 3*minGlyphContrast/2 && uniformity >= 0.85 && c.box.Dy() > minGlyphHeight+1
+	}
+	return contrast >= minGlyphContrast && uniformity >= 0.6
+}
