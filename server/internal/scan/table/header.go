@@ -123,3 +123,8 @@ func (h *header) addColumn(index int, cell string) {
 func (h *header) has(name field) bool {
 	return len(h.columnsByField[name]) > 0
 }
+
+// IsHeader reports whether ReadRows takes cells for a header row.
+func IsHeader(cells []string) bool {
+	return parseHeader(cells) != nil
+}

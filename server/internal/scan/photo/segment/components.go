@@ -7,7 +7,7 @@ const ruleLabel = -1
 
 // component is a set of connected ink pixels.
 type component struct {
-	label int32
+	label      int32
 	box        image.Rectangle
 	pixelCount int
 	// darkest is the lowest gray level among the pixels.

@@ -1,0 +1,49 @@
+package layout
+
+import (
+	"cmp"
+	"regexp"
+	"slices"
+
+	"cubby/server/internal/scan/photo/ocr"
+)
+
+// genericHeadlinePattern matches large text that does not name the event.
+var genericHeadlinePattern = regexp.MustCompile(`(?i)^\W*(you.?(re| are) invited|save the dates?|join us|please join us|free|reminder)\W*$`)
+
+// findHeadline returns the lines that are set much larger than the body text, or "".
+func findHeadline(phrases []phrase) string {
+	const minConfidence = 50
+	candidates := filterPhrases(phrases, func(p phrase) bool {
+		isLegible := slices.ContainsFunc(p.words, func(word ocr.Word) bool {
+			return word.Confidence >= minConfidence && letterRunPattern.MatchString(word.Text)
+		})
+		return p.hasWords() && !p.hasDate() && !p.hasTime() && isLegible && !genericHeadlinePattern.MatchString(p.text)
+	})
+	if len(candidates) == 0 {
+		return ""
+	}
+	largest := slices.MaxFunc(candidates, func(a, b phrase) int { return cmp.Compare(a.textHeight, b.textHeight) })
+	if 100*largest.textHeight < 145*computeTextHeight(phrases) {
+		return ""
+	}
+	lines := filterPhrases(candidates, func(p phrase) bool {
+		return 100*p.textHeight >= 70*largest.textHeight && measureGapY(p.box, largest.box) < 2*largest.textHeight
+	})
+	return joinPhrases(slices.Concat(groupRows(lines)...), " ")
+}
+
+var statusBarClockPattern = regexp.MustCompile(`^\d\d?:\d\d( [^aApP]{1,2})?$`)
+
+// removeTimestamps drops a screenshot's clock, and the small times beside the messages of a chat.
+func removeTimestamps(phrases []phrase) []phrase {
+	const minSentenceWordCount = 4
+	sentences := filterPhrases(phrases, func(p phrase) bool { return len(p.words) >= minSentenceWordCount && p.hasWords() })
+	// In a chat, the events' own times are inside the sentences.
+	isChat := slices.ContainsFunc(sentences, phrase.hasTime) && 4*len(sentences) >= len(phrases)
+	bounds, bodyHeight := computeBounds(phrases), computeTextHeight(sentences)
+	return slices.DeleteFunc(phrases, func(p phrase) bool {
+		isClock := p.box.Min.Y-bounds.Min.Y < p.textHeight && statusBarClockPattern.MatchString(p.text)
+		return isClock || isChat && p.hasTime() && !p.hasWords() && 100*p.textHeight < 82*bodyHeight
+	})
+}
