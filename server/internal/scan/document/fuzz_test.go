@@ -76,7 +76,7 @@ func replaceSheetXML(t *testing.T, workbook []byte, sheetXML string) []byte {
 			require.NoError(t, archive.Copy(entry))
 		}
 	}
-	sheet, err := archive.CreateHeader(&zip.FileHeader{Name: sheetPath, Method: zip.Store})
+	sheet, err := archive.Create(sheetPath)
 	require.NoError(t, err)
 	_, err = io.WriteString(sheet, sheetXML)
 	require.NoError(t, errors.Join(err, archive.Close()))

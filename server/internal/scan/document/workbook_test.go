@@ -1,9 +1,8 @@
 package document_test
 
 import (
-	"archive/zip"
-	"bytes"
 	"strconv"
+	"strings"
 	"testing"
 	"time"
 
@@ -101,17 +100,15 @@ func TestReadWorkbookRejectsTruncatedFile(t *testing.T) {
 	require.ErrorIs(t, err, schedule.ErrMalformed)
 }
 
-func TestReadWorkbookRejectsUnzippedSizePastLimit(t *testing.T) {
+func TestReadWorkbookRejectsContentPastLimit(t *testing.T) {
 	t.Parallel()
-	var content bytes.Buffer
-	archive := zip.NewWriter(&content)
-	entry, err := archive.Create("xl/worksheets/sheet1.xml")
-	require.NoError(t, err)
-	_, err = entry.Write(make([]byte, 9*schedule.Megabyte))
-	require.NoError(t, err)
-	require.NoError(t, archive.Close())
+	workbook := encodeWorkbook(t, createWorkbook(t))
+	for sheetXML, expected := range map[string]error{
+		strings.Repeat(" ", 8*schedule.Megabyte): table.ErrWorkbookTooLarge,
+		strings.Repeat("<c/>", 400_000):          table.ErrTooManyTags,
+	} {
+		_, err := readContent(t, replaceSheetXML(t, workbook, sheetXML))
 
-	_, err = readContent(t, content.Bytes())
-
-	require.ErrorIs(t, err, table.ErrWorkbookTooLarge)
+		require.ErrorIs(t, err, expected)
+	}
 }

@@ -3,8 +3,10 @@ package table
 import (
 	"archive/zip"
 	"bytes"
+	"cmp"
 	"errors"
 	"fmt"
+	"io"
 	"strings"
 
 	"github.com/xuri/excelize/v2"
@@ -12,7 +14,14 @@ import (
 	"cubby/server/internal/scan/schedule"
 )
 
-const maxUnzippedBytes = 8 * schedule.Megabyte
+const (
+	maxUnzippedBytes = 8 * schedule.Megabyte
+	// maxTagCount exists because excelize allocates up to 400 bytes for a tag of 5 bytes.
+	maxTagCount = 400_000
+)
+
+// ErrTooManyTags reports an xlsx file with more than maxTagCount XML tags.
+var ErrTooManyTags = &schedule.LimitError{Name: "workbook complexity", Maximum: maxTagCount, Unit: "XML tags"}
 
 // ErrWorkbookTooLarge reports an xlsx file that expands to more than maxUnzippedBytes.
 var ErrWorkbookTooLarge = &schedule.LimitError{Name: "unzipped workbook size", Maximum: maxUnzippedBytes / schedule.Megabyte, Unit: "MB"}
@@ -31,9 +40,6 @@ type namedSheet struct {
 
 // ParseWorkbook reads the cells of an xlsx file.
 func ParseWorkbook(content []byte) (*Workbook, error) {
-	if err := checkUnzippedSize(content); err != nil {
-		return nil, err
-	}
 	workbook := &Workbook{}
 	err := workbook.load(content)
 	if _, isLimitError := errors.AsType[*schedule.LimitError](err); err != nil && !isLimitError {
@@ -76,22 +82,43 @@ func (w *Workbook) FormatText() string {
 	return text.String()
 }
 
-// checkUnzippedSize gives a typed error for the limit, which excelize does not.
-func checkUnzippedSize(content []byte) error {
+// checkArchive applies the limits that keep excelize's memory use bounded.
+func checkArchive(content []byte) error {
 	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
 	if err != nil {
-		return fmt.Errorf("%w: open workbook: %w", schedule.ErrMalformed, err)
+		return err
 	}
 	var totalBytes uint64
+	tagCount := 0
 	for _, entry := range archive.File {
 		if totalBytes += min(entry.UncompressedSize64, maxUnzippedBytes+1); totalBytes > maxUnzippedBytes {
 			return ErrWorkbookTooLarge
+		}
+		entryTagCount, err := countTags(entry)
+		if err != nil {
+			return err
+		}
+		if tagCount += entryTagCount; tagCount > maxTagCount {
+			return ErrTooManyTags
 		}
 	}
 	return nil
 }
 
+// countTags reads at most the declared size of entry, which archive/zip enforces.
+func countTags(entry *zip.File) (int, error) {
+	reader, err := entry.Open()
+	if err != nil {
+		return 0, err
+	}
+	content, err := io.ReadAll(reader)
+	return bytes.Count(content, []byte("<")), errors.Join(err, reader.Close())
+}
+
 func (w *Workbook) load(content []byte) (err error) {
+	if err := checkArchive(content); err != nil {
+		return err
+	}
 	file, err := excelize.OpenReader(bytes.NewReader(content),
 		excelize.Options{UnzipSizeLimit: maxUnzippedBytes, UnzipXMLSizeLimit: maxUnzippedBytes})
 	if err != nil {
@@ -121,14 +148,14 @@ func (w *Workbook) load(content []byte) (err error) {
 func (w *Workbook) loadSheet(file *excelize.File, name string, uses1904Epoch bool) error {
 	displayedRows, displayedErr := file.Rows(name)
 	storedRows, storedErr := file.Rows(name)
-	if err := errors.Join(displayedErr, storedErr); err != nil {
+	if err := cmp.Or(displayedErr, storedErr); err != nil {
 		return err
 	}
 	loaded := namedSheet{name: name}
 	for number := 1; displayedRows.Next() && storedRows.Next(); number++ {
 		cells, displayedErr := displayedRows.Columns()
 		storedCells, storedErr := storedRows.Columns(excelize.Options{RawCellValue: true})
-		if err := errors.Join(displayedErr, storedErr, w.countCells(cells)); err != nil {
+		if err := cmp.Or(displayedErr, storedErr, w.countCells(cells)); err != nil {
 			return err
 		}
 		replaceDateCells(cells, storedCells, uses1904Epoch)
