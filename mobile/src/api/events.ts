@@ -21,7 +21,7 @@ function createEventQuery(eventId: string) {
   })
 }
 
-/** Starts from the event's row in a cached list, so that the event opens at once and offline. */
+/** Starts from the event's row in a cached list, so that it opens at once and offline. An empty id is idle. */
 export function useEvent(eventId: string) {
   const queryClient = useQueryClient()
 
@@ -29,6 +29,7 @@ export function useEvent(eventId: string) {
     ...createEventQuery(eventId),
     initialData: () => findCachedEvent(queryClient, eventId),
     initialDataUpdatedAt: 0,
+    enabled: eventId !== '',
   })
 }
 

@@ -15,12 +15,13 @@ export function useSeries(seriesId: string) {
 }
 
 /** Returns what saving `body` would do. While `body` is undefined or its preview loads, the last preview remains. */
-export function useSeriesPreview(seriesId: string, body: Schemas['SeriesPatch'] | undefined) {
+export function useSeriesPreview(seriesId: string | undefined, body: Schemas['SeriesPatch'] | undefined) {
   return useQuery({
     queryKey: queryKeys.seriesPreview(seriesId, body),
-    queryFn: body
-      ? () => unwrapResponse(api.POST('/series/{seriesId}/preview', { params: { path: { seriesId } }, body }))
-      : skipToken,
+    queryFn:
+      seriesId && body
+        ? () => unwrapResponse(api.POST('/series/{seriesId}/preview', { params: { path: { seriesId } }, body }))
+        : skipToken,
     placeholderData: keepPreviousData,
     gcTime: 0,
   })

@@ -1,4 +1,10 @@
-import type { TFunction } from 'i18next'
+import { CalendarLinksScreen } from '@/screens/calendarLinks/CalendarLinksScreen'
+import { EventDetailScreen } from '@/screens/events/EventDetailScreen'
+import { EventFormScreen } from '@/screens/events/EventFormScreen'
+
+import { formScreenOptions } from '../formScreenOptions'
+import { Stack } from '../Stack'
+import type { RoutesTranslate } from '../types'
 
 export type EventParamList = {
   EventDetail: { eventId: string }
@@ -7,6 +13,29 @@ export type EventParamList = {
   CalendarLinks: undefined
 }
 
-export function renderEventRoutes(_t: TFunction) {
-  return null
+export function renderEventRoutes(t: RoutesTranslate) {
+  return (
+    <>
+      <Stack.Screen
+        name="EventDetail"
+        component={EventDetailScreen}
+        getId={({ params }) => params.eventId}
+        options={{ title: t('events:detail.title') }}
+      />
+      <Stack.Screen
+        name="CalendarLinks"
+        component={CalendarLinksScreen}
+        options={{ title: t('calendarLinks:title') }}
+      />
+      <Stack.Group screenOptions={formScreenOptions}>
+        <Stack.Screen
+          name="EventForm"
+          component={EventFormScreen}
+          options={({ route }) => ({
+            title: t(route.params.eventId ? 'events:form.editTitle.other' : 'events:form.createTitle'),
+          })}
+        />
+      </Stack.Group>
+    </>
+  )
 }

@@ -1,4 +1,9 @@
-import type { TFunction } from 'i18next'
+import { SignUpDetailScreen } from '@/screens/signUps/SignUpDetailScreen'
+import { SignUpFormScreen } from '@/screens/signUps/SignUpFormScreen'
+
+import { formScreenOptions } from '../formScreenOptions'
+import { Stack } from '../Stack'
+import type { RoutesTranslate } from '../types'
 
 export type SignUpParamList = {
   SignUpDetail: { signUpId: string }
@@ -6,6 +11,24 @@ export type SignUpParamList = {
   SignUpForm: { groupId: string; signUpId?: string; eventId?: string; date?: string }
 }
 
-export function renderSignUpRoutes(_t: TFunction) {
-  return null
+export function renderSignUpRoutes(t: RoutesTranslate) {
+  return (
+    <>
+      <Stack.Screen
+        name="SignUpDetail"
+        component={SignUpDetailScreen}
+        getId={({ params }) => params.signUpId}
+        options={{ title: t('signUps:detail.title') }}
+      />
+      <Stack.Group screenOptions={formScreenOptions}>
+        <Stack.Screen
+          name="SignUpForm"
+          component={SignUpFormScreen}
+          options={({ route }) => ({
+            title: t(route.params.signUpId ? 'signUps:form.editTitle' : 'signUps:form.createTitle'),
+          })}
+        />
+      </Stack.Group>
+    </>
+  )
 }

@@ -1,0 +1,103 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Calendar, type CalendarProps } from 'react-native-calendars'
+
+import { Card } from '@/components/Card'
+import { Icon } from '@/components/Icon'
+import { IconButton } from '@/components/IconButton'
+import { Text } from '@/components/Text'
+import { Touchable } from '@/components/Touchable'
+import { compactMaxFontScale, minTargetSize, spacing } from '@/constants/layout'
+import { formatMonthYear, formatWeekday } from '@/i18n/format'
+import { getFirstWeekday, listWeekdays } from '@/schedule/weekdays'
+
+import { getMonthStart } from './agenda'
+import { AgendaContext, CalendarDay } from './CalendarDay'
+import type { Agenda } from './useAgenda'
+
+const calendarTheme: CalendarProps['theme'] = { calendarBackground: 'transparent', weekVerticalMargin: 0 }
+
+/** The month's grid. Its title collapses the grid, which leaves the agenda the whole screen. */
+export function MonthCalendar({ agenda }: { agenda: Agenda }) {
+  const { t } = useTranslation('schedule')
+  const [isExpanded, setIsExpanded] = useState(true)
+  const isCurrentMonth = agenda.month === getMonthStart(agenda.today)
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.title}>
+          <Text variant="heading" maxFontSizeMultiplier={compactMaxFontScale} style={styles.titleText}>
+            {formatMonthYear(agenda.month)}
+          </Text>
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
+        </Touchable>
+        {!isCurrentMonth && (
+          <IconButton
+            icon="corner-up-left"
+            label={t('goToToday')}
+            color="primary"
+            onPress={() => agenda.showMonth(agenda.today)}
+          />
+        )}
+        <IconButton
+          icon="chevron-left"
+          label={t('previousMonth')}
+          color="primary"
+          onPress={() => agenda.moveMonth(-1)}
+        />
+        <IconButton icon="chevron-right" label={t('nextMonth')} color="primary" onPress={() => agenda.moveMonth(1)} />
+      </View>
+      {isExpanded && (
+        <AgendaContext value={agenda}>
+          <View role="radiogroup" aria-label={formatMonthYear(agenda.month)} style={styles.grid}>
+            <Calendar
+              initialDate={agenda.month}
+              firstDay={getFirstWeekday()}
+              theme={calendarTheme}
+              customHeader={WeekdayRow}
+              dayComponent={CalendarDay}
+              hideExtraDays
+            />
+          </View>
+        </AgendaContext>
+      )}
+    </Card>
+  )
+}
+
+function WeekdayRow() {
+  return (
+    <View aria-hidden style={styles.weekdays}>
+      {listWeekdays().map((weekday) => (
+        <Text
+          key={weekday}
+          variant="label"
+          maxFontSizeMultiplier={compactMaxFontScale}
+          isCentered
+          style={styles.weekday}
+        >
+          {formatWeekday(weekday, 'narrow')}
+        </Text>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: minTargetSize,
+    paddingLeft: spacing.md,
+  },
+  titleText: { flexShrink: 1 },
+  grid: { paddingBottom: spacing.xs },
+  weekdays: { flexDirection: 'row', paddingVertical: spacing.xs },
+  weekday: { flex: 1 },
+})

@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native'
+import { useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import { fetchSignUp, fetchSignUpSeries, useUpdateSignUp, useUpdateSignUpSeries } from '@/api/signUps'
+import type { Schemas } from '@/api/types'
+import { Card } from '@/components/Card'
+import { EditScopeControl } from '@/components/EditScopeControl'
+import { DateField } from '@/components/form/DateField'
+import { FormScreen } from '@/components/form/FormScreen'
+import { RepeatRuleFields } from '@/components/form/RepeatFields'
+import { TextField } from '@/components/form/TextField'
+import { Notice } from '@/components/Notice'
+import { OccurrenceList, OccurrenceRow } from '@/components/OccurrenceList'
+import { SectionLabel } from '@/components/SectionLabel'
+import { useScopedEdit } from '@/hooks/useScopedEdit'
+import { formatShortDate } from '@/i18n/format'
+import { showSnackbar } from '@/stores/snackbarStore'
+
+import {
+  buildSignUpChanges,
+  createSignUpSchema,
+  createSignUpValues,
+  getSignUpErrorField,
+  rebaseSignUpValues,
+  type SignUpFormValues,
+  type SignUpSource,
+} from './signUpValues'
+import { SlotFields } from './SlotFields'
+
+export function EditSignUpForm({ signUp, series }: SignUpSource) {
+  const { t } = useTranslation(['signUps', 'events', 'common'])
+  const navigation = useNavigation()
+  const updateSignUp = useUpdateSignUp(signUp.id)
+  const updateSeries = useUpdateSignUpSeries()
+  const { form, source, base, scope, hasConflict, changeScope, awaitSave } = useScopedEdit<
+    SignUpSource,
+    SignUpFormValues
+  >({
+    initialSource: { signUp, series },
+    fetchSource: () => fetchSource(signUp),
+    createValues: createSignUpValues,
+    createSchema: createSignUpSchema,
+    rebaseValues: rebaseSignUpValues,
+  })
+  const editedSeries = scope === 'allUpcoming' ? source.series : undefined
+  const changes = buildSignUpChanges(base, useWatch({ control: form.control }) as SignUpFormValues, scope)
+  const hasChanges = Object.keys(changes).length > 0
+
+  async function saveSignUp(values: SignUpFormValues) {
+    const validChanges = buildSignUpChanges(base, values, scope)
+    await awaitSave(
+      editedSeries
+        ? updateSeries.mutateAsync({
+            seriesId: editedSeries.id,
+            body: { ...validChanges, version: editedSeries.version },
+          })
+        : updateSignUp.mutateAsync({ ...validChanges, version: source.signUp.version })
+    )
+    navigation.goBack()
+    showSnackbar({ message: t('events:form.saved') })
+  }
+
+  function getSubmitLabel(): string {
+    if (!series) return t('common:save')
+    return editedSeries ? t('form.saveUpcoming') : t('events:form.saveThisDate')
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      onSubmit={saveSignUp}
+      getErrorField={getSignUpErrorField}
+      submitLabel={getSubmitLabel()}
+      footerNote={
+        series && !editedSeries
+          ? t('events:form.onlyThisDate', { date: formatShortDate(base.startDate) })
+          : t('form.capacityNote')
+      }
+      isSubmitDisabled={!hasChanges}
+      hasUnsavedChanges={hasChanges}
+    >
+      {series && <EditScopeControl value={scope} onChange={changeScope} />}
+      {hasConflict && <Notice kind="warning" message={t('events:form.conflict')} />}
+      <Card>
+        <TextField control={form.control} name="title" label={t('form.title')} enterKeyHint="done" />
+        {!base.isLinked &&
+          (editedSeries ? (
+            <RepeatRuleFields />
+          ) : (
+            <DateField control={form.control} name="startDate" label={t('form.date')} />
+          ))}
+      </Card>
+      <SlotFields />
+      {editedSeries && !changes.repeat && <SeriesDates series={editedSeries} />}
+    </FormScreen>
+  )
+}
+
+function SeriesDates({ series: { upcomingDates, detachedDates } }: { series: Schemas['SignUpSeries'] }) {
+  const { t } = useTranslation('events')
+
+  return (
+    <>
+      <SectionLabel>{t('preview.changing', { count: upcomingDates.length })}</SectionLabel>
+      <OccurrenceList
+        items={[...upcomingDates, ...detachedDates].sort()}
+        renderRow={(date) => <OccurrenceRow key={date} date={date} isDetached={detachedDates.includes(date)} />}
+      />
+    </>
+  )
+}
+
+async function fetchSource({ id, seriesId }: Schemas['SignUp']): Promise<SignUpSource> {
+  const [signUp, series] = await Promise.all([fetchSignUp(id), seriesId ? fetchSignUpSeries(seriesId) : undefined])
+  return { signUp, series }
+}
