@@ -27,6 +27,7 @@ import (
 	"cubby/server/internal/optional"
 	"cubby/server/internal/post"
 	"cubby/server/internal/realtime"
+	"cubby/server/internal/reminder"
 	"cubby/server/internal/safety"
 	"cubby/server/internal/signup"
 	"cubby/server/internal/upload"
@@ -100,6 +101,7 @@ func buildServices(config config.Config, dependencies Dependencies, notifier *no
 	services.Event = event.NewService(store, clock, notifier)
 	services.SignUp = signup.NewService(store, clock, notifier)
 	services.Calendar = calendar.NewService(store)
+	services.Reminder = reminder.NewService(store, clock, notifier)
 	return services
 }
 

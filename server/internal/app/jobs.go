@@ -8,12 +8,15 @@ import (
 	"cubby/server/internal/auth"
 	"cubby/server/internal/httpapi"
 	"cubby/server/internal/notification"
+	"cubby/server/internal/reminder"
 	"cubby/server/internal/upload"
 )
 
 const (
 	defaultWorkerCount = 8
 	pushWorkerCount    = 8
+
+	reminderInterval = 5 * time.Second
 
 	// jobRescueDelay is the time after which a crashed instance's job runs again. It must exceed every job's timeout.
 	jobRescueDelay        = 3 * time.Minute
@@ -27,6 +30,8 @@ func buildJobConfig(dependencies Dependencies, services httpapi.Services) *river
 	river.AddWorker(workers, river.WorkFunc(services.Auth.DeleteExpired))
 	river.AddWorker(workers, river.WorkFunc(services.Upload.DeleteExpiredUploads))
 	river.AddWorker(workers, river.WorkFunc(services.Safety.SendReportEmail))
+	river.AddWorker(workers, river.WorkFunc(services.Reminder.CreateDueReminders))
+	river.AddWorker(workers, river.WorkFunc(services.Notification.DeleteExpired))
 	river.AddWorker(workers, notification.NewPushWorker(dependencies.Store, dependencies.Clock, dependencies.PushSender, dependencies.Logger))
 
 	return &river.Config{
@@ -34,9 +39,12 @@ func buildJobConfig(dependencies Dependencies, services httpapi.Services) *river
 		Queues: map[string]river.QueueConfig{
 			river.QueueDefault:     {MaxWorkers: defaultWorkerCount},
 			notification.PushQueue: {MaxWorkers: pushWorkerCount},
+			reminder.Queue:         {MaxWorkers: 1},
 		},
 		PeriodicJobs: []*river.PeriodicJob{
 			newPeriodicJob(time.Hour, auth.DeleteExpiredArgs{}),
+			newPeriodicJob(time.Hour, notification.DeleteExpiredArgs{}),
+			newPeriodicJob(reminderInterval, reminder.CreateDueArgs{}),
 			newPeriodicJob(time.Hour, upload.CleanupArgs{}),
 		},
 		Logger:                      dependencies.Logger,

@@ -21,6 +21,7 @@ import (
 	"cubby/server/internal/notification"
 	"cubby/server/internal/post"
 	"cubby/server/internal/realtime"
+	"cubby/server/internal/reminder"
 	"cubby/server/internal/safety"
 	"cubby/server/internal/signup"
 	"cubby/server/internal/upload"
@@ -37,6 +38,7 @@ type Services struct {
 	Group        *group.Service
 	Household    *household.Service
 	Notification *notification.Service
+	Reminder     *reminder.Service
 	Post         *post.Service
 	Safety       *safety.Service
 	SignUp       *signup.Service

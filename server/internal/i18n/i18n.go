@@ -57,9 +57,14 @@ func GetTranslator(languageCode string) *Translator {
 
 // Translate returns the message messageID with values inserted as plain text. It panics on an unknown messageID.
 func (t *Translator) Translate(messageID string, values Values) string {
-	return t.localizer.MustLocalize(&goi18n.LocalizeConfig{
+	text, err := t.localizer.Localize(&goi18n.LocalizeConfig{
 		MessageID: messageID, TemplateData: values, PluralCount: values["Count"],
 	})
+	// Given a Count, a message that has no plural forms yields its text together with an error.
+	if err != nil && text == "" {
+		panic(err)
+	}
+	return text
 }
 
 // FormatDate formats the date of instant in its own location, as in "Sat, Mar 6".
