@@ -14,6 +14,7 @@ import (
 	"gocloud.dev/blob"
 	_ "gocloud.dev/blob/fileblob"
 	_ "gocloud.dev/blob/memblob"
+	"golang.org/x/crypto/bcrypt"
 
 	"cubby/server/internal/app"
 	"cubby/server/internal/config"
@@ -54,6 +55,7 @@ func runServer(options options) error {
 		PushSender:  &fakes.pushes,
 		SMSSender:   &fakes.sms,
 		EmailSender: &fakes.emails,
+		BcryptCost:  bcrypt.MinCost,
 	})
 	if err != nil {
 		return err
@@ -65,7 +67,7 @@ func runServer(options options) error {
 func serveApp(ctx context.Context, config config.Config, application *app.App) error {
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", config.ListenAddress)
 	if err != nil {
-		return fmt.Errorf("listen on %s (set PORT to use another port): %w", config.ListenAddress, err)
+		return fmt.Errorf("listen on %s (set LISTEN_ADDRESS to use another port): %w", config.ListenAddress, err)
 	}
 	fmt.Printf("Cubby dev server: %s. Push, SMS and email are fakes that print here.\n", config.PublicURL)
 	return application.Serve(ctx, listener)

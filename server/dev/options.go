@@ -3,6 +3,7 @@ package main
 import (
 	"cmp"
 	"flag"
+	"fmt"
 	"maps"
 	"net"
 	"os"
@@ -13,8 +14,7 @@ import (
 )
 
 type options struct {
-	host              string
-	port              string
+	listenAddress     string
 	databaseURL       string
 	appURL            string
 	shouldReset       bool
@@ -24,8 +24,8 @@ type options struct {
 
 func parseOptions() options {
 	var result options
-	flag.StringVar(&result.host, "host", "", "interface to listen on; empty means all, so that a phone can connect")
-	flag.StringVar(&result.port, "port", cmp.Or(os.Getenv("PORT"), "8080"), "port to listen on, or $PORT")
+	flag.StringVar(&result.listenAddress, "listen-address", cmp.Or(os.Getenv("LISTEN_ADDRESS"), ":8080"),
+		"address to listen on, or $LISTEN_ADDRESS; without a host, a phone on the same network can connect")
 	flag.StringVar(&result.databaseURL, "database-url", cmp.Or(os.Getenv("DATABASE_URL"), "postgres:///cubby_dev"),
 		"database to use and to create if absent, or $DATABASE_URL")
 	flag.StringVar(&result.appURL, "app-url", cmp.Or(os.Getenv("APP_URL"), "http://localhost:8081"),
@@ -39,8 +39,12 @@ func parseOptions() options {
 
 // buildConfig layers the flags over the environment, and the environment over the dev defaults.
 func buildConfig(options options) (config.Config, error) {
+	_, port, err := net.SplitHostPort(options.listenAddress)
+	if err != nil {
+		return config.Config{}, fmt.Errorf("parse LISTEN_ADDRESS: %w", err)
+	}
 	environment := map[string]string{
-		"PUBLIC_URL":         "http://localhost:" + options.port,
+		"PUBLIC_URL":         "http://localhost:" + port,
 		"JWT_SECRET":         "development-secret-never-used-in-production",
 		"LOG_LEVEL":          "warn",
 		"SUPPORT_EMAIL":      "support@cubby.example",
@@ -49,7 +53,7 @@ func buildConfig(options options) (config.Config, error) {
 	}
 	maps.Copy(environment, env.ToMap(os.Environ()))
 	environment["DATABASE_URL"] = options.databaseURL
-	environment["LISTEN_ADDRESS"] = net.JoinHostPort(options.host, options.port)
+	environment["LISTEN_ADDRESS"] = options.listenAddress
 
 	result, err := config.Parse(environment)
 	result.InviteBaseURL = options.appURL

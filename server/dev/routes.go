@@ -4,9 +4,11 @@ import (
 	"encoding/json"
 	"log/slog"
 	"net/http"
+	"slices"
 	"time"
 
 	"cubby/server/dev/fake"
+	"cubby/server/internal/gateway"
 )
 
 // fakes are the dependencies that the /dev routes inspect and control.
@@ -30,9 +32,9 @@ func (f *fakes) addRoutes(next http.Handler) http.Handler {
 	mux := http.NewServeMux()
 	mux.Handle("/", next)
 	mux.HandleFunc("POST /dev/clock", f.setClock)
-	mux.HandleFunc("GET /dev/pushes", listCalls(&f.pushes.Recorder))
-	mux.HandleFunc("GET /dev/sms", listCalls(&f.sms.Recorder))
-	mux.HandleFunc("GET /dev/emails", listCalls(&f.emails.Recorder))
+	mux.HandleFunc("GET /dev/pushes", listCalls(&f.pushes.Recorder, "pushToken", func(call fake.PushCall) string { return call.PushToken }))
+	mux.HandleFunc("GET /dev/sms", listCalls(&f.sms.Recorder, "to", func(call fake.SMSCall) string { return call.To }))
+	mux.HandleFunc("GET /dev/emails", listCalls(&f.emails.Recorder, "to", func(call gateway.Email) string { return call.To }))
 	return mux
 }
 
@@ -56,10 +58,14 @@ func (f *fakes) setClock(w http.ResponseWriter, r *http.Request) {
 	writeJSON(w, map[string]time.Time{"now": f.clock.Now()})
 }
 
-// listCalls responds with {"items": [...]}, oldest first.
-func listCalls[Call any](recorder *fake.Recorder[Call]) http.HandlerFunc {
-	return func(w http.ResponseWriter, _ *http.Request) {
-		writeJSON(w, map[string][]Call{"items": recorder.ListCalls()})
+// listCalls responds with {"items": [...]}, oldest first. The optional query parameter filterName selects one recipient.
+func listCalls[Call any](recorder *fake.Recorder[Call], filterName string, getRecipient func(Call) string) http.HandlerFunc {
+	return func(w http.ResponseWriter, r *http.Request) {
+		calls := recorder.ListCalls()
+		if recipient := r.URL.Query().Get(filterName); recipient != "" {
+			calls = slices.DeleteFunc(calls, func(call Call) bool { return getRecipient(call) != recipient })
+		}
+		writeJSON(w, map[string][]Call{"items": calls})
 	}
 }
 

@@ -71,8 +71,8 @@ func (s *PushSender) Send(ctx context.Context, pushToken string, push gateway.Pu
 
 // SMSCall is a recorded text message.
 type SMSCall struct {
-	Phone string `json:"phone"`
-	Text  string `json:"text"`
+	To   string `json:"to"`
+	Text string `json:"text"`
 }
 
 // SMSSender is a gateway.SMSSender that records its calls.
@@ -80,7 +80,7 @@ type SMSSender struct{ Recorder[SMSCall] }
 
 // Send implements gateway.SMSSender.
 func (s *SMSSender) Send(ctx context.Context, phone, text string) error {
-	return s.record(ctx, SMSCall{Phone: phone, Text: text})
+	return s.record(ctx, SMSCall{To: phone, Text: text})
 }
 
 // EmailSender is a gateway.EmailSender that records its calls.
