@@ -152,3 +152,18 @@ func (u *User) ListNotificationKinds(t testing.TB) []api.NotificationKind {
 	t.Helper()
 	return QueryColumn[api.NotificationKind](t, u.Server, "SELECT kind FROM notifications WHERE user_id = $1 ORDER BY created_at, ctid", u.ID)
 }
+
+// InsertMembers inserts count active members, each with a household, without requests or sessions.
+func (g *Group) InsertMembers(t testing.TB, count int) {
+	t.Helper()
+	g.Server.Exec(t, `
+		WITH ids AS MATERIALIZED (SELECT gen_random_uuid() AS id, number FROM generate_series(1, $2::integer) number),
+		new_users AS (
+			INSERT INTO users (id, display_name, email, created_at)
+			SELECT id, 'Adult ' || number % 50, id || '@example.com', $3 FROM ids),
+		new_households AS (
+			INSERT INTO households (id, group_id, name, is_complete, created_at)
+			SELECT id, $1, 'Household ' || number % 50, true, $3 FROM ids)
+		INSERT INTO memberships (group_id, user_id, household_id, role, status, joined_at)
+		SELECT $1, id, id, 'member', 'active', $3 FROM ids`, g.ID, count, g.Server.Clock.Now())
+}
