@@ -71,7 +71,12 @@ func (a *App) workJobs(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("create job client: %w", err)
 	}
-	if err := client.Start(ctx); err != nil {
+	err = client.Start(ctx)
+	if errors.Is(err, context.Canceled) {
+		// The shutdown began during startup.
+		return nil
+	}
+	if err != nil {
 		return fmt.Errorf("start job client: %w", err)
 	}
 	<-client.Stopped()
