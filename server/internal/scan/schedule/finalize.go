@@ -8,7 +8,7 @@ import (
 )
 
 const (
-	maxTitleLength      = 100
+	maxTitleLength      = 120
 	maxLocationLength   = 200
 	maxSourceTextLength = 500
 )
