@@ -80,7 +80,10 @@ async function listKeys(prefix: string): Promise<string[]> {
 function serializeFirstPage(query: PersistedQuery): string {
   const { data } = query.state
   if (!isInfiniteData(data)) return JSON.stringify(query)
-  return JSON.stringify({ ...query, state: { ...query.state, data: { pages: data.pages.slice(0, 1), pageParams: [null] } } })
+  return JSON.stringify({
+    ...query,
+    state: { ...query.state, data: { pages: data.pages.slice(0, 1), pageParams: [null] } },
+  })
 }
 
 function isInfiniteData(data: unknown): data is InfiniteData<unknown> {

@@ -51,7 +51,8 @@ export interface PickPhotosOptions {
   maxDimension?: number
 }
 
-export type PickPhotosResult = { status: 'picked'; photos: LocalFile[] } | { status: 'cancelled' } | { status: 'denied' }
+export type PickPhotosResult =
+  { status: 'picked'; photos: LocalFile[] } | { status: 'cancelled' } | { status: 'denied' }
 
 export interface PickDocumentsOptions {
   /** Defaults to every type. */

@@ -17,6 +17,9 @@ function listPlaceholdersByKey(translations: object, prefix = ''): Record<string
   return placeholdersByKey
 }
 
-it.each(Object.keys(resources.en) as Namespace[])('has the same keys and placeholders in Spanish for %s', (namespace) => {
-  expect(listPlaceholdersByKey(resources.es[namespace])).toEqual(listPlaceholdersByKey(resources.en[namespace]))
-})
+it.each(Object.keys(resources.en) as Namespace[])(
+  'has the same keys and placeholders in Spanish for %s',
+  (namespace) => {
+    expect(listPlaceholdersByKey(resources.es[namespace])).toEqual(listPlaceholdersByKey(resources.en[namespace]))
+  }
+)

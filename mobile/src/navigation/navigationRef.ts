@@ -13,14 +13,17 @@ export function openGroupTab(groupId: string, tab: keyof TabParamList = 'Home'):
   else navigationRef.reset({ routes: [{ name: 'Tabs', params: { screen: tab } }] })
 }
 
-/** Makes `groupId` the active group and shows the screen `name` on top. Open screens keep their state beneath it. */
-export function openGroupScreen<Name extends keyof RootParamList>(groupId: string, name: Name, params: RootParamList[Name]): void {
+/** Makes `groupId` the active group and shows the screen `name` above the tabs and any screens open on them. */
+export function openGroupScreen<Name extends keyof RootParamList>(
+  groupId: string,
+  name: Name,
+  params: RootParamList[Name]
+): void {
   setActiveGroupId(groupId)
-  const { routes } = navigationRef.getRootState()
-  const topRoute = routes.at(-1)
+  const topRoute = listRoutes().at(-1)
   if (topRoute?.name === name && JSON.stringify(topRoute.params) === JSON.stringify(params)) return
   if (hasTabsRoute()) navigationRef.dispatch(StackActions.push(name, params))
-  else navigationRef.reset({ routes: [{ name: 'Tabs' }, ...routes.slice(1), { name, params }] })
+  else navigationRef.reset({ routes: [{ name: 'Tabs' }, { name, params }] })
 }
 
 /** Clears the active group and makes the Group Picker the only screen. */
@@ -30,5 +33,9 @@ export function resetToGroupPicker(): void {
 }
 
 function hasTabsRoute(): boolean {
-  return navigationRef.getRootState().routes.some((route) => route.name === 'Tabs')
+  return listRoutes().some((route) => route.name === 'Tabs')
+}
+
+function listRoutes() {
+  return navigationRef.getRootState()?.routes ?? []
 }

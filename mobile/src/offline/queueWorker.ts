@@ -33,7 +33,9 @@ export function startQueueWorker(queryClient: QueryClient): () => void {
     else if (!isStopped) retryTimer = setTimeout(sendNextWrite, getBackoffDelayMs(failureCount))
   }
 
-  const unsubscribers = [useOfflineQueueStore, onlineManager, focusManager].map((source) => source.subscribe(sendNextWrite))
+  const unsubscribers = [useOfflineQueueStore, onlineManager, focusManager].map((source) =>
+    source.subscribe(sendNextWrite)
+  )
   void sendNextWrite()
 
   return () => {

@@ -10,7 +10,10 @@ const sessionStateSchema = z.object({
   tokensToRevoke: z.array(z.string()),
 })
 
-export const useSessionStore = createPersistedStore('session', sessionStateSchema, { session: null, tokensToRevoke: [] })
+export const useSessionStore = createPersistedStore('session', sessionStateSchema, {
+  session: null,
+  tokensToRevoke: [],
+})
 
 export function getSessionToken(): string | undefined {
   return useSessionStore.getState().session?.token
@@ -41,7 +44,9 @@ export function signOut(): void {
 }
 
 export function removeTokenToRevoke(revokedToken: string): void {
-  useSessionStore.setState((state) => ({ tokensToRevoke: state.tokensToRevoke.filter((token) => token !== revokedToken) }))
+  useSessionStore.setState((state) => ({
+    tokensToRevoke: state.tokensToRevoke.filter((token) => token !== revokedToken),
+  }))
 }
 
 function resetAccountStores(): void {

@@ -1,21 +1,29 @@
-import 'react-native-gesture-handler/jestSetup'
+import './nativeModuleMocks'
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
-)
-jest.mock('@react-native-community/netinfo', () => jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'))
-jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'))
-jest.mock('react-native-safe-area-context', () => jest.requireActual('react-native-safe-area-context/jest/mock').default)
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }))
-jest.mock('expo-localization', () => ({
-  getLocales: jest.fn(() => [{ languageCode: 'en', regionCode: 'US' }]),
-  getCalendars: jest.fn(() => [{ uses24hourClock: false, firstWeekday: 1 }]),
-}))
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { notifyManager, onlineManager } from '@tanstack/react-query'
+import { act, configure } from '@testing-library/react-native'
+import type { StoreApi } from 'zustand'
 
-// Jest has no layout engine, so FlashList gets a 400 x 900 viewport and rows 100 high.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
-}))
+import { configureApi } from '@/api/client'
+import { persistedStores } from '@/stores/restoreStores'
+import { hideSnackbar } from '@/stores/snackbarStore'
+
+import { createGroupFixture, createServerConfigFixture, createUserFixture } from './accountFixtures'
+import { FAKE_API_URL, fakeApi } from './fakeApi'
+
+configure({ asyncUtilTimeout: 10_000 })
+// Query results arrive in timers, outside the `act` scope of the test that caused them.
+notifyManager.setNotifyFunction((notify) => act(notify))
+
+beforeEach(async () => {
+  for (const store of persistedStores as StoreApi<object>[]) store.setState(store.getInitialState())
+  await AsyncStorage.clear()
+  hideSnackbar()
+  onlineManager.setOnline(true)
+  configureApi(FAKE_API_URL, fakeApi.fetch)
+  fakeApi.reset()
+  fakeApi.respond('get', '/config', createServerConfigFixture())
+  fakeApi.respond('get', '/me', createUserFixture())
+  fakeApi.respond('get', '/groups', { items: [createGroupFixture()] })
+})

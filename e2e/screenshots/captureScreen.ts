@@ -1,0 +1,50 @@
+import AxeBuilder from '@axe-core/playwright'
+import { expect, type Page } from '@playwright/test'
+
+const language = process.env.SCREENSHOT_LANGUAGE ?? 'en'
+const colorSchemes = (['light', 'dark'] as const).filter(
+  (scheme) => (process.env.SCREENSHOT_THEME ?? scheme) === scheme
+)
+
+/** Rules about web documents and keyboards, which do not apply to a native app. */
+const BROWSER_ONLY_RULES = [
+  'aria-hidden-focus',
+  'document-title',
+  'html-has-lang',
+  'meta-viewport',
+  'scrollable-region-focusable',
+]
+
+/** Lets a sheet's fade and a theme change finish. */
+const RENDER_DELAY_MS = 350
+
+/**
+ * Writes screenshots/WIDTH-LANGUAGE/NAME.{light,dark}.png, and fails the test at its end for each accessibility
+ * violation. Wait for the screen's content first.
+ */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  const directory = `screenshots/${page.viewportSize()?.width}-${language}`
+  await setLanguage(page, language)
+  for (const colorScheme of colorSchemes) {
+    await page.emulateMedia({ colorScheme })
+    await page.waitForTimeout(RENDER_DELAY_MS)
+    await page.screenshot({ path: `${directory}/${name}.${colorScheme}.png` })
+    expect.soft(await listViolations(page), `accessibility of ${name} (${colorScheme})`).toEqual([])
+  }
+  await setLanguage(page, 'en')
+}
+
+async function setLanguage(page: Page, code: string): Promise<void> {
+  if (language !== 'en') await page.evaluate(`setLanguage(${JSON.stringify(code)})`)
+}
+
+async function listViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
+    .disableRules(BROWSER_ONLY_RULES)
+    .analyze()
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`)
+  )
+}

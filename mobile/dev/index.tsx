@@ -1,0 +1,39 @@
+import Constants from 'expo-constants'
+import { Platform } from 'react-native'
+
+import type { DeviceServices } from '@/device/DeviceServices'
+import { createNativeDeviceServices } from '@/device/native/createNativeDeviceServices'
+import type { Language } from '@/i18n'
+import { registerApp } from '@/root/registerApp'
+import { usePreferencesStore } from '@/stores/preferencesStore'
+
+import { devStorageKeys } from './devStorageKeys'
+import { browserDeviceServices } from './fakes/browserDeviceServices'
+import { fakePushService } from './fakes/fakePushService'
+import { PushBanners } from './fakes/PushBanners'
+
+const isBrowser = Platform.OS === 'web'
+const apiPort = process.env.EXPO_PUBLIC_API_PORT || '8080'
+
+/** The dev server runs on the machine that serves the bundle. A browser test names its own server. */
+function getDevApiUrl(): string {
+  if (isBrowser) return localStorage.getItem(devStorageKeys.apiUrl) ?? `http://${location.hostname}:${apiPort}`
+  return `http://${Constants.expoConfig?.hostUri?.split(':')[0]}:${apiPort}`
+}
+
+const platformServices: DeviceServices = isBrowser ? browserDeviceServices : createNativeDeviceServices(fakePushService)
+
+function OverlayHost() {
+  return (
+    <>
+      <platformServices.OverlayHost />
+      <PushBanners />
+    </>
+  )
+}
+
+// The screenshot script finds elements by their English text, and switches language only while it takes a picture.
+if (isBrowser)
+  Object.assign(window, { setLanguage: (language: Language) => usePreferencesStore.setState({ language }) })
+
+registerApp({ apiUrl: getDevApiUrl(), deviceServices: { ...platformServices, OverlayHost } })
