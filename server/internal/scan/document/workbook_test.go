@@ -18,19 +18,19 @@ const firstSheet = "Sheet1"
 
 type cells = []any
 
-func createWorkbook(t testing.TB, rows ...cells) *excelize.File {
-	t.Helper()
+func createWorkbook(tb testing.TB, rows ...cells) *excelize.File {
+	tb.Helper()
 	file := excelize.NewFile()
-	addRows(t, file, firstSheet, rows...)
+	addRows(tb, file, firstSheet, rows...)
 	return file
 }
 
-func addRows(t testing.TB, file *excelize.File, sheet string, rows ...cells) {
-	t.Helper()
+func addRows(tb testing.TB, file *excelize.File, sheet string, rows ...cells) {
+	tb.Helper()
 	_, err := file.NewSheet(sheet)
-	require.NoError(t, err)
+	require.NoError(tb, err)
 	for index, row := range rows {
-		require.NoError(t, file.SetSheetRow(sheet, "A"+strconv.Itoa(index+1), &row))
+		require.NoError(tb, file.SetSheetRow(sheet, "A"+strconv.Itoa(index+1), &row))
 	}
 }
 
@@ -41,10 +41,10 @@ func setNumberFormat(t *testing.T, file *excelize.File, cell, format string) {
 	require.NoError(t, file.SetCellStyle(firstSheet, cell, cell, style))
 }
 
-func encodeWorkbook(t testing.TB, file *excelize.File) []byte {
-	t.Helper()
+func encodeWorkbook(tb testing.TB, file *excelize.File) []byte {
+	tb.Helper()
 	content, err := file.WriteToBuffer()
-	require.NoError(t, err)
+	require.NoError(tb, err)
 	return content.Bytes()
 }
 

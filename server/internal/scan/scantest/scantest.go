@@ -13,10 +13,10 @@ import (
 )
 
 // CreateOptions returns options for Sunday, January 10, 2027 in New York.
-func CreateOptions(t testing.TB) schedule.Options {
-	t.Helper()
+func CreateOptions(tb testing.TB) schedule.Options {
+	tb.Helper()
 	zone, err := localtime.LoadZone("America/New_York")
-	require.NoError(t, err)
+	require.NoError(tb, err)
 	return schedule.Options{ReferenceTime: time.Date(2027, time.January, 10, 0, 0, 0, 0, zone), TimeZone: zone}
 }
 

@@ -164,7 +164,7 @@ func (w *Workbook) loadSheet(file *excelize.File, name string, uses1904Epoch boo
 		}
 	}
 	w.sheets = append(w.sheets, loaded)
-	return errors.Join(displayedRows.Error(), displayedRows.Close(), storedRows.Close())
+	return cmp.Or(displayedRows.Error(), displayedRows.Close(), storedRows.Close())
 }
 
 // countCells bounds what sparse cell references and repeated shared strings expand to.
