@@ -11,12 +11,12 @@ import { TextField } from '@/components/form/TextField'
 import { i18n } from '@/i18n'
 import type { RootScreenProps } from '@/navigation/types'
 
-import { INVITE_CODE_LENGTH, parseInviteCode } from './inviteCode'
+import { INVITE_CODE_LENGTH, parseTypedInvite } from './inviteCode'
 
 const codeSchema = z.object({
   code: z
     .string()
-    .transform(parseInviteCode)
+    .transform(parseTypedInvite)
     .pipe(z.string({ error: () => i18n.t('groups:code.invalid', { length: INVITE_CODE_LENGTH }) })),
 })
 
