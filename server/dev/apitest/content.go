@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"image"
 	"image/png"
-	"mime/multipart"
 	"net/http"
 	"testing"
 
@@ -55,14 +54,7 @@ func (g *Group) CreateContent(t testing.TB, author *Member) Content {
 // UploadPhoto uploads a small PNG as u.
 func (u *User) UploadPhoto(t testing.TB) api.Upload {
 	t.Helper()
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	file, err := form.CreateFormFile("file", "photo.png")
-	require.NoError(t, err)
-	require.NoError(t, png.Encode(file, image.NewGray(image.Rect(0, 0, 8, 8))))
-	require.NoError(t, form.Close())
-
-	request := u.NewRequest(t, http.MethodPost, "/uploads", &body)
-	request.Header.Set("Content-Type", form.FormDataContentType())
-	return Decode[api.Upload](t, u.Do(t, request))
+	var content bytes.Buffer
+	require.NoError(t, png.Encode(&content, image.NewGray(image.Rect(0, 0, 8, 8))))
+	return u.CreateUpload(t, "photo.png", content.Bytes())
 }

@@ -1,0 +1,77 @@
+package upload_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"cubby/server/api"
+	"cubby/server/dev/apitest"
+	"cubby/server/internal/upload"
+)
+
+func TestCleanupDeletesUnusedUploadAfterADay(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.CreateUser(t).UploadPhoto(t)
+	server.Clock.Advance(25 * time.Hour)
+
+	server.RunJob(t, upload.CleanupArgs{})
+
+	require.Zero(t, server.CountRows(t, "uploads"))
+	require.Zero(t, countBlobs(t, server.Bucket))
+}
+
+func TestCleanupKeepsUnusedUploadForADay(t *testing.T) {
+	t.Parallel()
+	user := apitest.NewServer(t).CreateUser(t)
+	photo := user.UploadPhoto(t)
+	user.Server.Clock.Advance(23 * time.Hour)
+
+	user.Server.RunJob(t, upload.CleanupArgs{})
+
+	requireDownloadStatus(t, user, photo, http.StatusOK)
+}
+
+func TestCleanupKeepsUploadsThatAreInUse(t *testing.T) {
+	t.Parallel()
+	group, groupPhoto := createApprovalGroupWithPhoto(t)
+	postedPhoto, _ := createPostedPhoto(t, group, group.Admin)
+	profilePhoto, scannedPhoto := createProfilePhoto(t, group.Admin.User), group.Admin.UploadPhoto(t)
+	group.Server.Exec(t, `INSERT INTO scans (id, group_id, created_by, upload_id, time_zone, created_at)
+		VALUES (gen_random_uuid(), $1, $2, $3, 'UTC', $4)`, group.ID, group.Admin.ID, scannedPhoto.ID, apitest.StartTime)
+	group.Server.Clock.Advance(25 * time.Hour)
+
+	group.Server.RunJob(t, upload.CleanupArgs{})
+
+	for _, photo := range []api.Upload{groupPhoto, postedPhoto, profilePhoto, scannedPhoto} {
+		requireDownloadStatus(t, group.Admin.User, photo, http.StatusOK)
+	}
+}
+
+func TestCleanupDeletesUploadsOfDeletedAccountAtOnce(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	member := group.CreateMember(t)
+	createPostedPhoto(t, group, member)
+	apitest.RequireStatus(t, member.Delete(t, "/me?deleteContent=true"), http.StatusNoContent)
+
+	group.Server.RunJob(t, upload.CleanupArgs{})
+
+	require.Zero(t, countBlobs(t, group.Server.Bucket))
+}
+
+func TestCleanupDeletesMoreThanOneBatch(t *testing.T) {
+	t.Parallel()
+	user := apitest.NewServer(t).CreateUser(t)
+	for range 101 {
+		user.CreatePhotoUpload(t)
+	}
+	user.Server.Clock.Advance(25 * time.Hour)
+
+	user.Server.RunJob(t, upload.CleanupArgs{})
+
+	require.Zero(t, user.Server.CountRows(t, "uploads"))
+}
