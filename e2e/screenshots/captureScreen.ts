@@ -27,6 +27,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await setLanguage(page, language)
   for (const colorScheme of colorSchemes) {
     await page.emulateMedia({ colorScheme })
+    // The page learns of the change in its next frame.
+    await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))))
     await page.waitForTimeout(RENDER_DELAY_MS)
     await page.screenshot({ path: `${directory}/${name}.${colorScheme}.png` })
     expect.soft(await listViolations(page), `accessibility of ${name} (${colorScheme})`).toEqual([])

@@ -57,6 +57,8 @@ async function attemptWrite(write: QueuedWrite, queryClient: QueryClient): Promi
     void queryClient.invalidateQueries()
     return true
   }
+  // A read that started before the write would overwrite its result with older data, so it is restarted.
+  void queryClient.refetchQueries({ fetchStatus: 'fetching' })
   // Components receive the updated cache before the pending value disappears, so the old value does not flash.
   await new Promise<void>((resolve) => notifyManager.schedule(resolve))
   completeWrite(write)

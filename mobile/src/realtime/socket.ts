@@ -29,7 +29,7 @@ export function connectRealtime(token: string, queryClient: QueryClient): () => 
     socket.onmessage = (message) => dispatchRealtimeEvent(JSON.parse(message.data) as RealtimeEvent, queryClient)
     socket.onclose = (event) => {
       logEvent(`socket closed ${event.code}`)
-      // A WebSocket does not expose a 401, so an HTTP request finds out whether the session was revoked.
+      // A refused handshake does not expose its 401, so an HTTP request finds out whether the session was revoked.
       void queryClient.invalidateQueries({ queryKey: queryKeys.me() })
       clearTimeout(timer)
       failureCount += 1

@@ -93,7 +93,7 @@ const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, gap: spacing.md, padding: screenMargin },
   brand: { alignItems: 'center', gap: spacing.xs, paddingTop: spacing.xxl, paddingBottom: spacing.sm },
-  tagline: { maxWidth: 270 },
+  tagline: { maxWidth: 250 },
   createAccount: { minHeight: minTargetSize, justifyContent: 'center' },
   help: { marginTop: 'auto' },
 }))
