@@ -15,7 +15,6 @@ export function SwitchRow({ value, isDisabled, onValueChange, ...props }: Switch
   const colors = useColors()
   const control = (
     <Switch
-      role="switch"
       aria-label={props.title}
       value={value}
       disabled={isDisabled}
