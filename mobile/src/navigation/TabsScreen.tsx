@@ -14,7 +14,7 @@ import { renderScreenLayout } from '@/offline/ScreenLayout'
 import { usePushOffer } from '@/push/usePushPermission'
 import { Screen as ChatScreen } from '@/components/Screen'
 import { DirectoryScreen } from '@/screens/directory/DirectoryScreen'
-import { Screen as HomeScreen } from '@/components/Screen'
+import { HomeScreen } from '@/screens/home/HomeScreen'
 import { ProfileScreen } from '@/screens/profile/ProfileScreen'
 import { ScheduleScreen } from '@/screens/schedule/ScheduleScreen'
 
