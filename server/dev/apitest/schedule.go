@@ -143,7 +143,7 @@ func (u *User) SetRsvp(t testing.TB, event api.Event, answer api.RsvpAnswer) api
 func (u *User) ListNotificationTexts(t testing.TB) []string {
 	t.Helper()
 	var texts []string
-	for _, notification := range Decode[api.NotificationList](t, u.Get(t, "/me/notifications")).Items {
+	for _, notification := range u.ListNotifications(t).Items {
 		texts = append(texts, notification.Body)
 	}
 	return texts
