@@ -16,6 +16,7 @@ import (
 	_ "gocloud.dev/blob/memblob"
 	"golang.org/x/crypto/bcrypt"
 
+	"cubby/server/dev/seed"
 	"cubby/server/internal/app"
 	"cubby/server/internal/config"
 )
@@ -47,7 +48,7 @@ func runServer(options options) error {
 
 	// The fakes log at the info level whatever LOG_LEVEL is, because sign-in codes appear only there.
 	fakes := newFakes(slog.New(slog.NewTextHandler(os.Stdout, nil)))
-	application, err := app.New(config, app.Dependencies{
+	dependencies := app.Dependencies{
 		Logger:      slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: config.LogLevel})),
 		Clock:       &fakes.clock,
 		Store:       store,
@@ -56,7 +57,14 @@ func runServer(options options) error {
 		SMSSender:   &fakes.sms,
 		EmailSender: &fakes.emails,
 		BcryptCost:  bcrypt.MinCost,
-	})
+	}
+	if !options.shouldSkipSeed {
+		if err := seed.Run(ctx, config, dependencies, options.seedTimeZone); err != nil {
+			return fmt.Errorf("add sample data (start with -reset to try again): %w", err)
+		}
+		seed.PrintLogins(os.Stdout)
+	}
+	application, err := app.New(config, dependencies)
 	if err != nil {
 		return err
 	}

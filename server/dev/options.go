@@ -19,6 +19,7 @@ type options struct {
 	appURL            string
 	shouldReset       bool
 	shouldSkipSeed    bool
+	seedTimeZone      string
 	useFakeScanReader bool
 }
 
@@ -32,6 +33,7 @@ func parseOptions() options {
 		"address of the dev app, which invite links open, or $APP_URL")
 	flag.BoolVar(&result.shouldReset, "reset", false, "drop and recreate the database")
 	flag.BoolVar(&result.shouldSkipSeed, "no-seed", false, "do not add the sample groups and test logins")
+	flag.StringVar(&result.seedTimeZone, "seed-time-zone", "America/New_York", "IANA time zone of the sample events")
 	flag.BoolVar(&result.useFakeScanReader, "fake-scan-reader", false, "read photos with the fake even if tesseract is installed")
 	flag.Parse()
 	return result
