@@ -12,14 +12,14 @@ import (
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
 	"golang.org/x/sync/errgroup"
-
-	"cubby/server/internal/httpapi"
 )
 
 const (
 	readHeaderTimeout = 10 * time.Second
-	idleTimeout       = 2 * time.Minute
-	maxHeaderBytes    = 32 << 10
+	// readWriteTimeout bounds a request and its response. Uploads and downloads extend it.
+	readWriteTimeout = time.Minute
+	idleTimeout      = 2 * time.Minute
+	maxHeaderBytes   = 32 << 10
 	// shutdownTimeout is the time that running requests and jobs have to finish.
 	shutdownTimeout = 15 * time.Second
 )
@@ -41,8 +41,8 @@ func (a *App) serveHTTP(ctx context.Context, listener net.Listener) error {
 	server := &http.Server{
 		Handler:           a.Handler,
 		ReadHeaderTimeout: readHeaderTimeout,
-		ReadTimeout:       httpapi.TransferTimeout,
-		WriteTimeout:      httpapi.TransferTimeout,
+		ReadTimeout:       readWriteTimeout,
+		WriteTimeout:      readWriteTimeout,
 		IdleTimeout:       idleTimeout,
 		MaxHeaderBytes:    maxHeaderBytes,
 		ErrorLog:          slog.NewLogLogger(a.dependencies.Logger.Handler(), slog.LevelWarn),

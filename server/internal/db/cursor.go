@@ -30,6 +30,8 @@ var (
 	DescendingStart = Cursor{Time: time.Date(9999, time.January, 1, 0, 0, 0, 0, time.UTC), ID: uuid.Max}
 )
 
+var errInvalidCursor = apperror.Invalid("cursor", "cursor is not a nextCursor value")
+
 // ParseCursor decodes a list's cursor parameter. It returns start if encoded is nil.
 func ParseCursor(encoded *string, start Cursor) (Cursor, error) {
 	if encoded == nil {
@@ -37,13 +39,18 @@ func ParseCursor(encoded *string, start Cursor) (Cursor, error) {
 	}
 	content, err := base64.RawURLEncoding.DecodeString(*encoded)
 	if err != nil || len(content) < textOffset {
-		return Cursor{}, apperror.Invalid("cursor", "cursor is not a nextCursor value")
+		return Cursor{}, errInvalidCursor
 	}
-	return Cursor{
+	cursor := Cursor{
 		Time: time.UnixMicro(int64(binary.BigEndian.Uint64(content))),
 		ID:   uuid.UUID(content[idOffset:textOffset]),
 		Text: string(content[textOffset:]),
-	}, nil
+	}
+	isTimeValid := !cursor.Time.Before(AscendingStart.Time) && !cursor.Time.After(DescendingStart.Time)
+	if !isTimeValid || !IsStorableText(cursor.Text) {
+		return Cursor{}, errInvalidCursor
+	}
+	return cursor, nil
 }
 
 // TrimPage takes the rows of a query with LIMIT pageSize+1. It returns the first pageSize rows,

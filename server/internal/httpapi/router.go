@@ -15,8 +15,8 @@ import (
 const (
 	// requestTimeout bounds an operation's database work, so that an unresponsive database yields 503.
 	requestTimeout = 20 * time.Second
-	// TransferTimeout bounds an upload or a download on a slow connection.
-	TransferTimeout = 10 * time.Minute
+	// transferTimeout bounds an upload or a download on a slow connection.
+	transferTimeout = 10 * time.Minute
 )
 
 // operationRouter is the ServeMux on which the generated code registers the operations.
@@ -32,12 +32,14 @@ func (o operationRouter) HandleFunc(pattern string, next func(http.ResponseWrite
 	method, path, _ := strings.Cut(pattern, " ")
 	pathItem := o.spec.Paths.Value(path)
 	route := &routers.Route{Spec: o.spec, Path: path, PathItem: pathItem, Method: method, Operation: pathItem.GetOperation(method)}
-	timeout := requestTimeout
-	if isUpload(route.Operation) || isDownload(route.Operation) {
-		timeout = TransferTimeout
-	}
+	isTransfer := isUpload(route.Operation) || isDownload(route.Operation)
 
 	o.ServeMux.HandleFunc(pattern, func(w http.ResponseWriter, r *http.Request) {
+		timeout := requestTimeout
+		if isTransfer {
+			timeout = transferTimeout
+			extendConnectionDeadlines(w, time.Now().Add(timeout))
+		}
 		ctx, cancel := context.WithTimeout(r.Context(), timeout)
 		defer cancel()
 		admitted, err := o.admitRequest(w, r.WithContext(ctx), route)
@@ -62,6 +64,14 @@ func (o operationRouter) admitRequest(w http.ResponseWriter, r *http.Request, ro
 		return r, limitMultipartBody(w, r)
 	}
 	return r, validateRequest(w, r, route)
+}
+
+// extendConnectionDeadlines overrides the server's read and write timeouts for one request.
+func extendConnectionDeadlines(w http.ResponseWriter, deadline time.Time) {
+	controller := http.NewResponseController(w)
+	// These fail only on a closed connection, which the next read or write reports.
+	_ = controller.SetReadDeadline(deadline)
+	_ = controller.SetWriteDeadline(deadline)
 }
 
 // isPublic reports whether operation overrides the document's security with an empty list.

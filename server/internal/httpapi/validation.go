@@ -7,7 +7,6 @@ import (
 	"strconv"
 	"strings"
 	"time"
-	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -16,6 +15,7 @@ import (
 
 	"cubby/server/api"
 	"cubby/server/internal/apperror"
+	"cubby/server/internal/db"
 	"cubby/server/internal/upload"
 )
 
@@ -94,23 +94,18 @@ func readParameters(r *http.Request, parameters openapi3.Parameters) (map[string
 			value = r.PathValue(name)
 			pathParams[name] = value
 		}
-		if !isStorableText(value) {
+		if !db.IsStorableText(value) {
 			return nil, newUnstorableTextError(name)
 		}
 	}
 	return pathParams, nil
 }
 
-// isStorableText reports whether PostgreSQL's text type accepts value.
-func isStorableText(value string) bool {
-	return utf8.ValidString(value) && !strings.ContainsRune(value, 0)
-}
-
-// findUnstorableText returns the path of a string in a decoded JSON value that fails isStorableText.
+// findUnstorableText returns the path of a string in a decoded JSON value that fails db.IsStorableText.
 func findUnstorableText(value any) (path []string, isFound bool) {
 	switch value := value.(type) {
 	case string:
-		return nil, !isStorableText(value)
+		return nil, !db.IsStorableText(value)
 	case []any:
 		for index, item := range value {
 			if path, isFound := findUnstorableText(item); isFound {
