@@ -20,13 +20,19 @@ linters:
     - usestdlibvars
     - usetesting
   settings:
+    errcheck:
+      exclude-functions:
+        - (*github.com/coder/websocket.Conn).CloseNow
     depguard:
       rules:
         production:
-          files: ['**/internal/**', '**/cmd/**', '!$test', '!**/internal/apitest/**']
+          files: ['**/internal/**', '**/cmd/**', '!$test']
           deny:
             - pkg: cubby/server/dev
               desc: production code must not import dev code
+    thelper:
+      tb:
+        name: false
   exclusions:
     presets: [std-error-handling]
 

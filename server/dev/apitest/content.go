@@ -36,7 +36,9 @@ func (g *Group) CreateContent(t testing.TB, author *Member) Content {
 		"title": "Snacks", "eventDate": "2027-03-02", "timeZone": "America/New_York",
 		"slots": [{"label": "Fruit", "capacity": 5}], "repeat": {"weekdays": [2], "until": "2027-03-09"}}`))).Items[0]
 	content.Post = Decode[api.Post](t, author.Post(t, g.Path("/posts"), api.PostInput{
-		Text: "Which jersey?", UploadIds: &[]uuid.UUID{content.Photo.ID}, Poll: &api.PollInput{Options: []string{"Blue", "Gold"}},
+		Text:      "Which jersey?",
+		UploadIds: &[]uuid.UUID{content.Photo.ID},
+		Poll:      &api.PollInput{Options: []string{"Blue", "Gold"}},
 	}))
 	postPath := "/posts/" + content.Post.ID.String()
 	content.Comment = Decode[api.Comment](t, author.Post(t, postPath+"/comments", api.CommentInput{Text: "Vote by Friday"}))
@@ -46,7 +48,11 @@ func (g *Group) CreateContent(t testing.TB, author *Member) Content {
 	vote := api.VoteInput{OptionIds: []uuid.UUID{content.Post.Poll.Options[0].ID}}
 	RequireStatus(t, author.Put(t, messagePath, api.MessageInput{Text: "Two seats free"}), http.StatusOK)
 	RequireStatus(t, author.Put(t, postPath+"/vote", vote), http.StatusOK)
-	RequireStatus(t, author.Put(t, "/events/"+content.Event.ID.String()+"/rsvp", api.RsvpInput{Answer: api.RsvpAnswerGoing}), http.StatusOK)
+	RequireStatus(
+		t,
+		author.Put(t, "/events/"+content.Event.ID.String()+"/rsvp", api.RsvpInput{Answer: api.RsvpAnswerGoing}),
+		http.StatusOK,
+	)
 	RequireStatus(t, author.Put(t, "/slots/"+content.SignUp.Slots[0].ID.String()+"/claim", api.ClaimInput{}), http.StatusOK)
 	return content
 }

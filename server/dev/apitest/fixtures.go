@@ -150,7 +150,12 @@ func (g *Group) RemoveMember(t testing.TB, member *Member) {
 // ListNotificationKinds returns the kinds of u's stored notifications, oldest first.
 func (u *User) ListNotificationKinds(t testing.TB) []api.NotificationKind {
 	t.Helper()
-	return QueryColumn[api.NotificationKind](t, u.Server, "SELECT kind FROM notifications WHERE user_id = $1 ORDER BY created_at, ctid", u.ID)
+	return QueryColumn[api.NotificationKind](
+		t,
+		u.Server,
+		"SELECT kind FROM notifications WHERE user_id = $1 ORDER BY created_at, ctid",
+		u.ID,
+	)
 }
 
 // InsertMembers inserts count active members, each with a household, without requests or sessions.

@@ -36,7 +36,11 @@ func TestDeleteMeLeavesEmailPhoneAndNameInNoTable(t *testing.T) {
 		Name: user.DisplayName, Phone: new(householdPhone), Email: &user.Email, Children: &[]api.ChildInput{{Name: "Zephyrine"}},
 	})
 	group.CreateContent(t, member)
-	group.Admin.Post(t, group.Path("/reports"), api.ReportInput{TargetType: api.ReportTargetTypeMember, TargetID: user.ID, Reason: api.ReportReasonSpam})
+	group.Admin.Post(
+		t,
+		group.Path("/reports"),
+		api.ReportInput{TargetType: api.ReportTargetTypeMember, TargetID: user.ID, Reason: api.ReportReasonSpam},
+	)
 	user.CreateGroup(t, api.GroupInput{Name: "Room 12"})
 	server.Post(t, "/auth/password/request", api.PasswordResetRequestInput{Email: user.Email})
 	server.RunJobs(t)
@@ -124,7 +128,11 @@ func TestDeleteMeRenamesSharedHouseholdNamedAfterUser(t *testing.T) {
 
 	deleteAccount(t, group.Admin, "")
 
-	require.Equal(t, secondAdult.DisplayName, apitest.Decode[api.Household](t, secondAdult.Get(t, group.Path("/household"))).Name)
+	require.Equal(
+		t,
+		secondAdult.DisplayName,
+		apitest.Decode[api.Household](t, secondAdult.Get(t, group.Path("/household"))).Name,
+	)
 }
 
 func TestDeleteMeDeletesGroupOfSoleMember(t *testing.T) {
@@ -154,9 +162,12 @@ func TestConcurrentDeletionsKeepOneAdmin(t *testing.T) {
 	group := apitest.NewGroup(t)
 	group.CreateMember(t)
 
-	statusCounts := apitest.SendConcurrently([]*apitest.Member{group.Admin, group.CreateAdmin(t)}, func(admin *apitest.Member) *apitest.Response {
-		return admin.Delete(t, "/me")
-	})
+	statusCounts := apitest.SendConcurrently(
+		[]*apitest.Member{group.Admin, group.CreateAdmin(t)},
+		func(admin *apitest.Member) *apitest.Response {
+			return admin.Delete(t, "/me")
+		},
+	)
 
 	require.Equal(t, map[int]int{http.StatusNoContent: 1, http.StatusConflict: 1}, statusCounts)
 }

@@ -78,7 +78,10 @@ func (s *Service) applyPatch(user db.User, patch api.UserPatch) (db.UpdateUserPr
 	}
 	reminderLeadMin := optional.Or(patch.ReminderLeadMin, user.ReminderLeadMin)
 	if !slices.Contains(reminderLeadOptions, reminderLeadMin) {
-		return db.UpdateUserProfileParams{}, apperror.Invalid("reminderLeadMin", fmt.Sprint("reminderLeadMin must be one of ", reminderLeadOptions))
+		return db.UpdateUserProfileParams{}, apperror.Invalid(
+			"reminderLeadMin",
+			fmt.Sprint("reminderLeadMin must be one of ", reminderLeadOptions),
+		)
 	}
 	return db.UpdateUserProfileParams{
 		ID:              user.ID,
@@ -98,7 +101,8 @@ func publishProfileChange(ctx context.Context, tx *db.Tx, userID uuid.UUID) erro
 		return fmt.Errorf("list groups of user %s: %w", userID, err)
 	}
 	for _, groupID := range groupIDs {
-		if err := realtime.Publish(ctx, tx, realtime.Change{Type: api.RealtimeEventTypeGroupChanged, GroupID: groupID}); err != nil {
+		change := realtime.Change{Type: api.RealtimeEventTypeGroupChanged, GroupID: groupID}
+		if err := realtime.Publish(ctx, tx, change); err != nil {
 			return err
 		}
 	}

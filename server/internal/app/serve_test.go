@@ -61,7 +61,11 @@ func TestShutdownClosesSockets(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	stop, result := startServing(t, server)
-	conn, _, err := websocket.Dial(t.Context(), server.URL+"/ws?token="+server.CreateUser(t).Token, nil) //nolint:bodyclose // Dial owns the body.
+	conn, _, err := websocket.Dial(
+		t.Context(),
+		server.URL+"/ws?token="+server.CreateUser(t).Token,
+		nil,
+	) //nolint:bodyclose // Dial owns the body.
 	require.NoError(t, err)
 
 	stop()

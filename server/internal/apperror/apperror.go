@@ -18,7 +18,11 @@ type Error struct {
 
 // Errors that several domains return.
 var (
-	ErrUnauthorized    = New(http.StatusUnauthorized, api.ErrorCodeUnauthorized, "session token is missing, invalid or revoked")
+	ErrUnauthorized = New(
+		http.StatusUnauthorized,
+		api.ErrorCodeUnauthorized,
+		"session token is missing, invalid or revoked",
+	)
 	ErrIDConflict      = Conflict(api.ErrorCodeIDConflict, "id belongs to another resource").WithField("id")
 	ErrVersionConflict = Conflict(api.ErrorCodeVersionConflict, "version is not the current version").WithField("version")
 )

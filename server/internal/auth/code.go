@@ -20,7 +20,11 @@ const (
 	purposePasswordReset = "passwordReset"
 )
 
-var errInvalidCode = apperror.BadRequest(api.ErrorCodeInvalidCode, "code", "code is incorrect, expired, used or out of attempts")
+var errInvalidCode = apperror.BadRequest(
+	api.ErrorCodeInvalidCode,
+	"code",
+	"code is incorrect, expired, used or out of attempts",
+)
 
 // requestCode replaces recipient's code and enqueues its delivery, so that a slow gateway does not delay the request.
 func (s *Service) requestCode(ctx context.Context, purpose, recipient string, language api.Language) error {

@@ -16,7 +16,11 @@ const (
 	maxSecretBytes = 72
 )
 
-var errInvalidPassword = apperror.BadRequest(api.ErrorCodeInvalidPassword, "password", "password must have 8 characters to 72 bytes")
+var errInvalidPassword = apperror.BadRequest(
+	api.ErrorCodeInvalidPassword,
+	"password",
+	"password must have 8 characters to 72 bytes",
+)
 
 func (s *Service) hashPassword(password string) (string, error) {
 	if utf8.RuneCountInString(password) < minPasswordLength || len(password) > maxSecretBytes {

@@ -49,7 +49,11 @@ func (s *Service) SendCode(ctx context.Context, job *river.Job[SendCodeArgs]) er
 	if stored.Purpose == purposePasswordReset {
 		return s.sendPasswordResetEmail(ctx, stored.Recipient, values)
 	}
-	return s.options.SMSSender.Send(ctx, stored.Recipient, i18n.GetTranslator(stored.Language).Translate("auth.signInText", values))
+	return s.options.SMSSender.Send(
+		ctx,
+		stored.Recipient,
+		i18n.GetTranslator(stored.Language).Translate("auth.signInText", values),
+	)
 }
 
 // sendPasswordResetEmail sends nothing to an address that has no account.

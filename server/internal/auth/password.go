@@ -15,7 +15,11 @@ import (
 )
 
 var (
-	errInvalidCredentials = apperror.New(http.StatusUnauthorized, api.ErrorCodeInvalidCredentials, "email or password is incorrect")
+	errInvalidCredentials = apperror.New(
+		http.StatusUnauthorized,
+		api.ErrorCodeInvalidCredentials,
+		"email or password is incorrect",
+	)
 	// The status is 403 because the app signs out on a 401 from an authenticated operation.
 	errWrongCurrentPassword = apperror.New(http.StatusForbidden, api.ErrorCodeInvalidCredentials, "currentPassword is incorrect").
 				WithField("currentPassword")
@@ -95,7 +99,8 @@ func replacePassword(ctx context.Context, tx *db.Tx, userID uuid.UUID, passwordH
 	if err := tx.SetPasswordHash(ctx, db.SetPasswordHashParams{ID: userID, PasswordHash: passwordHash}); err != nil {
 		return fmt.Errorf("set password of user %s: %w", userID, err)
 	}
-	if err := tx.DeleteOtherSessions(ctx, db.DeleteOtherSessionsParams{UserID: userID, KeptSessionID: keptSessionID}); err != nil {
+	params := db.DeleteOtherSessionsParams{UserID: userID, KeptSessionID: keptSessionID}
+	if err := tx.DeleteOtherSessions(ctx, params); err != nil {
 		return fmt.Errorf("delete sessions of user %s: %w", userID, err)
 	}
 	return realtime.PublishSessionRevocation(ctx, tx, userID)

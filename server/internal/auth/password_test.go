@@ -35,7 +35,11 @@ func requestResetCode(t *testing.T, user *apitest.User) string {
 
 func resetPassword(t *testing.T, user *apitest.User, code, password string) *apitest.Response {
 	t.Helper()
-	return user.Server.Post(t, "/auth/password/reset", api.PasswordResetInput{Email: user.Email, Code: code, Password: password})
+	return user.Server.Post(
+		t,
+		"/auth/password/reset",
+		api.PasswordResetInput{Email: user.Email, Code: code, Password: password},
+	)
 }
 
 func TestRegisterReturnsUserWithDefaults(t *testing.T) {

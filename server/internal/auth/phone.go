@@ -11,7 +11,11 @@ import (
 	"cubby/server/internal/optional"
 )
 
-var errDisplayNameRequired = apperror.BadRequest(api.ErrorCodeDisplayNameRequired, "displayName", "displayName is required for a new account")
+var errDisplayNameRequired = apperror.BadRequest(
+	api.ErrorCodeDisplayNameRequired,
+	"displayName",
+	"displayName is required for a new account",
+)
 
 // RequestPhoneCode schedules an SMS with a code, which replaces any earlier code for the number.
 func (s *Service) RequestPhoneCode(ctx context.Context, input api.PhoneCodeInput) error {
@@ -43,7 +47,12 @@ func (s *Service) VerifyPhoneCode(ctx context.Context, input api.PhoneVerificati
 	})
 }
 
-func (s *Service) createPhoneUser(ctx context.Context, tx *db.Tx, phone string, input api.PhoneVerificationInput) (db.User, error) {
+func (s *Service) createPhoneUser(
+	ctx context.Context,
+	tx *db.Tx,
+	phone string,
+	input api.PhoneVerificationInput,
+) (db.User, error) {
 	if input.DisplayName == nil {
 		return db.User{}, errDisplayNameRequired
 	}

@@ -113,7 +113,11 @@ func TestVerifyPhoneCodeSignsInExistingAccount(t *testing.T) {
 	server := apitest.NewServer(t)
 	expected := apitest.Decode[api.Session](t, verifyPhoneCode(t, server, requestPhoneCode(t, server))).User
 
-	response := server.Post(t, "/auth/phone/verify", api.PhoneVerificationInput{Phone: phone, Code: requestPhoneCode(t, server)})
+	response := server.Post(
+		t,
+		"/auth/phone/verify",
+		api.PhoneVerificationInput{Phone: phone, Code: requestPhoneCode(t, server)},
+	)
 
 	require.Equal(t, expected, apitest.Decode[api.Session](t, response).User)
 }
@@ -168,7 +172,10 @@ func TestVerifyPhoneCodeAcceptsCodeOnce(t *testing.T) {
 	server := apitest.NewServer(t)
 	codes := slices.Repeat([]string{requestPhoneCode(t, server)}, 4)
 
-	statusCounts := apitest.SendConcurrently(codes, func(code string) *apitest.Response { return verifyPhoneCode(t, server, code) })
+	statusCounts := apitest.SendConcurrently(
+		codes,
+		func(code string) *apitest.Response { return verifyPhoneCode(t, server, code) },
+	)
 
 	require.Equal(t, map[int]int{http.StatusOK: 1, http.StatusBadRequest: 3}, statusCounts)
 }

@@ -46,7 +46,11 @@ func (s *Service) Register(ctx context.Context, input api.RegistrationInput) (ap
 }
 
 // buildUserParams validates the profile of a new account. The caller adds its credentials.
-func (s *Service) buildUserParams(displayName string, timeZone *string, language *api.Language) (db.CreateUserParams, error) {
+func (s *Service) buildUserParams(
+	displayName string,
+	timeZone *string,
+	language *api.Language,
+) (db.CreateUserParams, error) {
 	displayName, err := normalize.RequiredText("displayName", displayName)
 	if err != nil {
 		return db.CreateUserParams{}, err

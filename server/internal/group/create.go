@@ -54,7 +54,8 @@ func insertGroup(ctx context.Context, tx *db.Tx, params db.CreateGroupParams) er
 	if insertedCount == 0 {
 		return requireReplay(ctx, tx, params)
 	}
-	if err := tx.CreateGroupWideThread(ctx, db.CreateGroupWideThreadParams{GroupID: params.ID, CreatedAt: params.CreatedAt}); err != nil {
+	threadParams := db.CreateGroupWideThreadParams{GroupID: params.ID, CreatedAt: params.CreatedAt}
+	if err := tx.CreateGroupWideThread(ctx, threadParams); err != nil {
 		return fmt.Errorf("create thread of group %s: %w", params.ID, err)
 	}
 	target := household.Target{ID: uuid.New(), GroupID: params.ID, UserID: params.CreatedBy, Now: params.CreatedAt}

@@ -92,11 +92,14 @@ func TestCreateGroupRejectsInvalidInput(t *testing.T) {
 		input         api.GroupInput
 		expectedField string
 	}{
-		"blank name":           {api.GroupInput{Name: " \n"}, "name"},
-		"long name":            {api.GroupInput{Name: strings.Repeat("a", 61)}, "name"},
-		"long description":     {api.GroupInput{Name: "A", Description: new(strings.Repeat("a", 501))}, "description"},
-		"unknown privacy":      {api.GroupInput{Name: "A", Privacy: new(api.GroupPrivacy("public"))}, "privacy"},
-		"another user's photo": {api.GroupInput{Name: "A", PhotoUploadID: new(server.CreateUser(t).CreatePhotoUpload(t))}, "photoUploadId"},
+		"blank name":       {api.GroupInput{Name: " \n"}, "name"},
+		"long name":        {api.GroupInput{Name: strings.Repeat("a", 61)}, "name"},
+		"long description": {api.GroupInput{Name: "A", Description: new(strings.Repeat("a", 501))}, "description"},
+		"unknown privacy":  {api.GroupInput{Name: "A", Privacy: new(api.GroupPrivacy("public"))}, "privacy"},
+		"another user's photo": {
+			api.GroupInput{Name: "A", PhotoUploadID: new(server.CreateUser(t).CreatePhotoUpload(t))},
+			"photoUploadId",
+		},
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {

@@ -28,7 +28,11 @@ const (
 )
 
 // ErrInvalidInvite is the response to an unknown, reset, used or expired invite code.
-var ErrInvalidInvite = apperror.New(http.StatusNotFound, api.ErrorCodeInvalidInvite, "invite code is unknown, used or expired")
+var ErrInvalidInvite = apperror.New(
+	http.StatusNotFound,
+	api.ErrorCodeInvalidInvite,
+	"invite code is unknown, used or expired",
+)
 
 // GetInvite describes a group's or a household's invite code to userID, which is uuid.Nil for a visitor with no session.
 func (s *Service) GetInvite(ctx context.Context, userID uuid.UUID, code string) (api.Invite, error) {
@@ -65,13 +69,20 @@ func (s *Service) CreateHouseholdInvite(ctx context.Context, userID, groupID uui
 			return api.HouseholdInvite{}, err
 		}
 		now := s.clock.Now()
-		code, err := tx.GetUnusedHouseholdInviteCode(ctx, db.GetUnusedHouseholdInviteCodeParams{HouseholdID: member.HouseholdID, Now: now})
+		code, err := tx.GetUnusedHouseholdInviteCode(
+			ctx,
+			db.GetUnusedHouseholdInviteCodeParams{HouseholdID: member.HouseholdID, Now: now},
+		)
 		if db.IsNotFound(err) {
 			code = generateInviteCode()
 		} else if err != nil {
 			return api.HouseholdInvite{}, fmt.Errorf("get invite of household %s: %w", member.HouseholdID, err)
 		}
-		params := db.UpsertHouseholdInviteParams{Code: code, HouseholdID: member.HouseholdID, ExpiresAt: now.Add(householdInviteLifetime)}
+		params := db.UpsertHouseholdInviteParams{
+			Code:        code,
+			HouseholdID: member.HouseholdID,
+			ExpiresAt:   now.Add(householdInviteLifetime),
+		}
 		if err := tx.UpsertHouseholdInvite(ctx, params); err != nil {
 			return api.HouseholdInvite{}, fmt.Errorf("save invite of household %s: %w", member.HouseholdID, err)
 		}
@@ -79,7 +90,12 @@ func (s *Service) CreateHouseholdInvite(ctx context.Context, userID, groupID uui
 	})
 }
 
-func (s *Service) findInvite(ctx context.Context, queries *db.Queries, userID uuid.UUID, code string) (db.GetInviteRow, error) {
+func (s *Service) findInvite(
+	ctx context.Context,
+	queries *db.Queries,
+	userID uuid.UUID,
+	code string,
+) (db.GetInviteRow, error) {
 	row, err := queries.GetInvite(ctx, db.GetInviteParams{UserID: userID, Code: code, Now: s.clock.Now()})
 	if db.IsNotFound(err) {
 		return row, ErrInvalidInvite

@@ -67,7 +67,11 @@ func TestAcceptInviteNotifiesAdminsOnly(t *testing.T) {
 
 	group.CreateMember(t)
 
-	require.Equal(t, []api.NotificationKind{api.NotificationKindJoined, api.NotificationKindJoined}, group.Admin.ListNotificationKinds(t))
+	require.Equal(
+		t,
+		[]api.NotificationKind{api.NotificationKindJoined, api.NotificationKindJoined},
+		group.Admin.ListNotificationKinds(t),
+	)
 	require.Empty(t, earlierMember.ListNotificationKinds(t))
 }
 
@@ -110,7 +114,11 @@ func TestAcceptInviteRejectsInvalidHousehold(t *testing.T) {
 		{&api.HouseholdInput{Name: "Reyes", Phone: new("555")}, api.ErrorCodeInvalidPhone, "household.phone"},
 		{&api.HouseholdInput{Name: "Reyes", Email: new("reyes@")}, api.ErrorCodeInvalidEmail, "household.email"},
 		{&api.HouseholdInput{Name: "Reyes", Children: &thirteenChildren}, api.ErrorCodeInvalidRequest, "household.children"},
-		{&api.HouseholdInput{Name: "Reyes", Children: &[]api.ChildInput{{Name: "Mia"}, {Name: " "}}}, api.ErrorCodeInvalidRequest, "household.children.1.name"},
+		{
+			&api.HouseholdInput{Name: "Reyes", Children: &[]api.ChildInput{{Name: "Mia"}, {Name: " "}}},
+			api.ErrorCodeInvalidRequest,
+			"household.children.1.name",
+		},
 	}
 	for _, testCase := range cases {
 		t.Run(testCase.expectedField, func(t *testing.T) {

@@ -20,11 +20,19 @@ import (
 // maxMemberCount bounds a group's active and pending members together.
 const maxMemberCount = 2000
 
-var errGroupFull = apperror.Conflict(api.ErrorCodeGroupFull, fmt.Sprintf("group has reached its limit of %d members", maxMemberCount))
+var errGroupFull = apperror.Conflict(
+	api.ErrorCodeGroupFull,
+	fmt.Sprintf("group has reached its limit of %d members", maxMemberCount),
+)
 
 // AcceptInvite adds userID to the invite's group, as a pending member if the group requires approval.
 // It has no effect for an active or pending member.
-func (s *Service) AcceptInvite(ctx context.Context, userID uuid.UUID, code string, input api.InviteAcceptanceInput) (api.Group, error) {
+func (s *Service) AcceptInvite(
+	ctx context.Context,
+	userID uuid.UUID,
+	code string,
+	input api.InviteAcceptanceInput,
+) (api.Group, error) {
 	code = normalize.InviteCode(code)
 	return db.RunInTxWithResult(ctx, s.store, func(tx *db.Tx) (api.Group, error) {
 		// Reading the invite after the lock makes a household code single-use under concurrency.
@@ -56,7 +64,12 @@ func (s *Service) joinGroup(
 		return errGroupFull
 	}
 
-	target := household.Target{ID: optional.Or(invite.HouseholdID, uuid.New()), GroupID: groupID, UserID: userID, Now: s.clock.Now()}
+	target := household.Target{
+		ID:      optional.Or(invite.HouseholdID, uuid.New()),
+		GroupID: groupID,
+		UserID:  userID,
+		Now:     s.clock.Now(),
+	}
 	switch {
 	case invite.HouseholdID != nil:
 		err = tx.MarkHouseholdInviteUsed(ctx, db.MarkHouseholdInviteUsedParams{Code: code, UserID: userID})

@@ -22,7 +22,11 @@ var (
 )
 
 // ListMembers returns a page of groupID's active members by name. For an admin, the pending members come first.
-func (s *Service) ListMembers(ctx context.Context, userID, groupID uuid.UUID, params api.ListMembersParams) (api.MemberList, error) {
+func (s *Service) ListMembers(
+	ctx context.Context,
+	userID, groupID uuid.UUID,
+	params api.ListMembersParams,
+) (api.MemberList, error) {
 	viewer, err := membership.RequireActive(ctx, s.store.Queries, userID, groupID)
 	if err != nil {
 		return api.MemberList{}, err
@@ -70,7 +74,8 @@ func (s *Service) ApproveMember(ctx context.Context, userID, groupID, memberID u
 		if err != nil || isActive(member) {
 			return err
 		}
-		if err := tx.ActivateMembership(ctx, db.ActivateMembershipParams{GroupID: groupID, UserID: memberID, JoinedAt: s.clock.Now()}); err != nil {
+		params := db.ActivateMembershipParams{GroupID: groupID, UserID: memberID, JoinedAt: s.clock.Now()}
+		if err := tx.ActivateMembership(ctx, params); err != nil {
 			return fmt.Errorf("activate user %s in group %s: %w", memberID, groupID, err)
 		}
 		if err := realtime.PublishMembershipChange(ctx, tx, memberID, groupID); err != nil {
@@ -105,7 +110,8 @@ func (s *Service) SetMemberRole(ctx context.Context, userID, groupID, memberID u
 				return err
 			}
 		}
-		if err := tx.SetMembershipRole(ctx, db.SetMembershipRoleParams{GroupID: groupID, UserID: memberID, Role: string(role)}); err != nil {
+		params := db.SetMembershipRoleParams{GroupID: groupID, UserID: memberID, Role: string(role)}
+		if err := tx.SetMembershipRole(ctx, params); err != nil {
 			return fmt.Errorf("set role of user %s in group %s: %w", memberID, groupID, err)
 		}
 		return realtime.PublishMembershipChange(ctx, tx, memberID, groupID)

@@ -108,7 +108,8 @@ func (s *Service) deleteUpcomingResponses(ctx context.Context, tx *db.Tx, member
 		return fmt.Errorf("delete RSVPs of user %s: %w", member.UserID, err)
 	}
 	if rsvpCount > 0 {
-		if err := realtime.Publish(ctx, tx, realtime.Change{Type: api.RealtimeEventTypeEventChanged, GroupID: member.GroupID}); err != nil {
+		change := realtime.Change{Type: api.RealtimeEventTypeEventChanged, GroupID: member.GroupID}
+		if err := realtime.Publish(ctx, tx, change); err != nil {
 			return err
 		}
 	}

@@ -106,7 +106,11 @@ func TestRemoveMemberDeletesUpcomingRsvpsOnly(t *testing.T) {
 	pastEvent := createEvent(t, group, apitest.StartTime.Add(time.Hour))
 	upcomingEvent := createEvent(t, group, apitest.StartTime.Add(48*time.Hour))
 	for _, event := range []api.Event{pastEvent, upcomingEvent} {
-		apitest.RequireStatus(t, member.Put(t, "/events/"+event.ID.String()+"/rsvp", api.RsvpInput{Answer: api.RsvpAnswerGoing}), http.StatusOK)
+		apitest.RequireStatus(
+			t,
+			member.Put(t, "/events/"+event.ID.String()+"/rsvp", api.RsvpInput{Answer: api.RsvpAnswerGoing}),
+			http.StatusOK,
+		)
 	}
 	group.Server.Clock.Advance(24 * time.Hour)
 
@@ -119,7 +123,9 @@ func TestRemoveMemberDeletesUpcomingClaims(t *testing.T) {
 	t.Parallel()
 	group := apitest.NewGroup(t)
 	member := group.CreateMember(t)
-	input := apitest.RawJSON(`{"title": "Snacks", "eventDate": "2027-03-06", "timeZone": "UTC", "slots": [{"label": "Fruit", "capacity": 1}]}`)
+	input := apitest.RawJSON(
+		`{"title": "Snacks", "eventDate": "2027-03-06", "timeZone": "UTC", "slots": [{"label": "Fruit", "capacity": 1}]}`,
+	)
 	signUp := apitest.Decode[api.SignUpList](t, group.Admin.Post(t, group.Path("/signups"), input)).Items[0]
 	apitest.RequireStatus(t, member.Put(t, "/slots/"+signUp.Slots[0].ID.String()+"/claim", api.ClaimInput{}), http.StatusOK)
 

@@ -46,7 +46,11 @@ func (s *Service) ResetInviteCode(ctx context.Context, userID, groupID uuid.UUID
 }
 
 // editGroup runs edit on the locked group if userID is its admin, publishes the change and returns the new state.
-func (s *Service) editGroup(ctx context.Context, userID, groupID uuid.UUID, edit func(tx *db.Tx, current db.Group) error) (api.Group, error) {
+func (s *Service) editGroup(
+	ctx context.Context,
+	userID, groupID uuid.UUID,
+	edit func(tx *db.Tx, current db.Group) error,
+) (api.Group, error) {
 	return db.RunInTxWithResult(ctx, s.store, func(tx *db.Tx) (api.Group, error) {
 		current, err := lockGroupAsAdmin(ctx, tx, userID, groupID)
 		if err != nil {
@@ -55,7 +59,8 @@ func (s *Service) editGroup(ctx context.Context, userID, groupID uuid.UUID, edit
 		if err := edit(tx, current); err != nil {
 			return api.Group{}, fmt.Errorf("edit group %s: %w", groupID, err)
 		}
-		if err := realtime.Publish(ctx, tx, realtime.Change{Type: api.RealtimeEventTypeGroupChanged, GroupID: groupID}); err != nil {
+		change := realtime.Change{Type: api.RealtimeEventTypeGroupChanged, GroupID: groupID}
+		if err := realtime.Publish(ctx, tx, change); err != nil {
 			return api.Group{}, err
 		}
 		return s.loadGroup(ctx, tx.Queries, userID, groupID)

@@ -16,7 +16,11 @@ import (
 const pageSize = 200
 
 // ListHouseholds returns a page of groupID's directory, by name, as userID may see it.
-func (s *Service) ListHouseholds(ctx context.Context, userID, groupID uuid.UUID, params api.ListHouseholdsParams) (api.HouseholdList, error) {
+func (s *Service) ListHouseholds(
+	ctx context.Context,
+	userID, groupID uuid.UUID,
+	params api.ListHouseholdsParams,
+) (api.HouseholdList, error) {
 	viewer, err := membership.RequireActive(ctx, s.store.Queries, userID, groupID)
 	if err != nil {
 		return api.HouseholdList{}, err
@@ -49,7 +53,12 @@ func (s *Service) ListHouseholds(ctx context.Context, userID, groupID uuid.UUID,
 }
 
 // loadHouseholds adds the adults and children to rows, and hides what the viewer's household may not see.
-func loadHouseholds(ctx context.Context, queries *db.Queries, rows []db.Household, viewerHouseholdID uuid.UUID) ([]api.Household, error) {
+func loadHouseholds(
+	ctx context.Context,
+	queries *db.Queries,
+	rows []db.Household,
+	viewerHouseholdID uuid.UUID,
+) ([]api.Household, error) {
 	households := make([]api.Household, len(rows))
 	householdIDs := make([]uuid.UUID, len(rows))
 	byID := make(map[uuid.UUID]*api.Household, len(rows))

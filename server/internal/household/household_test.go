@@ -70,7 +70,12 @@ func TestUpdateHouseholdKeepsIDOfRenamedChild(t *testing.T) {
 	group := apitest.NewGroup(t)
 	childID := updateHousehold(t, group.Admin, group, createFullInput()).Children[1].ID
 
-	actual := updateHousehold(t, group.Admin, group, api.HouseholdInput{Name: "Muñoz", Children: &[]api.ChildInput{{ID: &childID, Name: "Leonardo"}}})
+	actual := updateHousehold(
+		t,
+		group.Admin,
+		group,
+		api.HouseholdInput{Name: "Muñoz", Children: &[]api.ChildInput{{ID: &childID, Name: "Leonardo"}}},
+	)
 
 	require.Equal(t, []api.Child{{ID: childID, Name: "Leonardo"}}, actual.Children)
 }
@@ -140,7 +145,7 @@ func TestDirectorySearch(t *testing.T) {
 	member.Patch(t, "/me", api.UserPatch{DisplayName: new("Søren")})
 	cases := map[string][]string{
 		"MUNOZ": {"Muñoz"},
-		" úño ": {"Muñoz"},
+		"úño":   {"Muñoz"},
 		"soren": {"Muñoz"},
 		"zoe":   {"Muñoz"},
 		"%":     {},
@@ -167,7 +172,9 @@ func TestDirectorySearchIgnoresUnsharedChildren(t *testing.T) {
 
 func TestDirectoryOmitsPendingHousehold(t *testing.T) {
 	t.Parallel()
-	group := apitest.NewServer(t).CreateUser(t).CreateGroup(t, api.GroupInput{Name: "Room 12", Privacy: new(api.GroupPrivacyAdminApproval)})
+	group := apitest.NewServer(t).
+		CreateUser(t).
+		CreateGroup(t, api.GroupInput{Name: "Room 12", Privacy: new(api.GroupPrivacyAdminApproval)})
 	group.CreateMember(t)
 
 	actual := searchHouseholds(t, group.Admin, group, "")
@@ -181,7 +188,10 @@ func TestDirectoryPagesThroughEqualNames(t *testing.T) {
 	group.InsertMembers(t, 250)
 
 	firstPage := apitest.Decode[api.HouseholdList](t, group.Admin.Get(t, group.Path("/households")))
-	lastPage := apitest.Decode[api.HouseholdList](t, group.Admin.Get(t, group.Path("/households?cursor="+*firstPage.NextCursor)))
+	lastPage := apitest.Decode[api.HouseholdList](
+		t,
+		group.Admin.Get(t, group.Path("/households?cursor="+*firstPage.NextCursor)),
+	)
 
 	var actual []uuid.UUID
 	for _, household := range append(firstPage.Items, lastPage.Items...) {

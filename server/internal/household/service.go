@@ -36,7 +36,11 @@ func (s *Service) GetOwnHousehold(ctx context.Context, userID, groupID uuid.UUID
 }
 
 // UpdateOwnHousehold replaces userID's household in groupID with input.
-func (s *Service) UpdateOwnHousehold(ctx context.Context, userID, groupID uuid.UUID, input api.HouseholdInput) (api.Household, error) {
+func (s *Service) UpdateOwnHousehold(
+	ctx context.Context,
+	userID, groupID uuid.UUID,
+	input api.HouseholdInput,
+) (api.Household, error) {
 	return db.RunInTxWithResult(ctx, s.store, func(tx *db.Tx) (api.Household, error) {
 		// The group lock keeps a concurrent removal from deleting the household, which the save would then restore.
 		if _, err := membership.LockGroup(ctx, tx, groupID); err != nil {
@@ -50,7 +54,8 @@ func (s *Service) UpdateOwnHousehold(ctx context.Context, userID, groupID uuid.U
 		if err := Save(ctx, tx, target, input, ""); err != nil {
 			return api.Household{}, err
 		}
-		if err := realtime.Publish(ctx, tx, realtime.Change{Type: api.RealtimeEventTypeGroupChanged, GroupID: groupID}); err != nil {
+		change := realtime.Change{Type: api.RealtimeEventTypeGroupChanged, GroupID: groupID}
+		if err := realtime.Publish(ctx, tx, change); err != nil {
 			return api.Household{}, err
 		}
 		return loadOwnHousehold(ctx, tx.Queries, member.HouseholdID)
@@ -79,7 +84,10 @@ func (s *Service) suggestFromAccount(ctx context.Context, userID uuid.UUID) (api
 	if err != nil {
 		return api.HouseholdInput{}, fmt.Errorf("get user %s: %w", userID, err)
 	}
-	return buildSuggestion(db.Household{Name: user.DisplayName, Phone: user.Phone, Email: user.Email, ShareChildren: true}, nil), nil
+	return buildSuggestion(
+		db.Household{Name: user.DisplayName, Phone: user.Phone, Email: user.Email, ShareChildren: true},
+		nil,
+	), nil
 }
 
 func buildSuggestion(source db.Household, children []db.Child) api.HouseholdInput {

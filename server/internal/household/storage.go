@@ -30,7 +30,12 @@ func CreatePlaceholder(ctx context.Context, tx *db.Tx, target Target) error {
 		return fmt.Errorf("get user %s: %w", target.UserID, err)
 	}
 	err = tx.UpsertHousehold(ctx, db.UpsertHouseholdParams{
-		ID: target.ID, GroupID: target.GroupID, UserID: target.UserID, Now: target.Now, Name: user.DisplayName, ShareChildren: true,
+		ID:            target.ID,
+		GroupID:       target.GroupID,
+		UserID:        target.UserID,
+		Now:           target.Now,
+		Name:          user.DisplayName,
+		ShareChildren: true,
 	})
 	if err != nil {
 		return fmt.Errorf("create household %s: %w", target.ID, err)
@@ -60,7 +65,8 @@ func RemoveAdult(ctx context.Context, tx *db.Tx, householdID, userID uuid.UUID) 
 	if err := tx.DeleteHouseholdIfEmpty(ctx, householdID); err != nil {
 		return fmt.Errorf("delete household %s: %w", householdID, err)
 	}
-	if err := tx.RemoveAdultFromHousehold(ctx, db.RemoveAdultFromHouseholdParams{HouseholdID: householdID, UserID: userID}); err != nil {
+	params := db.RemoveAdultFromHouseholdParams{HouseholdID: householdID, UserID: userID}
+	if err := tx.RemoveAdultFromHousehold(ctx, params); err != nil {
 		return fmt.Errorf("remove user %s from household %s: %w", userID, householdID, err)
 	}
 	return nil
@@ -98,7 +104,13 @@ func buildHouseholdParams(target Target, input api.HouseholdInput, fieldPrefix s
 }
 
 // replaceChildren stores children in order. A child keeps its id, which RSVPs refer to, only if it was in householdID.
-func replaceChildren(ctx context.Context, tx *db.Tx, householdID uuid.UUID, children []api.ChildInput, fieldPrefix string) error {
+func replaceChildren(
+	ctx context.Context,
+	tx *db.Tx,
+	householdID uuid.UUID,
+	children []api.ChildInput,
+	fieldPrefix string,
+) error {
 	previousIDs, err := tx.DeleteChildren(ctx, householdID)
 	if err != nil {
 		return fmt.Errorf("delete children of household %s: %w", householdID, err)

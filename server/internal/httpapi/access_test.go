@@ -46,7 +46,12 @@ func listOperations(t *testing.T, audiences ...audience) []operation {
 func createAccessFixture(t *testing.T, group *apitest.Group, author *apitest.Member) accessFixture {
 	t.Helper()
 	content := group.CreateContent(t, author)
-	reportInput := api.ReportInput{TargetType: api.ReportTargetTypePost, TargetID: content.Post.ID, Reason: api.ReportReasonSpam, ID: new(uuid.New())}
+	reportInput := api.ReportInput{
+		TargetType: api.ReportTargetTypePost,
+		TargetID:   content.Post.ID,
+		Reason:     api.ReportReasonSpam,
+		ID:         new(uuid.New()),
+	}
 	require.Less(t, group.CreateMember(t).Post(t, group.Path("/reports"), reportInput).Status, http.StatusMultipleChoices)
 	return accessFixture{Group: group, author: author, ids: strings.NewReplacer(
 		"/signup-series/{seriesId}", "/signup-series/"+content.SignUp.SeriesID.String(),
@@ -76,7 +81,12 @@ func createGroupWithContent(t *testing.T, server *apitest.Server) accessFixture 
 
 func (f accessFixture) call(t *testing.T, client *apitest.Client, operation operation) *apitest.Response {
 	t.Helper()
-	return client.Send(t, operation.method, f.ids.Replace(operation.path)+operation.query, apitest.RawJSON(f.ids.Replace(operation.body)))
+	return client.Send(
+		t,
+		operation.method,
+		f.ids.Replace(operation.path)+operation.query,
+		apitest.RawJSON(f.ids.Replace(operation.body)),
+	)
 }
 
 func (f accessFixture) requireNotFound(t *testing.T, client *apitest.Client, operations []operation) {
@@ -116,7 +126,12 @@ func TestOtherOperationsRejectMissingToken(t *testing.T) {
 
 	for _, operation := range listOperations(t, anyUser, anyMember, activeMember) {
 		t.Run(operation.id, func(t *testing.T) {
-			apitest.RequireErrorCode(t, fixture.call(t, fixture.Server.Client, operation), http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+			apitest.RequireErrorCode(
+				t,
+				fixture.call(t, fixture.Server.Client, operation),
+				http.StatusUnauthorized,
+				api.ErrorCodeUnauthorized,
+			)
 		})
 	}
 }
@@ -160,7 +175,13 @@ func TestGroupOperationsAreFoundForAdmin(t *testing.T) {
 
 			response := fixture.call(t, fixture.Admin.Client, operation)
 
-			expectedStatuses := []int{http.StatusOK, http.StatusCreated, http.StatusNoContent, http.StatusForbidden, http.StatusConflict}
+			expectedStatuses := []int{
+				http.StatusOK,
+				http.StatusCreated,
+				http.StatusNoContent,
+				http.StatusForbidden,
+				http.StatusConflict,
+			}
 			require.Contains(t, expectedStatuses, response.Status, "response body: %s", response.Body)
 		})
 	}

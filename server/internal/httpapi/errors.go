@@ -16,8 +16,12 @@ import (
 const statusClientClosedRequest = 499
 
 var (
-	errInternal     = apperror.New(http.StatusInternalServerError, api.ErrorCodeInternal, "internal server error")
-	errUnavailable  = apperror.New(http.StatusServiceUnavailable, api.ErrorCodeUnavailable, "service is temporarily unavailable")
+	errInternal    = apperror.New(http.StatusInternalServerError, api.ErrorCodeInternal, "internal server error")
+	errUnavailable = apperror.New(
+		http.StatusServiceUnavailable,
+		api.ErrorCodeUnavailable,
+		"service is temporarily unavailable",
+	)
 	errClientClosed = apperror.New(statusClientClosedRequest, api.ErrorCodeUnavailable, "client closed the request")
 )
 

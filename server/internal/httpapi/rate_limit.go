@@ -95,14 +95,18 @@ func limitRequests(limiter *httprate.RateLimiter, key string, next api.StrictHan
 // limitFailures counts the wrong guesses for key. It counts a request before running it and refunds any other
 // outcome, so that concurrent guesses cannot exceed the limit.
 func (l *rateLimiter) limitFailures(key string, next api.StrictHandlerFunc) api.StrictHandlerFunc {
-	return limitRequests(l.failures, key, func(ctx context.Context, w http.ResponseWriter, r *http.Request, request any) (any, error) {
-		response, err := next(ctx, w, r, request)
-		if !isWrongGuess(err) {
-			// The local counter never fails.
-			_ = l.failures.Counter().IncrementBy(key, time.Now().UTC().Truncate(failureWindow), -1)
-		}
-		return response, err
-	})
+	return limitRequests(
+		l.failures,
+		key,
+		func(ctx context.Context, w http.ResponseWriter, r *http.Request, request any) (any, error) {
+			response, err := next(ctx, w, r, request)
+			if !isWrongGuess(err) {
+				// The local counter never fails.
+				_ = l.failures.Counter().IncrementBy(key, time.Now().UTC().Truncate(failureWindow), -1)
+			}
+			return response, err
+		},
+	)
 }
 
 func isWrongGuess(err error) bool {

@@ -24,7 +24,11 @@ func TestLogInIsLimitedToTenFailuresPerAccount(t *testing.T) {
 	})
 
 	require.Equal(t, map[int]int{http.StatusUnauthorized: 10, http.StatusTooManyRequests: 2}, statusCounts)
-	apitest.RequireStatus(t, server.Post(t, "/auth/login", api.LoginInput{Email: otherUser.Email, Password: apitest.Password}), http.StatusOK)
+	apitest.RequireStatus(
+		t,
+		server.Post(t, "/auth/login", api.LoginInput{Email: otherUser.Email, Password: apitest.Password}),
+		http.StatusOK,
+	)
 }
 
 func TestSuccessfulLogInsDoNotCountAsFailures(t *testing.T) {
@@ -42,7 +46,11 @@ func TestCodeRequestsAreLimitedPerNumberInAnyFormat(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	for range 5 {
-		apitest.RequireStatus(t, server.Post(t, "/auth/phone/request", api.PhoneCodeInput{Phone: "+12025550143"}), http.StatusNoContent)
+		apitest.RequireStatus(
+			t,
+			server.Post(t, "/auth/phone/request", api.PhoneCodeInput{Phone: "+12025550143"}),
+			http.StatusNoContent,
+		)
 	}
 
 	response := server.Post(t, "/auth/phone/request", api.PhoneCodeInput{Phone: "(202) 555-0143"})

@@ -31,7 +31,13 @@ type operationRouter struct {
 func (o operationRouter) HandleFunc(pattern string, next func(http.ResponseWriter, *http.Request)) {
 	method, path, _ := strings.Cut(pattern, " ")
 	pathItem := o.spec.Paths.Value(path)
-	route := &routers.Route{Spec: o.spec, Path: path, PathItem: pathItem, Method: method, Operation: pathItem.GetOperation(method)}
+	route := &routers.Route{
+		Spec:      o.spec,
+		Path:      path,
+		PathItem:  pathItem,
+		Method:    method,
+		Operation: pathItem.GetOperation(method),
+	}
 	isTransfer := isUpload(route.Operation) || isDownload(route.Operation)
 
 	o.ServeMux.HandleFunc(pattern, func(w http.ResponseWriter, r *http.Request) {

@@ -70,7 +70,9 @@ func TestNonexistentDateIsNamed(t *testing.T) {
 	t.Parallel()
 	group := apitest.NewGroup(t)
 
-	input := apitest.RawJSON(`{"title": "Snacks", "eventDate": "2028-02-30", "timeZone": "UTC", "slots": [{"label": "Fruit", "capacity": 1}]}`)
+	input := apitest.RawJSON(
+		`{"title": "Snacks", "eventDate": "2028-02-30", "timeZone": "UTC", "slots": [{"label": "Fruit", "capacity": 1}]}`,
+	)
 	response := group.Admin.Post(t, group.Path("/signups"), input)
 
 	apitest.RequireFieldError(t, response, api.ErrorCodeInvalidRequest, "eventDate")
@@ -88,7 +90,8 @@ func TestPropertyInAnotherCaseDoesNotOverrideValidatedValue(t *testing.T) {
 func TestValidationErrorOmitsSubmittedValue(t *testing.T) {
 	t.Parallel()
 
-	response := apitest.NewServer(t).Post(t, "/auth/login", apitest.RawJSON(`{"email": "a@example.com", "password": ["hunter2"]}`))
+	response := apitest.NewServer(t).
+		Post(t, "/auth/login", apitest.RawJSON(`{"email": "a@example.com", "password": ["hunter2"]}`))
 
 	apitest.RequireFieldError(t, response, api.ErrorCodeInvalidRequest, "password")
 	require.NotContains(t, string(response.Body), "hunter2")
@@ -98,7 +101,10 @@ func TestBodyOverOneMegabyteIsRefused(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	body := strings.Repeat(" ", 1<<20+1)
-	readers := map[string]io.Reader{"with Content-Length": strings.NewReader(body), "chunked": io.MultiReader(strings.NewReader(body))}
+	readers := map[string]io.Reader{
+		"with Content-Length": strings.NewReader(body),
+		"chunked":             io.MultiReader(strings.NewReader(body)),
+	}
 	for name, reader := range readers {
 		t.Run(name, func(t *testing.T) {
 			response := server.Do(t, server.NewRequest(t, http.MethodPost, "/auth/login", reader))
