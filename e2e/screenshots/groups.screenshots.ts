@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 
 import { unwrapResponse, type Backend } from '../support/backend'
-import { goBack, openTab, pressDialogButton } from '../support/device'
+import { goBack, openTab, pickFiles, pressDialogButton } from '../support/device'
 import { expect, test } from '../support/test'
 import { captureScreen } from './captureScreen'
 
@@ -44,7 +44,7 @@ test('first group', async ({ backend, openApp }) => {
   await getButton(page, 'Join with a code').click()
   await page.getByLabel('Invite code').fill('ABCDE 23456')
   await getButton(page, 'Continue').click()
-  await captureText(page, 'This invite doesn’t work anymore', 'groups-code-invalid')
+  await captureText(page, 'No group has this code', 'groups-code-invalid')
   await goBack(page)
 
   await getButton(page, 'Create group').click()
@@ -54,6 +54,7 @@ test('first group', async ({ backend, openApp }) => {
   await page.getByLabel('Group name').fill('U10 Hornets')
   await getButton(page, 'Create group').click()
 
+  await captureText(page, 'Nothing coming up', 'groups-new-home')
   await openTab(page, 'Directory')
   await captureText(page, 'It’s just your family so far', 'directory-empty')
   await getButton(page, 'Invite families').click()
@@ -85,6 +86,22 @@ test('group picker before its list arrives', async ({ backend, openApp }) => {
   await page.route('**/groups', (route) => route.abort())
   await page.reload()
   await captureText(page, 'We couldn’t load this', 'groups-picker-error')
+})
+
+test('edit group', async ({ backend, openApp }) => {
+  const admin = await backend.createUser()
+  const group = await backend.createGroup(admin, {
+    name: LONG_GROUP_NAME,
+    description: 'Field trips and class parties',
+  })
+  const page = await openApp({ user: admin, groupId: group.id })
+
+  await getButton(page, 'Edit group').click()
+  await getButton(page, 'Add photo').click()
+  await pickFiles(getButton(page, 'Choose from library'), 'mobile/assets/icon.png')
+  await captureText(page, 'Change photo', 'groups-edit')
+  await getButton(page, 'Save changes').click()
+  await captureText(page, 'Nothing coming up', 'groups-photo-banner')
 })
 
 test('join', async ({ backend, openApp }) => {

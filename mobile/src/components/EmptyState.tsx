@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
-  column: { width: '100%', maxWidth: 300, gap: spacing.sm },
+  column: { width: '100%', maxWidth: 280, gap: spacing.sm },
 })

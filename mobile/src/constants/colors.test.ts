@@ -23,6 +23,7 @@ const colorPairs: { foreground: ColorName; background: ColorName }[] = [
   ...Object.values(tones),
   ...textColors.map((foreground) => ({ foreground, background: 'surface' as const })),
   ...textColors.map((foreground) => ({ foreground, background: 'background' as const })),
+  ...identityPalette.map(({ text }) => ({ foreground: text, background: 'surface' as const })),
   { foreground: 'onPrimary', background: 'primary' },
   { foreground: 'onHighlight', background: 'highlight' },
   { foreground: 'bodyText', background: 'muted' },

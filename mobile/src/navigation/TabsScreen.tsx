@@ -19,7 +19,7 @@ import { ProfileScreen } from '@/screens/profile/ProfileScreen'
 import { ScheduleScreen } from '@/screens/schedule/ScheduleScreen'
 
 import { resetToGroupPicker } from './navigationRef'
-import { getTabScreenOptions } from './navigationTheme'
+import { useTabScreenOptions } from './navigationTheme'
 import type { TabParamList } from './types'
 
 const MAX_BADGE_COUNT = 99
@@ -52,6 +52,7 @@ export function TabsScreen() {
 function TabNavigator({ unreadCount }: { unreadCount: number }) {
   const { t } = useTranslation('app')
   const insets = useSafeAreaInsets()
+  const screenOptions = useTabScreenOptions()
   const chatBadge = unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount || undefined
   const chatLabel = unreadCount > 0 ? t('tabs.chatUnread', { count: unreadCount }) : t('tabs.chat')
   usePushOffer()

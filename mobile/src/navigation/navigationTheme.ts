@@ -1,10 +1,13 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs'
 import type { Theme } from '@react-navigation/native'
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { darkColors, lightColors, type Colors } from '@/constants/colors'
 import { fonts } from '@/constants/typography'
-import { useIsDarkTheme } from '@/hooks/useTheme'
+import { useColors, useIsDarkTheme } from '@/hooks/useTheme'
+
+const TAB_BAR_HEIGHT = 58
 
 function createNavigationTheme(colors: Colors, isDark: boolean): Theme {
   return {
@@ -44,10 +47,13 @@ export function getStackScreenOptions({ theme }: { theme: Theme }): NativeStackN
 }
 
 /** The `screenOptions` of the bottom tab navigator. */
-export function getTabScreenOptions({ theme }: { theme: Theme }): BottomTabNavigationOptions {
-  const colors = theme.dark ? darkColors : lightColors
+export function useTabScreenOptions(): BottomTabNavigationOptions {
+  const colors = useColors()
+  const insets = useSafeAreaInsets()
 
   return {
+    tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
+    tabBarAllowFontScaling: false,
     tabBarInactiveTintColor: colors.secondaryText,
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 15 },

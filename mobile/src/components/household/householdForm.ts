@@ -3,6 +3,7 @@ import { z } from 'zod'
 
 import type { Schemas } from '@/api/types'
 import { i18n } from '@/i18n'
+import { formatPhone } from '@/i18n/phone'
 
 import { createRequiredTextSchema, createTextSchema } from '../form/schemas'
 
@@ -30,7 +31,7 @@ export function createHouseholdValues(household: Schemas['HouseholdInput']): Hou
   return {
     name: household.name,
     children: children.length > 0 ? children : [{ name: '' }],
-    phone: household.phone ?? '',
+    phone: formatPhone(household.phone ?? ''),
     email: household.email ?? '',
     shareChildren: household.shareChildren ?? true,
     sharePhone: household.sharePhone ?? false,

@@ -24,6 +24,7 @@ interface HouseholdCardProps {
 export function HouseholdCard({ household, onEdit }: HouseholdCardProps) {
   const { t } = useTranslation(['directory', 'common'])
   const { id, name, adults, children, phone, email } = household
+  const adultNames = formatList(adults.map((adult) => adult.displayName))
 
   return (
     <Card role="group" aria-label={name}>
@@ -37,7 +38,7 @@ export function HouseholdCard({ household, onEdit }: HouseholdCardProps) {
             {household.hasAdmin && <Badge label={t('common:organizer')} />}
           </View>
           <DetailLine icon="smile" text={formatList(children.map((child) => child.name))} />
-          <DetailLine icon="user" text={formatList(adults.map((adult) => adult.displayName))} />
+          <DetailLine icon="user" text={adultNames === name ? undefined : adultNames} />
           <DetailLine icon="phone" text={phone && formatPhone(phone)} />
           <DetailLine icon="mail" text={email} />
         </View>

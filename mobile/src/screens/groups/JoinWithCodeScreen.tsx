@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 
+import { hasErrorCode } from '@/api/errors'
 import { fetchInvite } from '@/api/invites'
 import { Card } from '@/components/Card'
 import { EmptyState } from '@/components/EmptyState'
@@ -25,19 +26,18 @@ export function JoinWithCodeScreen({ navigation }: RootScreenProps<'JoinWithCode
   const form = useForm({ resolver: zodResolver(codeSchema), defaultValues: { code: '' } })
 
   async function openInvite({ code }: z.infer<typeof codeSchema>) {
-    // The look-up reports a mistyped code here, where it can be corrected.
-    await fetchInvite(code)
-    navigation.replace('JoinConfirm', { code })
+    try {
+      // The look-up reports a mistyped code here, where it can be corrected.
+      await fetchInvite(code)
+      navigation.replace('JoinConfirm', { code })
+    } catch (error) {
+      if (!hasErrorCode(error, 'invalid_invite')) throw error
+      form.setError('code', { message: t('code.unknown') })
+    }
   }
 
   return (
-    <FormScreen
-      form={form}
-      onSubmit={openInvite}
-      getErrorField={(error) => (error.code === 'invalid_invite' ? 'code' : undefined)}
-      submitLabel={t('code.continue')}
-      hasUnsavedChanges={false}
-    >
+    <FormScreen form={form} onSubmit={openInvite} submitLabel={t('code.continue')} hasUnsavedChanges={false}>
       <EmptyState illustration="groups" title={t('code.heading')} message={t('code.message')} />
       <Card>
         <TextField
