@@ -61,11 +61,8 @@ func TestShutdownClosesSockets(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	stop, result := startServing(t, server)
-	conn, _, err := websocket.Dial(
-		t.Context(),
-		server.URL+"/ws?token="+server.CreateUser(t).Token,
-		nil,
-	) //nolint:bodyclose // Dial owns the body.
+	socketURL := server.URL + "/ws?token=" + server.CreateUser(t).Token
+	conn, _, err := websocket.Dial(t.Context(), socketURL, nil) //nolint:bodyclose // Dial owns the body.
 	require.NoError(t, err)
 
 	stop()
