@@ -31,3 +31,16 @@ export function createQueryClient(): QueryClient {
 export async function invalidateQueryKeys(queryClient: QueryClient, ...keys: QueryKey[]): Promise<void> {
   await Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })))
 }
+
+/** Applies `update` to the queries under `queryKey` and keeps their staleness. `update` returns undefined to skip. */
+export function updateQueries<Data>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  update: (data: Data) => Data | undefined
+): void {
+  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+    const { dataUpdatedAt, isInvalidated } = query.state
+    queryClient.setQueryData<Data>(query.queryKey, (data) => data && update(data), { updatedAt: dataUpdatedAt })
+    if (isInvalidated) query.invalidate()
+  }
+}

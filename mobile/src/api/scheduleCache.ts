@@ -1,6 +1,6 @@
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query'
 
-import { invalidateQueryKeys } from './queryClient'
+import { invalidateQueryKeys, updateQueries } from './queryClient'
 import { queryKeys } from './queryKeys'
 import type { Schemas } from './types'
 
@@ -79,17 +79,4 @@ function replaceListedResource(queryClient: QueryClient, field: keyof ListItem, 
     ...feed,
     pages: feed.pages.map((page) => ({ ...page, items: page.items.map(replaceItem) })),
   }))
-}
-
-/** Applies `update` to the queries under `queryKey` and keeps their staleness. `update` returns undefined to skip. */
-function updateQueries<Data>(
-  queryClient: QueryClient,
-  queryKey: QueryKey,
-  update: (data: Data) => Data | undefined
-): void {
-  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
-    const { dataUpdatedAt, isInvalidated } = query.state
-    queryClient.setQueryData<Data>(query.queryKey, (data) => data && update(data), { updatedAt: dataUpdatedAt })
-    if (isInvalidated) query.invalidate()
-  }
 }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { radii, spacing } from '@/constants/layout'
-import type { PickPhotosOptions } from '@/device/DeviceServices'
 import { useDeviceServices } from '@/device/DeviceServicesContext'
+import { usePhotoSourceActions } from '@/hooks/usePhotoSourceActions'
 import { createStyles } from '@/hooks/useTheme'
 
 import { Icon } from '../Icon'
@@ -51,31 +51,12 @@ function PhotoPreview({ photo }: { photo: PhotoValue }) {
 function usePhotoMenu(hasPhoto: boolean, onChange: (photo: PhotoValue) => void): () => void {
   const { t } = useTranslation()
   const device = useDeviceServices()
-
-  async function offerSettings() {
-    const isConfirmed = await device.confirm({
-      title: t('photo.deniedTitle'),
-      message: t('photo.deniedMessage'),
-      confirmLabel: t('photo.openSettings'),
-    })
-    if (isConfirmed) await device.openSettings()
-  }
-
-  async function pickPhoto(source: PickPhotosOptions['source']) {
-    try {
-      const result = await device.pickPhotos({ source })
-      if (result.status === 'denied') await offerSettings()
-      if (result.status === 'picked' && result.photos[0]) onChange(result.photos[0])
-    } catch {
-      await device.showAlert({ title: t('photo.failed') })
-    }
-  }
+  const sourceActions = usePhotoSourceActions(1, ([photo]) => photo && onChange(photo))
 
   return function showPhotoMenu() {
     device.showActionSheet({
       actions: [
-        { label: t('photo.choose'), onPress: () => void pickPhoto('library') },
-        { label: t('photo.take'), onPress: () => void pickPhoto('camera') },
+        ...sourceActions,
         ...(hasPhoto ? [{ label: t('photo.remove'), isDestructive: true, onPress: () => onChange(null) }] : []),
       ],
     })
