@@ -12,7 +12,7 @@ const (
 	pictureWidth  = 1200
 	pictureHeight = 900
 
-	circleVertexCount = 72
+	circleVertexCount = 180
 )
 
 // point is a position in pixels.

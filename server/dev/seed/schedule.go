@@ -80,10 +80,11 @@ func (s *seeder) seedRsvps(ctx context.Context, group seededGroup, event api.Eve
 		return nil
 	}
 	const going, maybe, no = api.RsvpAnswerGoing, api.RsvpAnswerMaybe, api.RsvpAnswerNo
-	answers := []api.RsvpAnswer{going, going, going, "", going, maybe, going, going, "", going, no, going, "", going}
+	answers := []api.RsvpAnswer{going, going, going, "", going, maybe, going, going, "", going, no, going, "", going, going, maybe, ""}
 	for memberIndex, name := range group.memberNames {
 		answer := answers[(memberIndex+3*eventIndex)%len(answers)]
-		if answer == "" {
+		// Dana declines nothing, so that her schedule shows its overlap.
+		if answer == "" || (name == dana && answer == no) {
 			continue
 		}
 		if _, err := s.Event.SetRsvp(ctx, s.userIDs[name], event.ID, api.RsvpInput{Answer: answer}); err != nil {
