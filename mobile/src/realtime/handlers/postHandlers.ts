@@ -1,10 +1,22 @@
+import { findFeedPost } from '@/api/postCache'
+import { refreshPost } from '@/api/posts'
 import { invalidateQueryKeys } from '@/api/queryClient'
 import { queryKeys } from '@/api/queryKeys'
 
 import type { RealtimeHandlers } from '../types'
 
+// A post shows the title and time of its linked event or sign-up.
+const invalidatePosts: RealtimeHandlers['event.changed'] = (_event, queryClient) =>
+  invalidateQueryKeys(queryClient, queryKeys.post())
+
 export const postHandlers: RealtimeHandlers = {
-  'post.changed': ({ groupId, resourceId }, queryClient) =>
-    invalidateQueryKeys(queryClient, queryKeys.post(resourceId), queryKeys.comments(resourceId), queryKeys.feed(groupId)),
+  'post.changed': ({ groupId, resourceId }, queryClient) => {
+    void invalidateQueryKeys(queryClient, queryKeys.comments(resourceId))
+    // A vote or a comment on a listed post costs one small request, not one for each loaded feed page.
+    if (resourceId && findFeedPost(queryClient, resourceId)) return refreshPost(queryClient, resourceId)
+    return invalidateQueryKeys(queryClient, queryKeys.post(resourceId), queryKeys.feed(groupId))
+  },
+  'event.changed': invalidatePosts,
+  'signup.changed': invalidatePosts,
   'group.changed': ({ groupId }, queryClient) => invalidateQueryKeys(queryClient, queryKeys.reports(groupId)),
 }

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next'
+
+import { useCreatePost, usePost, useUpdatePost } from '@/api/posts'
+import type { Schemas } from '@/api/types'
+import { GroupBoundary } from '@/components/GroupBoundary'
+import { QueryBoundary } from '@/components/QueryBoundary'
+import { useRequestId } from '@/hooks/useRequestId'
+import type { RootScreenProps } from '@/navigation/types'
+
+import { PostForm } from './PostForm'
+import { buildPostInput, buildPostPatch, type PostValues } from './postValues'
+
+export function PostComposerScreen({ route }: RootScreenProps<'PostComposer'>) {
+  const { groupId, postId } = route.params
+
+  return (
+    <GroupBoundary groupId={groupId}>
+      {(group) => (postId ? <EditPostForm group={group} postId={postId} /> : <NewPostForm group={group} />)}
+    </GroupBoundary>
+  )
+}
+
+function NewPostForm({ group }: { group: Schemas['Group'] }) {
+  const createPost = useCreatePost(group.id)
+  const { getRequestId } = useRequestId()
+
+  function savePost(values: PostValues, uploadIds: string[]) {
+    const input = buildPostInput(values, uploadIds)
+    return createPost.mutateAsync({ ...input, id: getRequestId(input) })
+  }
+
+  return <PostForm group={group} onSave={savePost} />
+}
+
+function EditPostForm({ group, postId }: { group: Schemas['Group']; postId: string }) {
+  const { t } = useTranslation('posts')
+  const postQuery = usePost(postId)
+  const updatePost = useUpdatePost(postId)
+
+  return (
+    <QueryBoundary query={postQuery} notFoundTitle={t('detail.unavailable')}>
+      {(post) => (
+        <PostForm
+          group={group}
+          post={post}
+          onSave={(values, uploadIds) => updatePost.mutateAsync(buildPostPatch(values, uploadIds, post))}
+        />
+      )}
+    </QueryBoundary>
+  )
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import type { Schemas } from '@/api/types'
+import { Text } from '@/components/Text'
+import { spacing } from '@/constants/layout'
+
+import { AuthorAvatar } from './AuthorAvatar'
+import { getAuthorName } from './postText'
+import { TimeAgo } from './TimeAgo'
+
+/** A post's author and age. `children` follow at the end of the row. */
+export function PostByline({ post, children }: { post: Schemas['Post']; children?: ReactNode }) {
+  const { t } = useTranslation('posts')
+
+  return (
+    <View style={styles.row}>
+      <AuthorAvatar author={post.author} size={40} />
+      <View style={styles.text}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {getAuthorName(post.author)}
+        </Text>
+        <Text variant="caption">
+          <TimeAgo time={post.createdAt} />
+          {!!post.editedAt && ` · ${t('edited')}`}
+        </Text>
+      </View>
+      {children}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+})
