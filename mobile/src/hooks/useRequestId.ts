@@ -15,7 +15,8 @@ export function useRequestId(): RequestIds {
   return {
     getRequestId(body) {
       const serializedBody = JSON.stringify(body)
-      if (requestRef.current?.serializedBody !== serializedBody) requestRef.current = { id: randomUUID(), serializedBody }
+      if (requestRef.current?.serializedBody !== serializedBody)
+        requestRef.current = { id: randomUUID(), serializedBody }
       return requestRef.current.id
     },
     resetRequestId() {

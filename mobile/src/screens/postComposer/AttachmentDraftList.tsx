@@ -61,7 +61,12 @@ function UploadErrors({ attachments: { drafts, retryDraft } }: { attachments: At
         <Notice key={message} kind="error" message={`${listNames(message)}: ${message}`} />
       ))}
       {retryableDrafts.length > 0 && (
-        <Button label={t('tryAgain')} icon="refresh-cw" variant="tonal" onPress={() => retryableDrafts.forEach(retryDraft)} />
+        <Button
+          label={t('tryAgain')}
+          icon="refresh-cw"
+          variant="tonal"
+          onPress={() => retryableDrafts.forEach(retryDraft)}
+        />
       )}
     </>
   )
@@ -84,7 +89,11 @@ function PhotoDraft({ draft, onRemove }: DraftProps) {
             )}
           </View>
         )}
-        <Touchable aria-label={t('composer.remove', { name: draft.name })} onPress={onRemove} style={styles.removeButton}>
+        <Touchable
+          aria-label={t('composer.remove', { name: draft.name })}
+          onPress={onRemove}
+          style={styles.removeButton}
+        >
           <View style={styles.removeBadge}>
             <Icon name="x" size={15} style={styles.overlayIcon} />
           </View>

@@ -29,7 +29,9 @@ export function LinkFields({ control, links }: LinkFieldsProps) {
             inputMode="url"
             autoCapitalize="none"
             autoCorrect={false}
-            trailing={<IconButton icon="x" label={t('composer.remove', { name: label })} onPress={() => links.remove(index)} />}
+            trailing={
+              <IconButton icon="x" label={t('composer.remove', { name: label })} onPress={() => links.remove(index)} />
+            }
           />
         )
       })}

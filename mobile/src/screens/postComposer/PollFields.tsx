@@ -39,14 +39,23 @@ export function PollFields({ control, options }: PollFieldsProps) {
             label={label}
             trailing={
               optionCount > MIN_OPTION_COUNT && (
-                <IconButton icon="x" label={t('composer.remove', { name: label })} onPress={() => options.remove(index)} />
+                <IconButton
+                  icon="x"
+                  label={t('composer.remove', { name: label })}
+                  onPress={() => options.remove(index)}
+                />
               )
             }
           />
         )
       })}
       {optionCount < MAX_OPTION_COUNT && (
-        <Button label={t('composer.addOption')} icon="plus" variant="tonal" onPress={() => options.append({ label: '' })} />
+        <Button
+          label={t('composer.addOption')}
+          icon="plus"
+          variant="tonal"
+          onPress={() => options.append({ label: '' })}
+        />
       )}
       <SwitchField control={control} name="isMultiChoice" label={t('composer.multiChoice')} />
     </Card>

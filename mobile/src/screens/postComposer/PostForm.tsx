@@ -55,7 +55,13 @@ export function PostForm({ group, post, onSave }: PostFormProps) {
       {post?.poll && <Notice message={t('composer.pollLocked')} />}
       {!post && group.role === 'admin' && (
         <ListCard>
-          <SwitchField control={form.control} name="pinned" icon="bookmark" label={t('menu.pin')} hint={t('composer.pinHint')} />
+          <SwitchField
+            control={form.control}
+            name="pinned"
+            icon="bookmark"
+            label={t('menu.pin')}
+            hint={t('composer.pinHint')}
+          />
         </ListCard>
       )}
     </FormScreen>

@@ -70,7 +70,8 @@ function LinkChoices({ links, onSelect }: { links: PostLink[]; onSelect: (link: 
 
 /** Returns no link for an item that is cancelled or has ended. */
 function convertToLinks({ event, signUp }: Schemas['ScheduleItem']): PostLink[] {
-  if (event && isOpen(event)) return [{ eventId: event.id, title: event.title, start: event.start, date: event.startDate }]
+  if (event && isOpen(event))
+    return [{ eventId: event.id, title: event.title, start: event.start, date: event.startDate }]
   if (signUp && isOpen(signUp)) {
     return [{ signUpId: signUp.id, title: signUp.title, start: signUp.start, date: signUp.eventDate }]
   }

@@ -26,17 +26,20 @@ const linkSchema = z.object({
     .refine((url) => url === '' || WEB_URL_PATTERN.test(url), { error: () => getErrorCodeMessage('invalid_link') }),
 })
 
-const pollOptionsSchema = z.array(z.object({ label: createTextSchema(MAX_OPTION_LENGTH) })).superRefine((options, context) => {
-  const labels = options.map(({ label }) => label.toLowerCase())
-  const addIssue = (index: number, message: string) => context.addIssue({ code: 'custom', path: [index, 'label'], message })
+const pollOptionsSchema = z
+  .array(z.object({ label: createTextSchema(MAX_OPTION_LENGTH) }))
+  .superRefine((options, context) => {
+    const labels = options.map(({ label }) => label.toLowerCase())
+    const addIssue = (index: number, message: string) =>
+      context.addIssue({ code: 'custom', path: [index, 'label'], message })
 
-  if (labels.length > 0 && labels.filter(Boolean).length < MIN_OPTION_COUNT) {
-    addIssue(labels.indexOf(''), i18n.t('posts:composer.tooFewOptions'))
-  }
-  labels.forEach((label, index) => {
-    if (label !== '' && labels.indexOf(label) < index) addIssue(index, i18n.t('posts:composer.duplicateOption'))
+    if (labels.length > 0 && labels.filter(Boolean).length < MIN_OPTION_COUNT) {
+      addIssue(labels.indexOf(''), i18n.t('posts:composer.tooFewOptions'))
+    }
+    labels.forEach((label, index) => {
+      if (label !== '' && labels.indexOf(label) < index) addIssue(index, i18n.t('posts:composer.duplicateOption'))
+    })
   })
-})
 
 /** Blank links and blank poll options are omitted from the post. No option at all means no poll. */
 export const postSchema = z.object({

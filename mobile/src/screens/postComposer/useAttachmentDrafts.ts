@@ -79,9 +79,24 @@ export function useAttachmentDrafts(savedAttachments: Schemas['Attachment'][]) {
 }
 
 function createDraft(kind: AttachmentDraft['kind'], file: LocalFile): AttachmentDraft {
-  return { key: randomUUID(), kind, name: file.name, sizeBytes: file.sizeBytes, previewUrl: file.uri, file, progress: 0 }
+  return {
+    key: randomUUID(),
+    kind,
+    name: file.name,
+    sizeBytes: file.sizeBytes,
+    previewUrl: file.uri,
+    file,
+    progress: 0,
+  }
 }
 
-function convertAttachment({ id, kind, name, sizeBytes, thumbnailUrl, uploadId }: Schemas['Attachment']): AttachmentDraft[] {
+function convertAttachment({
+  id,
+  kind,
+  name,
+  sizeBytes,
+  thumbnailUrl,
+  uploadId,
+}: Schemas['Attachment']): AttachmentDraft[] {
   return kind === 'link' ? [] : [{ key: id, kind, name, sizeBytes, previewUrl: thumbnailUrl, uploadId, progress: 1 }]
 }

@@ -19,5 +19,10 @@ export function AuthorAvatar({ author, size }: { author: Schemas['Person'] | und
 }
 
 const useStyles = createStyles((colors) => ({
-  placeholder: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill, backgroundColor: colors.muted },
+  placeholder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.muted,
+  },
 }))

@@ -22,7 +22,9 @@ export function CommentListHeader({ commentCount, query }: CommentListHeaderProp
 
   return (
     <>
-      <SectionLabel>{commentCount > 0 ? t('comments.count', { count: commentCount }) : t('comments.title')}</SectionLabel>
+      <SectionLabel>
+        {commentCount > 0 ? t('comments.count', { count: commentCount }) : t('comments.title')}
+      </SectionLabel>
       {query.isPending && (
         <SkeletonScreen style={styles.skeleton}>
           <SkeletonCard leading="avatar" />

@@ -82,7 +82,13 @@ interface ToolbarButtonProps {
 
 function ToolbarButton({ icon, label, isLoading = false, onPress }: ToolbarButtonProps) {
   return (
-    <Touchable aria-label={label} aria-busy={isLoading} disabled={isLoading} onPress={() => onPress()} style={styles.button}>
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={isLoading}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
       {isLoading ? (
         <ActivityIndicator aria-hidden color={fixedColors.white} />
       ) : (

@@ -53,7 +53,11 @@ function FileRow({ file }: { file: Attachment }) {
       title={file.name}
       subtitle={formatFileSize(file.sizeBytes)}
       trailing={
-        download.isPending ? <ActivityIndicator aria-hidden color={colors.primary} /> : <Icon name="download" size={18} />
+        download.isPending ? (
+          <ActivityIndicator aria-hidden color={colors.primary} />
+        ) : (
+          <Icon name="download" size={18} />
+        )
       }
       onPress={() => !download.isPending && download.mutate(file)}
     />

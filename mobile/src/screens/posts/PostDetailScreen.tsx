@@ -49,7 +49,12 @@ function PostDetail({ post, refetchPost }: { post: Schemas['Post']; refetchPost:
   useMenuButton(post)
 
   return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset keyboardVerticalOffset={-insets.bottom} style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      automaticOffset
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
       <FlashList
         ref={listRef}
         data={commentsQuery.data}
