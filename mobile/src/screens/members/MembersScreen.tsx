@@ -15,6 +15,7 @@ import { SkeletonList } from '@/components/Skeleton'
 import { spacing } from '@/constants/layout'
 import { useRefreshControl } from '@/hooks/useRefreshControl'
 import type { RootScreenProps } from '@/navigation/types'
+import { ReportsRow } from '@/screens/safety/ReportsRow'
 
 import { ExitGroupButton } from './ExitGroupButton'
 import { JoinRequestCard } from './JoinRequestCard'
@@ -78,6 +79,7 @@ function MemberListHeader({ group, members }: { group: Schemas['Group']; members
             title={t('groups:invite.title')}
             onPress={() => navigation.navigate('Invite', { groupId: group.id })}
           />
+          <ReportsRow groupId={group.id} />
         </ListCard>
       )}
       {pendingMembers.length > 0 && (

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next'
 
 import { useRemoveMember, useSetMemberRole } from '@/api/members'
+import { useBlockedUsers } from '@/api/safety'
 import type { Schemas } from '@/api/types'
 import type { SheetAction } from '@/device/DeviceServices'
 import { useConfirmedAction } from '@/hooks/useConfirmedAction'
+import { useSafetyActions } from '@/hooks/useSafetyActions'
 import { useUserId } from '@/stores/sessionStore'
 
 type Member = Schemas['Member']
@@ -13,6 +15,8 @@ export function useMemberActions(group: Schemas['Group']): (member: Member) => S
   const { t } = useTranslation('members')
   const userId = useUserId()
   const runConfirmedAction = useConfirmedAction()
+  const listSafetyActions = useSafetyActions()
+  const blockedUsers = useBlockedUsers().data ?? []
   const setMemberRole = useSetMemberRole(group.id)
   const removeMember = useRemoveMember(group.id)
 
@@ -33,9 +37,18 @@ export function useMemberActions(group: Schemas['Group']): (member: Member) => S
     return { label, isDestructive, onPress: () => void runConfirmedAction(confirmation, sendRequest) }
   }
 
-  return function listMemberActions(member) {
+  function listAdminActions(member: Member): SheetAction[] {
     if (group.role !== 'admin') return []
     if (member.user.id === userId) return group.adminCount > 1 ? [createAction('stepDown', member)] : []
     return [createAction(member.role === 'admin' ? 'demote' : 'promote', member), createAction('remove', member)]
+  }
+
+  return function listMemberActions(member) {
+    const { user } = member
+    const isBlocked = blockedUsers.some(({ id }) => id === user.id)
+    return [
+      ...listAdminActions(member),
+      ...listSafetyActions({ groupId: group.id, targetType: 'member', targetId: user.id, author: user, isBlocked }),
+    ]
   }
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 
 import { useDeleteComment } from '@/api/comments'
 import type { Schemas } from '@/api/types'
+import { AuthorAvatar } from '@/components/AuthorAvatar'
 import { IconButton } from '@/components/IconButton'
 import { LinkifiedText } from '@/components/LinkifiedText'
 import { Text } from '@/components/Text'
@@ -11,9 +12,9 @@ import { radii, spacing } from '@/constants/layout'
 import type { SheetAction } from '@/device/DeviceServices'
 import { useDeviceServices } from '@/device/DeviceServicesContext'
 import { useConfirmedAction } from '@/hooks/useConfirmedAction'
+import { useSafetyActions } from '@/hooks/useSafetyActions'
 import { createStyles } from '@/hooks/useTheme'
 
-import { AuthorAvatar } from './AuthorAvatar'
 import { getAuthorName } from './postText'
 import { TimeAgo } from './TimeAgo'
 
@@ -56,6 +57,7 @@ function useCommentMenu({ comment, groupId }: CommentRowProps): () => void {
   const { t } = useTranslation(['posts', 'common'])
   const device = useDeviceServices()
   const runConfirmedAction = useConfirmedAction()
+  const listSafetyActions = useSafetyActions()
   const deleteComment = useDeleteComment(comment.postId)
 
   function confirmDelete() {
@@ -65,6 +67,7 @@ function useCommentMenu({ comment, groupId }: CommentRowProps): () => void {
 
   return function showCommentMenu() {
     const actions: SheetAction[] = [{ label: t('menu.copy'), onPress: () => void device.copyText(comment.text) }]
+    actions.push(...listSafetyActions({ groupId, targetType: 'comment', targetId: comment.id, author: comment.author }))
     if (comment.canDelete) actions.push({ label: t('comments.delete'), isDestructive: true, onPress: confirmDelete })
     device.showActionSheet({ actions })
   }

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import type { Schemas } from '@/api/types'
+import { AuthorAvatar } from '@/components/AuthorAvatar'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
 
-import { AuthorAvatar } from './AuthorAvatar'
 import { getAuthorName } from './postText'
 import { TimeAgo } from './TimeAgo'
 

@@ -8,6 +8,7 @@ import type { Schemas } from '@/api/types'
 import type { SheetAction } from '@/device/DeviceServices'
 import { useDeviceServices } from '@/device/DeviceServicesContext'
 import { useConfirmedAction } from '@/hooks/useConfirmedAction'
+import { useSafetyActions } from '@/hooks/useSafetyActions'
 import { showSnackbar } from '@/stores/snackbarStore'
 
 /** Returns a function that shows the actions that the user may take on `post`. */
@@ -16,6 +17,7 @@ export function usePostMenu(post: Schemas['Post'], onDeleted?: () => void): () =
   const navigation = useNavigation()
   const device = useDeviceServices()
   const runConfirmedAction = useConfirmedAction()
+  const listSafetyActions = useSafetyActions()
   const setPin = useSetPostPin()
   const deletePost = useDeletePost()
   const { id: postId, groupId, pinned } = post
@@ -44,6 +46,7 @@ export function usePostMenu(post: Schemas['Post'], onDeleted?: () => void): () =
     }
     if (isAdmin) actions.push({ label: t(pinned ? 'menu.unpin' : 'menu.pin'), onPress: togglePin })
     if (post.text !== '') actions.push({ label: t('menu.copy'), onPress: () => void device.copyText(post.text) })
+    actions.push(...listSafetyActions({ groupId, targetType: 'post', targetId: postId, author: post.author }))
     if (post.canDelete) actions.push({ label: t('menu.delete'), isDestructive: true, onPress: confirmDelete })
     device.showActionSheet({ actions })
   }

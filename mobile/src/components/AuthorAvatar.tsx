@@ -1,10 +1,11 @@
 import { View } from 'react-native'
 
 import type { Schemas } from '@/api/types'
-import { Icon } from '@/components/Icon'
-import { PersonAvatar } from '@/components/PersonAvatar'
 import { radii } from '@/constants/layout'
 import { createStyles } from '@/hooks/useTheme'
+
+import { Icon } from './Icon'
+import { PersonAvatar } from './PersonAvatar'
 
 /** The author's avatar, or a neutral one for a deleted account. */
 export function AuthorAvatar({ author, size }: { author: Schemas['Person'] | undefined; size: number }) {
