@@ -25,7 +25,7 @@ test('an organizer adds a weekly practice and sees a member’s reply live', asy
   await adminPage.getByRole('textbox', { name: 'Title' }).fill('Evening practice')
   await setDateField(adminPage, 'Date', getLocalDate(1))
   await setDateField(adminPage, 'Starts', '17:30')
-  await adminPage.getByRole('switch', { name: 'Repeat weekly' }).last().click()
+  await adminPage.getByRole('switch', { name: 'Repeat weekly' }).click()
   await adminPage.getByRole('button', { name: 'Save 8 dates' }).click()
   await openCard(adminPage, 'Evening practice')
   await expect(adminPage.getByRole('tab', { name: '0 Going' })).toBeVisible()

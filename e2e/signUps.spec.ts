@@ -59,7 +59,7 @@ test('a snack sign-up is created for every date of an event series', async ({ ba
   await page.getByRole('radio', { name: 'With an event' }).click()
   await page.getByRole('button', { name: 'Event, Choose an event' }).click()
   await page.getByRole('dialog').getByRole('radio', { name: 'Practice' }).first().click()
-  await page.getByRole('switch', { name: 'Every upcoming date' }).last().click()
+  await page.getByRole('switch', { name: 'Every upcoming date' }).click()
   await page.getByRole('button', { name: 'Save' }).click()
 
   await expect(getVisibleText(page, '3 sign-ups added')).toBeVisible()

@@ -112,8 +112,9 @@ test('event form', async ({ backend, openApp }) => {
 
   await page.getByRole('textbox', { name: 'Title' }).fill('Goalie clinic')
   await setDateField(page, 'Date', getLocalDate(3))
-  await page.getByRole('switch', { name: 'Repeat weekly' }).last().click()
-  await scrollToTop(getVisibleText(page, 'End date'))
+  await page.getByRole('switch', { name: 'More than one day' }).click()
+  await page.getByRole('switch', { name: 'Repeat weekly' }).click()
+  await scrollToTop(getVisibleText(page, 'First day'))
   await captureScreen(page, 'event-form-repeat')
   await page.getByRole('radio', { name: 'Selected families' }).click()
   await page.getByRole('checkbox', { name: 'Nair family' }).click()

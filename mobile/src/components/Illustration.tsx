@@ -95,12 +95,12 @@ const drawings = {
 
 export type IllustrationName = keyof typeof drawings
 
-export function Illustration({ name }: { name: IllustrationName }) {
+export function Illustration({ name, scale = 1 }: { name: IllustrationName; scale?: number }) {
   const colors = useColors()
 
   return (
     <View aria-hidden>
-      <Svg width={160} height={128} viewBox="0 0 160 128">
+      <Svg width={160 * scale} height={128 * scale} viewBox="0 0 160 128">
         <Circle cx={80} cy={64} r={62} fill={colors.primaryContainer} />
         <Circle cx={14} cy={30} r={5} fill={colors.primaryContainer} />
         <Circle cx={150} cy={96} r={7} fill={colors.primaryContainer} />

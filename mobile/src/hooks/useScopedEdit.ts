@@ -22,7 +22,6 @@ interface ScopedEditOptions<Source, Values> {
 export function useScopedEdit<Source, Values extends FieldValues>(options: ScopedEditOptions<Source, Values>) {
   const [source, setSource] = useState(options.initialSource)
   const [scope, setScope] = useState<EditScope>('thisDate')
-  const [hasConflict, setHasConflict] = useState(false)
   const base = options.createValues(source, scope)
   const form = useForm<Values, unknown, Values>({
     defaultValues: base as DefaultValues<Values>,
@@ -43,14 +42,11 @@ export function useScopedEdit<Source, Values extends FieldValues>(options: Scope
     try {
       await request
     } catch (error) {
-      if (hasErrorCode(error, 'version_conflict')) {
-        rebaseForm(await options.fetchSource(), scope)
-        setHasConflict(true)
-      }
+      if (hasErrorCode(error, 'version_conflict')) rebaseForm(await options.fetchSource(), scope)
       throw error
     }
   }
 
   const changeScope = (nextScope: EditScope) => rebaseForm(source, nextScope)
-  return { form, source, base, scope, hasConflict, changeScope, awaitSave }
+  return { form, source, base, scope, changeScope, awaitSave }
 }

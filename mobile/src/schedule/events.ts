@@ -3,7 +3,14 @@ import dayjs from 'dayjs'
 import type { Schemas } from '@/api/types'
 import type { Tone } from '@/constants/colors'
 import { i18n } from '@/i18n'
-import { formatIsoDate, formatShortDate, formatTime, formatTimeRange, formatWeekday } from '@/i18n/format'
+import {
+  formatDateTime,
+  formatIsoDate,
+  formatShortDate,
+  formatTime,
+  formatTimeRange,
+  formatWeekday,
+} from '@/i18n/format'
 
 export type EventTime = Pick<Schemas['Event'], 'start' | 'end' | 'isAllDay' | 'startDate' | 'endDate'>
 
@@ -37,7 +44,8 @@ export function formatEventTime(event: EventTime): string {
   const { firstDate, lastDate } = getEventDates(event)
   if (firstDate === lastDate) return event.isAllDay ? i18n.t('events:allDay') : formatTimeRange(event.start, event.end)
   if (event.isAllDay) return `${formatShortDate(firstDate)} – ${formatShortDate(lastDate)}`
-  return `${formatWeekdayAndTime(event.start)} – ${formatWeekdayAndTime(event.end)}`
+  const formatInstant = dayjs(lastDate).diff(firstDate, 'week') === 0 ? formatWeekdayAndTime : formatDateTime
+  return `${formatInstant(event.start)} – ${formatInstant(event.end)}`
 }
 
 function formatWeekdayAndTime(instant: string): string {

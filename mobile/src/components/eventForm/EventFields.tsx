@@ -1,6 +1,8 @@
 import { useController, useFormContext } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
+import { spacing } from '@/constants/layout'
 import type { EventFormValues } from '@/schedule/eventValues'
 
 import { Card } from '../Card'
@@ -24,8 +26,7 @@ export function EventFields({ canRepeat, ...props }: InviteeSectionProps & { can
         <TitleAndTypeFields />
       </Card>
       <Card>
-        <EventTimeFields />
-        {canRepeat && <RepeatFields />}
+        <EventTimeFields>{canRepeat && <RepeatFields />}</EventTimeFields>
       </Card>
       <Card>
         <LocationAndSpotsFields />
@@ -44,10 +45,12 @@ export function InviteeSection(props: InviteeSectionProps) {
   return (
     <>
       <SectionLabel>{t('invitees.heading')}</SectionLabel>
-      <Card>
+      <Card style={styles.invitees}>
         <InviteePicker value={field.value} onChange={field.onChange} {...props} />
         <FieldError message={fieldState.error?.message} />
       </Card>
     </>
   )
 }
+
+const styles = StyleSheet.create({ invitees: { gap: spacing.xs, paddingVertical: spacing.sm } })

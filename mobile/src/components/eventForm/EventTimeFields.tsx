@@ -1,6 +1,10 @@
+import dayjs from 'dayjs'
+import type { ReactNode } from 'react'
 import { useFormContext, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
+import { spacing } from '@/constants/layout'
 import { useShiftRepeatRule } from '@/hooks/useShiftRepeatRule'
 import { shiftEnd, type EventFormValues, type EventTimeValues } from '@/schedule/eventValues'
 
@@ -8,13 +12,14 @@ import { DateField } from '../form/DateField'
 import { FieldRow } from '../form/FieldRow'
 import { SwitchRow } from '../SwitchRow'
 
-/** The dates, the times and the all-day switch. */
-export function EventTimeFields() {
+/** The dates and times of an event. `children` are further switch rows. */
+export function EventTimeFields({ children }: { children?: ReactNode }) {
   const { t } = useTranslation('events')
   const { control, setValue } = useFormContext<EventFormValues>()
-  const [isAllDay, startDate] = useWatch({ control, name: ['isAllDay', 'startDate'] })
+  const [isAllDay, startDate, endDate] = useWatch({ control, name: ['isAllDay', 'startDate', 'endDate'] })
   const { handleStartChange, revalidateTime } = useTimeDependencies()
   const shiftRepeatRule = useShiftRepeatRule()
+  const isMultiDay = !dayjs(endDate).isSame(startDate, 'day')
 
   function handleStartDateChange(date: Date, previousDate: Date | null) {
     handleStartChange({ startDate: previousDate ?? date })
@@ -26,20 +31,36 @@ export function EventTimeFields() {
     revalidateTime()
   }
 
+  function handleMultiDayChange(value: boolean) {
+    setValue('endDate', value ? dayjs(startDate).add(1, 'day').toDate() : startDate, { shouldDirty: true })
+    revalidateTime()
+  }
+
   return (
     <>
       <FieldRow>
-        <DateField control={control} name="startDate" label={t('form.startDate')} onChange={handleStartDateChange} />
         <DateField
           control={control}
-          name="endDate"
-          label={t('form.endDate')}
-          minimumDate={startDate}
-          onChange={revalidateTime}
+          name="startDate"
+          label={t(isMultiDay ? 'form.firstDay' : 'form.startDate')}
+          onChange={handleStartDateChange}
         />
+        {isMultiDay && (
+          <DateField
+            control={control}
+            name="endDate"
+            label={t('form.lastDay')}
+            minimumDate={startDate}
+            onChange={revalidateTime}
+          />
+        )}
       </FieldRow>
       <TimeOfDayFields />
-      <SwitchRow title={t('allDay')} value={isAllDay} onValueChange={handleAllDayChange} />
+      <View style={styles.switches}>
+        <SwitchRow title={t('allDay')} value={isAllDay} onValueChange={handleAllDayChange} />
+        <SwitchRow title={t('form.multiDay')} value={isMultiDay} onValueChange={handleMultiDayChange} />
+        {children}
+      </View>
     </>
   )
 }
@@ -84,3 +105,5 @@ function useTimeDependencies() {
 
   return { handleStartChange, revalidateTime }
 }
+
+const styles = StyleSheet.create({ switches: { marginVertical: -spacing.xs } })

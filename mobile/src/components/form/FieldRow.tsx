@@ -11,9 +11,10 @@ export function FieldRow({ children }: { children: ReactNode }) {
 
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => (
-        <View style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}>{child}</View>
-      ))}
+      {Children.map(
+        children,
+        (child) => child && <View style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}>{child}</View>
+      )}
     </View>
   )
 }

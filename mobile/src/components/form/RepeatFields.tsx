@@ -2,7 +2,7 @@ import { useController, useFormContext, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { compactMaxFontScale } from '@/constants/layout'
+import { compactMaxFontScale, spacing } from '@/constants/layout'
 import { formatWeekday } from '@/i18n/format'
 import { countOccurrences, createRepeatValues, type RepeatValues } from '@/schedule/repeat'
 import { listWeekdays } from '@/schedule/weekdays'
@@ -27,12 +27,12 @@ export function RepeatFields() {
   }
 
   return (
-    <>
+    <View>
       <SwitchRow title={t('repeat.toggle')} value={field.value} onValueChange={handleToggle} />
       {field.value && (
         <RepeatRuleFields hint={t('repeat.dateCount', { count: countOccurrences({ startDate, weekdays, until }) })} />
       )}
-    </>
+    </View>
   )
 }
 
@@ -49,7 +49,7 @@ export function RepeatRuleFields({ hint }: { hint?: string }) {
   }
 
   return (
-    <>
+    <View style={styles.rule}>
       <Field label={t('repeat.weekdays')} error={fieldState.error?.message}>
         <View role="group" aria-label={t('repeat.weekdays')} style={styles.weekdays}>
           {listWeekdays().map((weekday) => (
@@ -67,11 +67,12 @@ export function RepeatRuleFields({ hint }: { hint?: string }) {
         </View>
       </Field>
       <DateField control={control} name="until" label={t('repeat.until')} hint={hint} minimumDate={new Date()} />
-    </>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
+  rule: { gap: spacing.md, paddingBottom: spacing.xs },
   weekdays: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
   weekday: { flexGrow: 1, maxWidth: 48, paddingHorizontal: 0 },
 })

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next'
 import { EditScopeControl } from '@/components/EditScopeControl'
 import { EventFields } from '@/components/eventForm/EventFields'
 import { FormScreen } from '@/components/form/FormScreen'
-import { Notice } from '@/components/Notice'
 import { formatShortDate } from '@/i18n/format'
 import { getEventErrorField } from '@/schedule/eventSchema'
 import { buildEventChanges, buildSeriesChanges, type EventFormValues } from '@/schedule/eventValues'
@@ -22,7 +21,7 @@ import { useLivePreview } from './useLivePreview'
 export function EditEventForm({ event, series }: EventSource) {
   const { t } = useTranslation(['events', 'common'])
   const navigation = useNavigation()
-  const { form, base, scope, editedSeries, hasConflict, changeScope, saveChanges } = useEventEdit({ event, series })
+  const { form, base, scope, editedSeries, changeScope, saveChanges } = useEventEdit({ event, series })
   const values = useWatch({ control: form.control }) as EventFormValues
   const previewQuery = useLivePreview(editedSeries, base, values)
   const inviteeProps = { groupId: event.groupId, canBePrivate: event.createdBy === useUserId() }
@@ -63,7 +62,6 @@ export function EditEventForm({ event, series }: EventSource) {
       hasUnsavedChanges={hasChanges}
     >
       {series && <EditScopeControl value={scope} onChange={changeScope} />}
-      {hasConflict && <Notice kind="warning" message={t('form.conflict')} />}
       {editedSeries ? (
         <SeriesFields
           timeZone={editedSeries.timeZone}

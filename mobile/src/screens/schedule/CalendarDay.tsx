@@ -71,8 +71,8 @@ function getItemTone({ event, signUp }: Schemas['ScheduleItem']): Tone {
 }
 
 const useStyles = createStyles((colors) => ({
-  day: { alignSelf: 'stretch', alignItems: 'center', minHeight: minTargetSize, paddingBottom: 2 },
-  circle: { width: 36, height: 36, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  day: { alignSelf: 'stretch', alignItems: 'center', minHeight: minTargetSize, paddingBottom: 6 },
+  circle: { width: 32, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   today: { borderWidth: 2, borderColor: colors.primary },
   selected: { backgroundColor: colors.primary },
   dots: { flexDirection: 'row', gap: 3, height: 6, marginTop: 2 },

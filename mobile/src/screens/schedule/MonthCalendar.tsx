@@ -24,10 +24,16 @@ export function MonthCalendar({ agenda }: { agenda: Agenda }) {
   const [isExpanded, setIsExpanded] = useState(true)
   const isCurrentMonth = agenda.month === getMonthStart(agenda.today)
 
+  function toggleExpanded() {
+    setIsExpanded(!isExpanded)
+    // Without the grid, a selected date would hide the earlier days for no visible reason.
+    agenda.showMonth(agenda.month)
+  }
+
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.title}>
+        <Touchable aria-expanded={isExpanded} onPress={toggleExpanded} style={styles.title}>
           <Text variant="heading" maxFontSizeMultiplier={compactMaxFontScale} style={styles.titleText}>
             {formatMonthYear(agenda.month)}
           </Text>

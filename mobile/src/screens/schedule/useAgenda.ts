@@ -2,6 +2,7 @@ import dayjs from 'dayjs'
 import { useMemo, useState } from 'react'
 
 import { useSchedule } from '@/api/schedule'
+import { useCurrentTime } from '@/hooks/useCurrentTime'
 import { formatIsoDate } from '@/i18n/format'
 import { useUserId } from '@/stores/sessionStore'
 
@@ -14,7 +15,7 @@ export type Agenda = ReturnType<typeof useAgenda>
 /** The state of the Schedule tab. A month is one request, and the filters apply on the device. */
 export function useAgenda(groupId: string) {
   const userId = useUserId()
-  const today = formatIsoDate(new Date())
+  const today = formatIsoDate(useCurrentTime())
   const [scope, setScope] = useState<GroupScope>('group')
   const [month, setMonth] = useState(() => getMonthStart(today))
   const [selectedDate, setSelectedDate] = useState<string>()

@@ -10,7 +10,6 @@ import { DateField } from '@/components/form/DateField'
 import { FormScreen } from '@/components/form/FormScreen'
 import { RepeatRuleFields } from '@/components/form/RepeatFields'
 import { TextField } from '@/components/form/TextField'
-import { Notice } from '@/components/Notice'
 import { OccurrenceList, OccurrenceRow } from '@/components/OccurrenceList'
 import { SectionLabel } from '@/components/SectionLabel'
 import { useScopedEdit } from '@/hooks/useScopedEdit'
@@ -33,10 +32,7 @@ export function EditSignUpForm({ signUp, series }: SignUpSource) {
   const navigation = useNavigation()
   const updateSignUp = useUpdateSignUp(signUp.id)
   const updateSeries = useUpdateSignUpSeries()
-  const { form, source, base, scope, hasConflict, changeScope, awaitSave } = useScopedEdit<
-    SignUpSource,
-    SignUpFormValues
-  >({
+  const { form, source, base, scope, changeScope, awaitSave } = useScopedEdit<SignUpSource, SignUpFormValues>({
     initialSource: { signUp, series },
     fetchSource: () => fetchSource(signUp),
     createValues: createSignUpValues,
@@ -81,7 +77,6 @@ export function EditSignUpForm({ signUp, series }: SignUpSource) {
       hasUnsavedChanges={hasChanges}
     >
       {series && <EditScopeControl value={scope} onChange={changeScope} />}
-      {hasConflict && <Notice kind="warning" message={t('events:form.conflict')} />}
       <Card>
         <TextField control={form.control} name="title" label={t('form.title')} enterKeyHint="done" />
         {!base.isLinked &&

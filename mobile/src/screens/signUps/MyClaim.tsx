@@ -74,7 +74,7 @@ export function MyClaim({ signUp, slot, claim }: MyClaimProps) {
   )
 }
 
-/** "We’ll remind you Friday", or undefined once the reminder's time has passed. */
+/** "Reminder on Friday", or undefined once the reminder's time has passed. */
 function formatReminder(eventDate: string): string | undefined {
   const reminderTime = getDayBeforeReminderTime(eventDate)
   if (!reminderTime) return undefined
