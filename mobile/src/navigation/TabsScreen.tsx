@@ -2,7 +2,7 @@ import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@reac
 import { useIsFocused } from '@react-navigation/native'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context'
+import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { useActiveGroup, useGroups } from '@/api/groups'
 import { GroupHeader } from '@/components/GroupHeader'
@@ -23,8 +23,6 @@ import { useTabScreenOptions } from './navigationTheme'
 import type { TabParamList } from './types'
 
 const MAX_BADGE_COUNT = 99
-/** The default height clips labels set in Nunito. */
-const TAB_BAR_HEIGHT = 56
 
 const Tab = createBottomTabNavigator<TabParamList>()
 
@@ -51,7 +49,6 @@ export function TabsScreen() {
 
 function TabNavigator({ unreadCount }: { unreadCount: number }) {
   const { t } = useTranslation('app')
-  const insets = useSafeAreaInsets()
   const screenOptions = useTabScreenOptions()
   const chatBadge = unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount || undefined
   const chatLabel = unreadCount > 0 ? t('tabs.chatUnread', { count: unreadCount }) : t('tabs.chat')
@@ -59,11 +56,7 @@ function TabNavigator({ unreadCount }: { unreadCount: number }) {
 
   return (
     <Tab.Navigator
-      screenOptions={(props) => ({
-        ...getTabScreenOptions(props),
-        header: () => <GroupHeader />,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
-      })}
+      screenOptions={{ ...screenOptions, header: () => <GroupHeader /> }}
       screenLayout={renderScreenLayout}
     >
       <Tab.Screen name="Home" component={HomeScreen} options={createTabOptions(t('tabs.home'), 'home')} />
