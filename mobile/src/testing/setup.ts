@@ -3,21 +3,20 @@ import './nativeModuleMocks'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { notifyManager, onlineManager } from '@tanstack/react-query'
 import { act, configure } from '@testing-library/react-native'
-import type { StoreApi } from 'zustand'
 
 import { configureApi } from '@/api/client'
-import { persistedStores } from '@/stores/restoreStores'
 import { hideSnackbar } from '@/stores/snackbarStore'
 
 import { createGroupFixture, createServerConfigFixture, createUserFixture } from './accountFixtures'
 import { FAKE_API_URL, fakeApi } from './fakeApi'
+import { resetStores } from './restartStores'
 
 configure({ asyncUtilTimeout: 10_000 })
 // Query results arrive in timers, outside the `act` scope of the test that caused them.
 notifyManager.setNotifyFunction((notify) => act(notify))
 
 beforeEach(async () => {
-  for (const store of persistedStores as StoreApi<object>[]) store.setState(store.getInitialState())
+  resetStores()
   await AsyncStorage.clear()
   hideSnackbar()
   onlineManager.setOnline(true)
