@@ -62,3 +62,21 @@ test('notifications', async ({ backend, openApp }) => {
   await page.getByRole('button', { name: /Blue Comets/ }).nth(1).waitFor()
   await captureScreen(page, 'notifications')
 })
+
+test('offline', async ({ backend, openApp }) => {
+  const user = await backend.createUser()
+  const group = await backend.createGroup(user)
+  const member = await backend.createMember(group)
+  const event = await backend.createEvent(user, group.id, { location: 'Riverside Park, Field 2', spots: 1 })
+  const page = await openApp({ user: member, groupId: group.id })
+  await page.getByRole('radio', { name: 'Going' }).waitFor()
+  await setAirplaneMode(page, true)
+  await page.getByRole('radio', { name: 'Going' }).click()
+  await captureScreen(page, 'offline-pending')
+
+  const params = { path: { eventId: event.id } }
+  await unwrapResponse(user.api.PUT('/events/{eventId}/rsvp', { params, body: { answer: 'going' } }))
+  await setAirplaneMode(page, false)
+  await page.getByRole('alert').waitFor()
+  await captureScreen(page, 'offline-refused')
+})
