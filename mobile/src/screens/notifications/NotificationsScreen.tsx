@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { useMarkNotificationsRead, useNotifications } from '@/api/notifications'
 import type { Schemas } from '@/api/types'
 import { EmptyState } from '@/components/EmptyState'
+import { NextPageFooter } from '@/components/NextPageFooter'
 import { QueryBoundary } from '@/components/QueryBoundary'
 import { CardSeparator, Screen, ScrollScreen, useContentPadding } from '@/components/Screen'
 import { spacing } from '@/constants/layout'
@@ -15,7 +16,7 @@ import { PushDisabledNotice } from '@/push/PushDisabledNotice'
 import { NotificationRow } from './NotificationRow'
 
 export function NotificationsScreen() {
-  const { t } = useTranslation(['notifications', 'common'])
+  const { t } = useTranslation('notifications')
   const contentPadding = useContentPadding()
   const query = useNotifications()
   const refreshControl = useRefreshControl(query.refetch)
@@ -38,11 +39,7 @@ export function NotificationsScreen() {
               renderItem={({ item }) => <NotificationRow notification={item} isNew={newIds.has(item.id)} />}
               ItemSeparatorComponent={CardSeparator}
               ListHeaderComponent={<PushDisabledNotice style={styles.header} />}
-              ListFooterComponent={
-                query.isFetchingNextPage ? (
-                  <ActivityIndicator aria-label={t('common:loading')} style={styles.footer} />
-                ) : null
-              }
+              ListFooterComponent={<NextPageFooter query={query} />}
               maintainVisibleContentPosition={{ disabled: true }}
               contentContainerStyle={contentPadding}
               refreshControl={refreshControl}
@@ -73,4 +70,4 @@ function useMarkAsRead(notifications: Schemas['Notification'][]): ReadonlySet<st
   return newIds
 }
 
-const styles = StyleSheet.create({ header: { marginBottom: spacing.md }, footer: { padding: spacing.lg } })
+const styles = StyleSheet.create({ header: { marginBottom: spacing.md } })
