@@ -1,7 +1,14 @@
 import type { Page } from '@playwright/test'
 
 import { TEST_PASSWORD, unwrapResponse, type Backend, type Schemas } from './support/backend'
-import { getPushBanner, getVisibleText, openTab, pressDialogButton, restartOffline, setAirplaneMode } from './support/device'
+import {
+  getPushBanner,
+  getVisibleText,
+  openTab,
+  pressDialogButton,
+  restartOffline,
+  setAirplaneMode,
+} from './support/device'
 import { expect, test } from './support/test'
 
 async function createEventFixture(backend: Backend, input?: Partial<Schemas['EventInput']>) {
@@ -10,7 +17,8 @@ async function createEventFixture(backend: Backend, input?: Partial<Schemas['Eve
   const member = await backend.createMember(group)
   const event = await backend.createEvent(admin, group.id, { title: 'vs. Blue Comets', ...input })
   const params = { path: { eventId: event.id } }
-  const getGoingCount = async () => (await unwrapResponse(admin.api.GET('/events/{eventId}', { params }))).rsvpCounts?.going
+  const getGoingCount = async () =>
+    (await unwrapResponse(admin.api.GET('/events/{eventId}', { params }))).rsvpCounts?.going
   const takeSpot = () => unwrapResponse(admin.api.PUT('/events/{eventId}/rsvp', { params, body: { answer: 'going' } }))
   return { admin, group, member, getGoingCount, takeSpot }
 }
@@ -24,30 +32,44 @@ async function replyGoingOffline(page: Page): Promise<void> {
   await getGoingButton(page).click()
 }
 
-test("an offline RSVP is pending, then confirmed, and the admin's count updates", { tag: '@acceptance-11' }, async ({ backend, openApp }) => {
+test(
+  "an offline RSVP is pending, then confirmed, and the admin's count updates",
+  { tag: '@acceptance-11' },
+  async ({ backend, openApp }) => {
+    const { admin, group, member } = await createEventFixture(backend)
+    const adminPage = await openApp({ user: admin, groupId: group.id })
+    await getVisibleText(adminPage, 'vs. Blue Comets').click()
+    const page = await openApp({ user: member, groupId: group.id })
+
+    await replyGoingOffline(page)
+
+    await expect(getPendingBadge(page)).toBeVisible()
+    await expect(page.getByText('You’re offline. 1 reply will send when you’re back.')).toBeVisible()
+    await expect(adminPage.getByRole('tab', { name: /Going/ })).toContainText('0')
+
+    await setAirplaneMode(page, false)
+
+    await expect(getPendingBadge(page)).toBeHidden()
+    await expect(getGoingButton(page)).toBeChecked()
+    await expect(adminPage.getByRole('tab', { name: /Going/ })).toContainText('1')
+  }
+)
+
+test('a cold start with no network shows the cached feed, schedule, directory and chat', async ({
+  backend,
+  openApp,
+}) => {
   const { admin, group, member } = await createEventFixture(backend)
-  const adminPage = await openApp({ user: admin, groupId: group.id })
-  await getVisibleText(adminPage, 'vs. Blue Comets').click()
-  const page = await openApp({ user: member, groupId: group.id })
-
-  await replyGoingOffline(page)
-
-  await expect(getPendingBadge(page)).toBeVisible()
-  await expect(page.getByText('You’re offline. 1 reply will send when you’re back.')).toBeVisible()
-  await expect(adminPage.getByRole('tab', { name: /Going/ })).toContainText('0')
-
-  await setAirplaneMode(page, false)
-
-  await expect(getPendingBadge(page)).toBeHidden()
-  await expect(getGoingButton(page)).toBeChecked()
-  await expect(adminPage.getByRole('tab', { name: /Going/ })).toContainText('1')
-})
-
-test('a cold start with no network shows the cached feed, schedule, directory and chat', async ({ backend, openApp }) => {
-  const { admin, group, member } = await createEventFixture(backend)
-  const { items: threads } = await unwrapResponse(admin.api.GET('/groups/{groupId}/threads', { params: { path: { groupId: group.id } } }))
+  const { items: threads } = await unwrapResponse(
+    admin.api.GET('/groups/{groupId}/threads', { params: { path: { groupId: group.id } } })
+  )
   const path = { threadId: String(threads[0]?.id), messageId: crypto.randomUUID() }
-  await unwrapResponse(admin.api.PUT('/threads/{threadId}/messages/{messageId}', { params: { path }, body: { text: 'Gold jerseys today' } }))
+  await unwrapResponse(
+    admin.api.PUT('/threads/{threadId}/messages/{messageId}', {
+      params: { path },
+      body: { text: 'Gold jerseys today' },
+    })
+  )
   const page = await openApp({ user: member, groupId: group.id })
   const expectedTextByTab = [
     ['Home', 'vs. Blue Comets'],
@@ -94,7 +116,10 @@ test('an RSVP for the last spot is held, not "Full", when its response is lost',
   expect(await getGoingCount()).toBe(1)
 })
 
-test('a queued RSVP that is refused reverts and shows the reason until it is dismissed', async ({ backend, openApp }) => {
+test('a queued RSVP that is refused reverts and shows the reason until it is dismissed', async ({
+  backend,
+  openApp,
+}) => {
   const { group, member, takeSpot } = await createEventFixture(backend, { spots: 1 })
   const page = await openApp({ user: member, groupId: group.id })
   await replyGoingOffline(page)
@@ -108,7 +133,10 @@ test('a queued RSVP that is refused reverts and shows the reason until it is dis
   await expect(page.getByRole('alert')).toBeHidden()
 })
 
-test('after an offline sign-out, the next account gets none of the pushes, cache or queued writes', async ({ backend, openApp }) => {
+test('after an offline sign-out, the next account gets none of the pushes, cache or queued writes', async ({
+  backend,
+  openApp,
+}) => {
   const { admin, group, member, getGoingCount } = await createEventFixture(backend)
   const nextUser = await backend.createUser('Marcus Okafor')
   const nextGroup = await backend.createGroup(nextUser, { name: 'Room 12' })

@@ -21,7 +21,10 @@ test('the name and photo can be changed', async ({ page, user }) => {
   await pickFiles(page.getByRole('button', { name: 'Choose from library' }), 'mobile/assets/icon.png')
   await page.getByRole('textbox', { name: 'Your name' }).fill('Coach Dana')
 
-  const [photoResponse] = await Promise.all([page.waitForResponse('**/uploads/**'), page.getByRole('button', { name: 'Save' }).click()])
+  const [photoResponse] = await Promise.all([
+    page.waitForResponse('**/uploads/**'),
+    page.getByRole('button', { name: 'Save' }).click(),
+  ])
 
   await expect(page.getByRole('heading', { name: 'Coach Dana' })).toBeVisible()
   expect(photoResponse.url()).toContain((await getMe(user)).photoUrl)
@@ -89,12 +92,17 @@ test('the last admin promotes a member and then deletes the account', async ({ p
   expect((await unwrapResponse(member.api.GET('/groups'))).items).toMatchObject([{ role: 'admin', memberCount: 1 }])
 })
 
-test('the diagnostic email is addressed to support, with the version and a log free of user data', async ({ page, user, group }) => {
+test('the diagnostic email is addressed to support, with the version and a log free of user data', async ({
+  page,
+  user,
+  group,
+}) => {
   await page.getByRole('button', { name: 'Help & FAQ' }).click()
 
   await page.getByRole('button', { name: 'Send diagnostic report' }).click()
 
   const draft = await page.getByRole('dialog', { name: 'Mail' }).innerText()
   expect(draft).toMatch(/To: support@cubby\.example.*App version: \d+\.\d+\.\d+.*GET \/groups 200/s)
-  for (const value of [user.token, user.email, user.displayName, group.id, group.name]) expect(draft).not.toContain(value)
+  for (const value of [user.token, user.email, user.displayName, group.id, group.name])
+    expect(draft).not.toContain(value)
 })

@@ -9,24 +9,28 @@ function getGroupChip(page: Page, name: string) {
   return page.getByRole('radio', { name })
 }
 
-test('an invited parent lands on Home, and the "joined" alert opens that Home for the admin', { tag: '@acceptance-2' }, async ({ backend, openApp }) => {
-  const admin = await backend.createUser()
-  const group = await backend.createGroup(admin)
-  const otherGroup = await backend.createGroup(admin, { name: 'Room 12' })
-  const adminPage = await openApp({ user: admin, groupId: otherGroup.id, push: 'granted' })
+test(
+  'an invited parent lands on Home, and the "joined" alert opens that Home for the admin',
+  { tag: '@acceptance-2' },
+  async ({ backend, openApp }) => {
+    const admin = await backend.createUser()
+    const group = await backend.createGroup(admin)
+    const otherGroup = await backend.createGroup(admin, { name: 'Room 12' })
+    const adminPage = await openApp({ user: admin, groupId: otherGroup.id, push: 'granted' })
 
-  const page = await openApp({ user: await backend.createUser('Priya Nair'), url: group.inviteUrl })
-  await page.getByRole('textbox', { name: 'Family name' }).fill('Nair family')
-  await page.getByRole('button', { name: 'Join group' }).click()
-  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible()
-  await expect(getGroupChip(page, 'U10 Hornets')).toBeChecked()
+    const page = await openApp({ user: await backend.createUser('Priya Nair'), url: group.inviteUrl })
+    await page.getByRole('textbox', { name: 'Family name' }).fill('Nair family')
+    await page.getByRole('button', { name: 'Join group' }).click()
+    await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible()
+    await expect(getGroupChip(page, 'U10 Hornets')).toBeChecked()
 
-  await expect(getPushBanner(adminPage)).toHaveAccessibleName(/U10 Hornets.*Priya Nair joined/)
-  await getPushBanner(adminPage).click()
+    await expect(getPushBanner(adminPage)).toHaveAccessibleName(/U10 Hornets.*Priya Nair joined/)
+    await getPushBanner(adminPage).click()
 
-  await expect(adminPage.getByRole('tab', { name: 'Home', selected: true })).toBeVisible()
-  await expect(getGroupChip(adminPage, 'U10 Hornets')).toBeChecked()
-})
+    await expect(adminPage.getByRole('tab', { name: 'Home', selected: true })).toBeVisible()
+    await expect(getGroupChip(adminPage, 'U10 Hornets')).toBeChecked()
+  }
+)
 
 test('accepting the offer on the first Home registers the device for pushes', async ({ backend, openApp }) => {
   const admin = await backend.createUser()
@@ -39,16 +43,28 @@ test('accepting the offer on the first Home registers the device for pushes', as
   await expect(getPushBanner(page)).toBeVisible()
 })
 
-test('a cold start from a push opens its target in its group, and the next launch does not', async ({ backend, openApp }) => {
+test('a cold start from a push opens its target in its group, and the next launch does not', async ({
+  backend,
+  openApp,
+}) => {
   const user = await backend.createUser()
   const groupA = await backend.createGroup(user)
   const groupB = await backend.createGroup(user, { name: 'Room 12' })
   const event = await backend.createEvent(user, groupB.id, { title: 'Field trip' })
   const page = await openApp({ user, groupId: groupA.id })
   await expect(getGroupChip(page, 'U10 Hornets')).toBeChecked()
-  const pushData = { notificationId: event.id, groupId: groupB.id, kind: 'event', targetType: 'event', targetId: event.id }
+  const pushData = {
+    notificationId: event.id,
+    groupId: groupB.id,
+    kind: 'event',
+    targetType: 'event',
+    targetId: event.id,
+  }
 
-  await page.evaluate(({ key, json }) => localStorage.setItem(key, json), { key: devStorageKeys.launchPush, json: JSON.stringify(pushData) })
+  await page.evaluate(({ key, json }) => localStorage.setItem(key, json), {
+    key: devStorageKeys.launchPush,
+    json: JSON.stringify(pushData),
+  })
   await page.reload()
 
   await expect(page.getByRole('heading', { name: 'Event', exact: true })).toBeVisible()

@@ -59,7 +59,10 @@ test('notifications', async ({ backend, openApp }) => {
   const event = await backend.createEvent(member, group.id, { title: 'vs. Blue Comets', type: 'game' })
   const change = { version: event.version, start: getTimeFromNow(25 * 60), end: getTimeFromNow(26 * 60) }
   await unwrapResponse(member.api.PATCH('/events/{eventId}', { params: { path: { eventId: event.id } }, body: change }))
-  await page.getByRole('button', { name: /Blue Comets/ }).nth(1).waitFor()
+  await page
+    .getByRole('button', { name: /Blue Comets/ })
+    .nth(1)
+    .waitFor()
   await captureScreen(page, 'notifications')
 })
 

@@ -65,7 +65,9 @@ it('aborts a request that has no response after 20 seconds', async () => {
   jest.useFakeTimers()
   const fetchSpy = jest
     .spyOn(globalThis, 'fetch')
-    .mockImplementation((_request, init) => new Promise((_resolve, reject) => init?.signal?.addEventListener('abort', reject)))
+    .mockImplementation(
+      (_request, init) => new Promise((_resolve, reject) => init?.signal?.addEventListener('abort', reject))
+    )
   configureApi(FAKE_API_URL)
 
   const error = catchMeError()
@@ -83,6 +85,9 @@ it('logs the route template instead of the URL', async () => {
 })
 
 it('sends the token with images of the server only', () => {
-  expect(getImageSource('/uploads/1')).toEqual({ uri: `${FAKE_API_URL}/uploads/1`, headers: { Authorization: 'Bearer token-a' } })
+  expect(getImageSource('/uploads/1')).toEqual({
+    uri: `${FAKE_API_URL}/uploads/1`,
+    headers: { Authorization: 'Bearer token-a' },
+  })
   expect(getImageSource('file:///photo.jpg')).toEqual({ uri: 'file:///photo.jpg' })
 })

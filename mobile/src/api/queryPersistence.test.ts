@@ -35,7 +35,10 @@ it('restores a stored query as stale data', async () => {
 })
 
 it('stores only the first page of a list', async () => {
-  await storeQuery('user-a', queryKeys.feed('group-1'), { pages: ['first', 'second'], pageParams: [undefined, 'cursor'] })
+  await storeQuery('user-a', queryKeys.feed('group-1'), {
+    pages: ['first', 'second'],
+    pageParams: [undefined, 'cursor'],
+  })
 
   const queryClient = await restoreClient('user-a')
 

@@ -32,7 +32,13 @@ const getQueue = () => useOfflineQueueStore.getState()
 const flushRequests = () => jest.advanceTimersByTimeAsync(100)
 
 function acceptMessages(): void {
-  fakeApi.respond('put', MESSAGE_PATH, ({ path }) => ({ id: path, threadId: 'thread-1', sequence: 1, text: '', createdAt: '2027-03-04T12:00:00Z' }))
+  fakeApi.respond('put', MESSAGE_PATH, ({ path }) => ({
+    id: path,
+    threadId: 'thread-1',
+    sequence: 1,
+    text: '',
+    createdAt: '2027-03-04T12:00:00Z',
+  }))
 }
 
 beforeEach(() => {

@@ -47,10 +47,13 @@ it('keeps an invite code across a restart and sign-up', async () => {
   expect(usePendingInviteStore.getState().code).toBe('ABCDEFGH23')
 })
 
-it.each(['{"state":', '{"state":{"session":7},"version":0}'])('starts signed out when the stored value is %s', async (value) => {
-  await AsyncStorage.setItem('cubby.session', value)
+it.each(['{"state":', '{"state":{"session":7},"version":0}'])(
+  'starts signed out when the stored value is %s',
+  async (value) => {
+    await AsyncStorage.setItem('cubby.session', value)
 
-  await restoreStores()
+    await restoreStores()
 
-  expect(useSessionStore.getState()).toEqual({ session: null, tokensToRevoke: [] })
-})
+    expect(useSessionStore.getState()).toEqual({ session: null, tokensToRevoke: [] })
+  }
+)

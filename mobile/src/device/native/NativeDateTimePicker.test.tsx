@@ -11,7 +11,9 @@ jest.mock('@react-native-community/datetimepicker', () => () => null)
 it('confirms the picked date once', async () => {
   const pickedDate = new Date('2027-03-06T09:00:00-05:00')
   const onConfirm = jest.fn()
-  renderElement(<NativeDateTimePicker mode="date" title="Date" value={new Date()} onConfirm={onConfirm} onCancel={jest.fn()} />)
+  renderElement(
+    <NativeDateTimePicker mode="date" title="Date" value={new Date()} onConfirm={onConfirm} onCancel={jest.fn()} />
+  )
 
   fireEvent(screen.UNSAFE_getByType(SystemDateTimePicker), 'valueChange', {}, pickedDate)
   if (Platform.OS === 'ios') await userEvent.press(screen.getByRole('button', { name: 'Done' }))

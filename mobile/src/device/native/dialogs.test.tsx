@@ -12,13 +12,17 @@ it.each([
   ['Delete', true],
   ['Cancel', false],
 ])('resolves a confirmation answered with %s to %s', async (label, expected) => {
-  jest.spyOn(Alert, 'alert').mockImplementation((_title, _message, buttons) => buttons?.find(({ text }) => text === label)?.onPress?.())
+  jest
+    .spyOn(Alert, 'alert')
+    .mockImplementation((_title, _message, buttons) => buttons?.find(({ text }) => text === label)?.onPress?.())
 
   expect(await confirm(options)).toBe(expected)
 })
 
 it('resolves a dismissed confirmation to false', async () => {
-  jest.spyOn(Alert, 'alert').mockImplementation((_title, _message, _buttons, alertOptions) => alertOptions?.onDismiss?.())
+  jest
+    .spyOn(Alert, 'alert')
+    .mockImplementation((_title, _message, _buttons, alertOptions) => alertOptions?.onDismiss?.())
 
   expect(await confirm(options)).toBe(false)
 })
@@ -28,7 +32,9 @@ it("runs only the chosen action of the platform's action sheet", async () => {
     { label: 'Edit', onPress: jest.fn() },
     { label: 'Delete', isDestructive: true, onPress: jest.fn() },
   ]
-  jest.spyOn(ActionSheetIOS, 'showActionSheetWithOptions').mockImplementation((sheet, select) => select(sheet.options.indexOf('Delete')))
+  jest
+    .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
+    .mockImplementation((sheet, select) => select(sheet.options.indexOf('Delete')))
   renderElement(<ActionSheetHost />)
 
   act(() => showActionSheet({ actions }))

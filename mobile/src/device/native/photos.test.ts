@@ -14,7 +14,11 @@ jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ size: 1234 })) }))
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
   ImageManipulator: {
-    manipulate: () => ({ resize: mockResize, renderAsync: async () => ({ saveAsync: mockSave, release: jest.fn() }), release: jest.fn() }),
+    manipulate: () => ({
+      resize: mockResize,
+      renderAsync: async () => ({ saveAsync: mockSave, release: jest.fn() }),
+      release: jest.fn(),
+    }),
   },
 }))
 
@@ -30,7 +34,12 @@ it('converts a HEIC photo to JPEG', async () => {
 
   const result = await pickPhotos({ source: 'library' })
 
-  const expectedPhoto = { uri: 'file:///cache/converted.jpg', name: 'IMG_0042.jpg', mimeType: 'image/jpeg', sizeBytes: 1234 }
+  const expectedPhoto = {
+    uri: 'file:///cache/converted.jpg',
+    name: 'IMG_0042.jpg',
+    mimeType: 'image/jpeg',
+    sizeBytes: 1234,
+  }
   expect(result).toEqual({ status: 'picked', photos: [expectedPhoto] })
   expect(mockSave).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }))
 })
@@ -48,7 +57,9 @@ it.each([
 })
 
 it('reports a denied camera permission without opening the camera', async () => {
-  jest.mocked(ImagePicker.requestCameraPermissionsAsync).mockResolvedValue({ granted: false } as ImagePicker.PermissionResponse)
+  jest
+    .mocked(ImagePicker.requestCameraPermissionsAsync)
+    .mockResolvedValue({ granted: false } as ImagePicker.PermissionResponse)
 
   expect(await pickPhotos({ source: 'camera' })).toEqual({ status: 'denied' })
   expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled()
