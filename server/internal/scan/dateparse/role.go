@@ -14,7 +14,8 @@ var (
 	nonEventCue = regexp.MustCompile(`\b(by|before|no later than|antes del?|deadline( is)?|fecha limite|` +
 		`(rsvp|r \. s \. v \. p \.|regrets)( \w+){0,2}|printed|updated|revised|generated|published|posted|issued|` +
 		`sent|received|delivered|as of|rev \.?|born|dob|expires|impreso|actualizado|enviado|instead of|` +
-		`originally( scheduled for)?|(rain|snow|make - up|makeup) date( is)?|(office|business) hours|last)( on| el)?( [:(-])?$`)
+		`originally( scheduled for)?|(rain|snow|make - up|makeup) date( is)?|(office|business) hours|last|due( date)?|approved|adopted|`+
+		`(registration|sign - ups?|signups?|orders?|sales?|entries) (closes?|ends?)|on sale)( on| el)?( [:(-])?$`)
 	exceptionCue = regexp.MustCompile(`\b(except|excluding|skipping|skip|excepto|salvo|menos|but not|no hay \w+|` +
 		`no (practices?|class(es)?|games?|sessions?|meetings?|training|rehearsals?|lessons?|club|school))` +
 		`( (on|for|the|during|week|of|el|:|\(|-))*$`)
@@ -23,6 +24,7 @@ var (
 	arrivalCue = regexp.MustCompile(`\b(arriv(e|al)|be there|doors|gates|warm (- )?ups?|llegar|llegada)( open| time)?( at| by| a las| :| @)?$`)
 	listCue    = regexp.MustCompile(`^(, ?)?(and|or|&|y|o)?( ?(on|el))?$`)
 
+	offerCue = regexp.MustCompile(`\b(on sale|available|accepted|valid|open|(registration|sign - ups?|sales?)( \w+)?) (through|thru|until|ends?|closes?)( on)?$`)
 	rescheduleCue = regexp.MustCompile(`\b(moved?|moving|rescheduled|postponed|changed) from$`)
 )
 
@@ -40,6 +42,8 @@ func classifyRole(cue []token, kind Kind, previousMentions []rawMention) Role {
 		return RoleEvent
 	case kind == KindTime && arrivalCue.MatchString(text):
 		return RoleArrival
+	case kind == KindDate && offerCue.MatchString(text):
+		return RoleNonEvent
 	case untilCue.MatchString(text):
 		return RoleUntil
 	case nonEventCue.MatchString(text), isRescheduleCue(cue):

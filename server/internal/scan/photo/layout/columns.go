@@ -110,17 +110,13 @@ func profileColumn(phrases []phrase) columnProfile {
 		return profile
 	}
 	rows := groupRows(phrases)
-	wordRowCount := 0
 	for _, current := range rows {
 		if isDated(current[0]) {
 			profile.leadingDateRatio += 1 / float64(profile.dateCount)
 		}
-		if slices.ContainsFunc(current, phrase.hasWords) {
-			wordRowCount++
-		}
 	}
 	// A heading above a bare column of dates does not describe them.
-	profile.hasWords = 2*wordRowCount > profile.dateCount
+	profile.hasWords = 2*countPhrases(phrases, phrase.hasWords) > profile.dateCount
 	profile.timeRatio = min(1, float64(countPhrases(phrases, phrase.hasTime))/float64(profile.dateCount))
 	return profile
 }

@@ -9,11 +9,11 @@ import (
 )
 
 // genericHeadlinePattern matches large text that does not name the event.
-var genericHeadlinePattern = regexp.MustCompile(`(?i)^\W*(you.?(re| are) invited|save the dates?|join us|please join us|free|reminder)\W*$`)
+var genericHeadlinePattern = regexp.MustCompile(`(?i)^\W*(you.?(re| are) invited|save the dates?|join us|please join us|free|reminder)\W*$|\.(com|org)\b`)
 
 // findHeadline returns the lines that are set much larger than the body text, or "".
 func findHeadline(phrases []phrase) string {
-	const minConfidence = 50
+	const minConfidence = 70
 	candidates := filterPhrases(phrases, func(p phrase) bool {
 		isLegible := slices.ContainsFunc(p.words, func(word ocr.Word) bool {
 			return word.Confidence >= minConfidence && letterRunPattern.MatchString(word.Text)

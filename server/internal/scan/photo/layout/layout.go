@@ -28,6 +28,8 @@ type analyzer struct {
 	today  localtime.Date
 	tables [][][]string
 	lines  []string
+	// hasMonthHeading is true once lines has a month under which bare day numbers are dates.
+	hasMonthHeading bool
 }
 
 // Analyze returns the Document that words form.

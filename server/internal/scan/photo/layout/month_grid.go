@@ -187,10 +187,10 @@ func splitCellEntries(rows []row) []string {
 		text, rowHasTime := joinPhrases(current, " "), slices.ContainsFunc(current, phrase.hasTime)
 		isNew := index == 0
 		if !isNew {
-			gap := measureGapY(computeBounds(rows[index-1]), computeBounds(current))
+			linePitch := computeBounds(current).Min.Y - computeBounds(rows[index-1]).Min.Y
 			isDetail := current[0].isTime() && (!hasTime || endsWithRangeConnector(entries[len(entries)-1]))
 			hasLaterTime := slices.ContainsFunc(slices.Concat(rows[index:]...), phrase.hasTime)
-			isNew = !isDetail && (10*gap > 13*computeTextHeight(current) || hasTime && (rowHasTime || !startsWithTime && hasLaterTime))
+			isNew = !isDetail && (10*linePitch > 24*computeTextHeight(slices.Concat(rows...)) || hasTime && (rowHasTime || !startsWithTime && hasLaterTime))
 		}
 		if isNew {
 			entries = append(entries, text)

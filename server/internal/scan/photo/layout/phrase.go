@@ -39,7 +39,7 @@ func removeMentions(text string, mentions []dateparse.Mention) string {
 	for _, mention := range slices.Backward(mentions) {
 		text = text[:mention.Start] + " " + text[mention.End:]
 	}
-	return strings.Trim(strings.Join(strings.Fields(text), " "), " -–—,:@|")
+	return strings.Trim(strings.Join(strings.Fields(text), " "), " -–—,.:@|")
 }
 
 func (p phrase) hasMention(kind dateparse.Kind) bool {

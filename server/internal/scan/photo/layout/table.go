@@ -35,7 +35,7 @@ func (a *analyzer) readTable(rows, precedingRows []row) (int, []row) {
 		return 1 + len(body), precedingRows
 	}
 
-	cells := a.readTableCells(rows[0], body)
+	cells := a.readTableCells(completeHeader(rows[0], body), body)
 	headings := a.listHeadings(precedingRows)
 	if !slices.ContainsFunc(slices.Concat(body...), phrase.hasDate) {
 		precedingRows = removeDateHeading(precedingRows)
@@ -90,6 +90,25 @@ func takeTableBody(rows []row) []row {
 // spansColumns reports whether candidate lies under more than one phrase of header.
 func spansColumns(candidate phrase, header row) bool {
 	return countPhrases(header, func(p phrase) bool { return measureGapX(p.box, candidate.box) < 0 }) > 1
+}
+
+// completeHeader adds an empty phrase above each column of body that has no recognized header.
+func completeHeader(header row, body []row) row {
+	sorted := slices.SortedStableFunc(slices.Values(body), func(a, b row) int { return len(a) - len(b) })
+	typical := sorted[len(sorted)/2]
+	measureIsolation := func(cell phrase) int {
+		nearest := slices.MinFunc(header, func(a, b phrase) int { return measureGapX(a.box, cell.box) - measureGapX(b.box, cell.box) })
+		return measureGapX(nearest.box, cell.box)
+	}
+	for len(header) < len(typical) {
+		cell := slices.MaxFunc(typical, func(a, b phrase) int { return measureIsolation(a) - measureIsolation(b) })
+		if measureIsolation(cell) <= 0 {
+			break
+		}
+		header = append(slices.Clone(header), phrase{box: cell.box})
+		slices.SortFunc(header, func(a, b phrase) int { return a.box.Min.X - b.box.Min.X })
+	}
+	return header
 }
 
 // findColumns places each separator between two header phrases, where it cuts the least text.
@@ -174,28 +193,35 @@ func (a *analyzer) readTableCells(header row, body []row) [][]string {
 
 // readSection groups the lines of a table into its rows: first by date, and within a date by time.
 func (c columns) readSection(rows []row) [][]string {
-	var cells [][]string
+	isStartTime := c.matchMainColumn(rows, phrase.hasTime)
 	dateRecords := splitRecords(rows, c.matchMainColumn(rows, phrase.hasDate))
 	if dateRecords == nil {
-		dateRecords = []record{{rows: rows}}
+		return c.readRecord(nil, rows, isStartTime)
 	}
-	isStartTime := c.matchMainColumn(rows, phrase.hasTime)
-	for _, dateRecord := range dateRecords {
-		var shared []phrase
-		if dateRecord.anchor.hasDate() {
-			shared = []phrase{dateRecord.anchor}
+	var cells [][]string
+	for _, current := range dateRecords {
+		cells = append(cells, c.readRecord([]phrase{current.anchor}, current.rows, isStartTime)...)
+	}
+	return cells
+}
+
+// readRecord returns one row of cells for each start time in rows. Each repeats the shared phrases.
+func (c columns) readRecord(shared []phrase, rows []row, isStartTime func(phrase) bool) [][]string {
+	timeRecords := splitRecords(rows, isStartTime)
+	if timeRecords == nil {
+		return [][]string{c.joinCells(slices.Concat(shared, slices.Concat(rows...)))}
+	}
+	var cells [][]string
+	for _, current := range timeRecords {
+		own := append(slices.Concat(current.rows...), current.anchor)
+		// A row with an unreadable date of its own must not take the date above it.
+		hasOwnDate := len(shared) > 0 && slices.ContainsFunc(own, func(p phrase) bool {
+			return c.findIndex(p.box) == c.findIndex(shared[0].box) && !p.hasTime() && !p.isWeekday() && sharesLine(p.box, current.anchor.box) && !sharesLine(p.box, shared[0].box)
+		})
+		if !hasOwnDate {
+			own = append(own, shared...)
 		}
-		timeRecords := splitRecords(dateRecord.rows, isStartTime)
-		if len(timeRecords) == 0 && shared == nil {
-			for _, current := range dateRecord.rows {
-				cells = append(cells, c.joinCells(current))
-			}
-		} else if len(timeRecords) == 0 {
-			cells = append(cells, c.joinCells(slices.Concat(shared, slices.Concat(dateRecord.rows...))))
-		}
-		for _, timeRecord := range timeRecords {
-			cells = append(cells, c.joinCells(slices.Concat(shared, []phrase{timeRecord.anchor}, slices.Concat(timeRecord.rows...))))
-		}
+		cells = append(cells, c.joinCells(own))
 	}
 	return cells
 }

@@ -19,6 +19,7 @@ func (a *analyzer) readText(rows []row) {
 			index += rowCount
 			continue
 		}
+		a.hasMonthHeading = a.hasMonthHeading || slices.ContainsFunc(rows[index], phrase.isMonth)
 		rowCount := countParagraphRows(rows[index:])
 		if rowCount == 1 {
 			a.lines = append(a.lines, splitRow(rows[index])...)
@@ -50,30 +51,33 @@ func findBlockGap(rows []row) int {
 // readDateList reads the rows at the start of rows in which a column of dates labels the text
 // beside it, and returns their number. The text of one date may take several lines.
 func (a *analyzer) readDateList(rows []row) int {
-	const maxRowsBeforeDate = 4
-	isLabel := func(p phrase) bool { return p.isDate() && !p.hasTime() || p.isDayNumber() || isWeekdayAndDay(p) }
-	firstLabels := filterPhrases(slices.Concat(rows[:min(len(rows), maxRowsBeforeDate)]...), isLabel)
-	if len(firstLabels) == 0 {
+	const maxRowsBeforeLabel, maxRowsAfterLabel = 3, 6
+	isLabel := func(p phrase) bool { return p.isDate() && !p.hasTime() || isWeekdayAndDay(p) || a.hasMonthHeading && p.isDayNumber() }
+	firstLabels := filterPhrases(slices.Concat(rows[:min(len(rows), maxRowsBeforeLabel+1)]...), isLabel)
+	if len(firstLabels) == 0 || measureGapY(computeBounds(rows[0]), firstLabels[0].box) > 3*firstLabels[0].textHeight {
 		return 0
 	}
-	first := firstLabels[0]
-	isInColumn := func(p phrase) bool { return measureGapX(p.box, first.box) < 0 }
+	isInColumn := func(p phrase) bool { return measureGapX(p.box, firstLabels[0].box) < 0 }
+	interrupts := func(p phrase) bool { return isInColumn(p) && !isLabel(p) || !isInColumn(p) && p.hasDate() }
 	rowCount := 0
-	for rowCount < len(rows) && !slices.ContainsFunc(rows[rowCount], func(p phrase) bool { return isInColumn(p) && !isLabel(p) || !isInColumn(p) && p.hasDate() }) {
-		rowCount++
-	}
-	labels := filterPhrases(slices.Concat(rows[:rowCount]...), isInColumn)
-	if len(labels) == 0 || measureGapY(computeBounds(rows[0]), first.box) > 5*first.textHeight {
-		return 0
+	for labelIndex := 0; rowCount < len(rows) && rowCount <= labelIndex+maxRowsAfterLabel && !slices.ContainsFunc(rows[rowCount], interrupts); rowCount++ {
+		if slices.ContainsFunc(rows[rowCount], isInColumn) {
+			labelIndex = rowCount
+		}
 	}
 	records := splitRecords(rows[:rowCount], isInColumn)
-	if len(records[0].rows) == 0 {
+	if len(records) == 0 || len(records[0].rows) == 0 || len(records) == 1 && !isBadge(records[0].anchor) {
 		return 0
 	}
 	for _, current := range records {
 		a.lines = append(append(a.lines, formatRecord(current)...), "")
 	}
 	return rowCount
+}
+
+// isBadge reports whether p was merged from a stack of lines.
+func isBadge(p phrase) bool {
+	return !sharesLine(p.words[0].Box, p.words[len(p.words)-1].Box)
 }
 
 // formatRecord returns one line for each event of a record, each beginning with the date.

@@ -100,7 +100,7 @@ func (l *layer) isGlyph(c component) bool {
 		return false
 	}
 	contrast, uniformity := l.measureContrast(c)
-	return contrast >= minGlyphContrast && uniformity >= minGlyphUniformity
+	return contrast >= minGlyphContrast && uniformity >= minGlyphUniformity && !l.isInteriorOfFrame(c, contrast)
 }
 
 // measureFit returns how well glyph continues c, from 0 (not at all) to 1.
@@ -135,5 +135,5 @@ func (c *chain) isPartOf(other *chain) bool {
 	if 10*overlap.Dx()*overlap.Dy() < 8*c.box.Dx()*c.box.Dy() || c.box.Dx()*c.box.Dy() >= other.box.Dx()*other.box.Dy() {
 		return false
 	}
-	return len(c.glyphs) < len(other.glyphs)
+	return len(c.glyphs) < len(other.glyphs) && (len(other.glyphs) > 2 && 5*c.box.Dy() > other.box.Dy() || c.layer == other.layer && len(c.glyphs) == 1 && c.box.Dy() < 2*minGlyphHeight)
 }

@@ -67,24 +67,21 @@ func (l *layer) fillComponent(mask *image.Gray, seedIndex int) {
 // level of those pixels minus the ink level, and the fraction of them that are near that median.
 func (l *layer) measureContrast(c component) (contrast int, uniformity float64) {
 	ring := c.box.Inset(-2).Intersect(l.page.Rect)
-	var histogram [256]int
-	for x := ring.Min.X; x < ring.Max.X; x++ {
-		histogram[l.page.GrayAt(x, ring.Min.Y).Y]++
-		histogram[l.page.GrayAt(x, ring.Max.Y-1).Y]++
-	}
+	var levels histogram
+	levels.addRows(l.page, ring)
 	for y := ring.Min.Y; y < ring.Max.Y; y++ {
-		histogram[l.page.GrayAt(ring.Min.X, y).Y]++
-		histogram[l.page.GrayAt(ring.Max.X-1, y).Y]++
+		levels[l.page.GrayAt(ring.Min.X, y).Y]++
+		levels[l.page.GrayAt(ring.Max.X-1, y).Y]++
 	}
-	sampleCount := 2 * (ring.Dx() + ring.Dy())
-	median := 0
-	for count := histogram[0]; 2*count < sampleCount; count += histogram[median] {
-		median++
-	}
+	median := levels.findQuantile(0.5)
 	contrast = median - int(c.darkest)
-	nearCount := 0
-	for level := max(0, median-contrast/5); level <= min(255, median+contrast/5); level++ {
-		nearCount += histogram[level]
-	}
-	return contrast, float64(nearCount) / float64(sampleCount)
+	return contrast, float64(levels.count(median-contrast/5, median+contrast/5)) / float64(levels.count(0, 255))
+}
+
+// isInteriorOfFrame reports whether the page beyond c's border is as dark as c, as it is around
+// the inside of a table cell in the inverted layer.
+func (l *layer) isInteriorOfFrame(c component, contrast int) bool {
+	var levels histogram
+	levels.addRows(l.page, c.box.Inset(-max(2, c.box.Dy()/6)).Intersect(l.page.Rect))
+	return levels.findQuantile(0.5)-int(c.darkest) < contrast/2
 }

@@ -78,9 +78,11 @@ func (l *layer) estimateBackgrounds(box image.Rectangle) []int {
 
 // stretchContrast maps the darkest 2% of crop to black, and the noise of the background to white.
 func stretchContrast(crop *image.Gray) {
-	sorted := slices.Clone(crop.Pix)
-	slices.Sort(sorted)
-	black := int(sorted[len(sorted)/50])
+	var levels histogram
+	for _, level := range crop.Pix {
+		levels[level]++
+	}
+	black := levels.findQuantile(0.02)
 	white := 255 - (255-black)/10
 	for index, level := range crop.Pix {
 		crop.Pix[index] = uint8(max(0, min(255, 255*(int(level)-black)/max(1, white-black))))

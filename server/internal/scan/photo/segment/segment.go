@@ -42,10 +42,14 @@ func Find(page *image.Gray) []Segment {
 
 // resemblesText requires a cleaner background of a short chain, which texture forms by chance.
 func (c *chain) resemblesText() bool {
+	const minCertainGlyphCount = 6
+	if len(c.glyphs) >= minCertainGlyphCount {
+		return true
+	}
 	darkest := slices.MinFunc(c.glyphs, func(a, b component) int { return cmp.Compare(a.darkest, b.darkest) }).darkest
 	contrast, uniformity := c.layer.measureContrast(component{box: c.box, darkest: darkest})
 	if len(c.glyphs) <= 2 {
-		return contrast >= 3*minGlyphContrast/2 && uniformity >= 0.85 && c.box.Dy() > minGlyphHeight+1
+		return contrast >= 3*minGlyphContrast/2 && uniformity >= 0.75 && c.box.Dy() > minGlyphHeight+1
 	}
-	return contrast >= minGlyphContrast && uniformity >= 0.6
+	return contrast >= minGlyphContrast && uniformity >= minGlyphUniformity
 }
