@@ -11,10 +11,11 @@ import (
 type Parser struct {
 	today localtime.Date
 	// seasonStart is the first day of the 12 months in which dates with no year fall.
-	seasonStart        localtime.Date
-	isDayFirst         bool
-	isDateOrderGuessed bool
-	uses24HourClock    bool
+	seasonStart         localtime.Date
+	isDayFirst          bool
+	isDateOrderGuessed  bool
+	uses24HourClock     bool
+	correctsMisreadDays bool
 	// month is the first day of the current month heading, or zero.
 	month        localtime.Date
 	hasMonthYear bool
@@ -27,7 +28,9 @@ func NewParser(documentText string, options schedule.Options) *Parser {
 	today := options.ReferenceDate()
 	parser := &Parser{today: today, uses24HourClock: evidence.has24HourTime}
 	parser.isDayFirst, parser.isDateOrderGuessed = evidence.inferDateOrder(today, options.TimeZone)
-	parser.seasonStart, _ = evidence.inferSeasonStart(today, parser.isDayFirst)
+	var weekdayMatchCount int
+	parser.seasonStart, weekdayMatchCount = evidence.inferSeasonStart(today, parser.isDayFirst)
+	parser.correctsMisreadDays = options.IsOCRText && weekdayMatchCount >= minCrossCheckMatchCount
 	return parser
 }
 
@@ -80,6 +83,9 @@ func (p *Parser) setDates(mention *Mention, raw rawMention) {
 		mention.Date = p.resolveDayWithoutMonth(date)
 	default:
 		mention.Date = p.resolveDate(date)
+	}
+	if p.correctsMisreadDays && mention.Date.IsValid() {
+		mention.Date = correctMisreadDay(mention.Date, date)
 	}
 	if raw.endDate != nil {
 		mention.EndDate = p.resolveEndDate(*raw.endDate, mention.Date)

@@ -107,6 +107,9 @@ func scanWeekdayList(position cursor) ([]time.Weekday, cursor) {
 		if plural, isPlural := weekdaysByPluralName[start.peek(0).text]; isPlural {
 			weekday, next, ok = plural, start.advance(1), true
 		}
+		if initial, isInitial := weekdaysByInitial[start.peek(0).text]; isInitial && (start.peek(1).is("/") || start.peek(-1).is("/")) {
+			weekday, next, ok = initial, start.advance(1), true
+		}
 		if !ok {
 			break
 		}

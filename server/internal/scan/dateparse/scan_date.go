@@ -58,7 +58,7 @@ func scanWeekday(position cursor) (time.Weekday, cursor, bool) {
 // skipAbbreviationPeriod advances past the period in "Sat." but not past the one in "Saturday.".
 func skipAbbreviationPeriod(position cursor) cursor {
 	const maxAbbreviationLength = 5
-	if previous := position.peek(-1); len(previous.text) <= maxAbbreviationLength && !previous.is("march", "april", "may", "june", "july") {
+	if previous := position.peek(-1); len(previous.text) <= maxAbbreviationLength && !previous.is("march", "april", "june", "july") {
 		return position.skip(".")
 	}
 	return position

@@ -38,7 +38,7 @@ func scanConnector(position cursor) (next cursor, isSpan, ok bool) {
 	if position.peek(0).is("-", "to", "through", "thru", "until", "till", "al", "hasta") {
 		return position.advance(1).skip("-").skip("the", "el"), true, true
 	}
-	next = position.skip(",").skip("and", "&", "+", "y")
+	next = position.skip(",").skip("and", "or", "&", "+", "y")
 	return next, false, next.index > position.index
 }
 

@@ -52,7 +52,7 @@ func followsTimePreposition(position cursor, mention rawMention) bool {
 		previous = position.peek(-2)
 	}
 	isHour := position.peek(0).isNumberIn(1, 12) || mention.clock.minute != 0
-	return isHour && (previous.is("at", "@", "las", "time", "around") || previous.is("from") && mention.endClock != nil)
+	return isHour && (previous.is("at", "@", "las", "time", "around", "ko", "kickoff") || previous.is("from") && mention.endClock != nil)
 }
 
 func scanRangeEnd(position cursor) (rawClock, cursor, bool) {

@@ -38,6 +38,9 @@ var weekdaysByName = indexWords(time.Sunday,
 var weekdaysByPluralName = indexWords(time.Sunday,
 	"sundays domingos", "mondays", "tuesdays", "wednesdays", "thursdays", "fridays", "saturdays sabados")
 
+// weekdaysByInitial applies only within a list such as "M/W/F".
+var weekdaysByInitial = indexWords(time.Sunday, "su", "m", "t tu", "w", "th r", "f", "sa")
+
 var ordinalsByName = indexWords(1,
 	"first primer primero", "second segundo", "third tercer", "fourth cuarto", "fifth", "sixth",
 	"seventh", "eighth", "ninth", "tenth", "eleventh", "twelfth", "thirteenth", "fourteenth",

@@ -10,6 +10,9 @@ import (
 	"cubby/server/internal/scan/dateparse"
 )
 
+// maxPlaceWordCount tells a place from a phrase that only mentions one.
+const maxPlaceWordCount = 6
+
 // description is what a segment says besides dates and times.
 type description struct {
 	title    string
@@ -17,30 +20,33 @@ type description struct {
 }
 
 var (
-	labelPattern         = regexp.MustCompile(`(?i)^(what|event|when|dates?|times?|where|location|place|venue|address|qué|cuándo|fecha|hora|dónde|lugar)\s*:\s*`)
+	labelPattern         = regexp.MustCompile(`(?i)^(what|event|when|days?|dates?|times?|where|location|place|venue|address|qué|cuándo|fecha|hora|dónde|lugar)\s*:\s*`)
 	locationLabelPattern = regexp.MustCompile(`(?i)^(where|location|place|venue|address|dónde|lugar)\s*:\s*`)
 	fragmentSeparator    = regexp.MustCompile(`\t|\s[-–—]+\s|[|•·—()]|,\s|\.{2,}|[!?]\s`)
 
 	placePattern = regexp.MustCompile(`(?i)\b(park|fields?|gym(nasium)?|courts?|rink|arena|stadium|pool|hall|room|rm|library|` +
 		`cafeteria|auditorium|theat(er|re)|cent(er|re)|church|elementary|(middle|high) school|campus|complex|pavilion|playground|` +
-		`lobby|studio|museum|zoo|farm|house|clubhouse|diamond|pitch|turf|suite|zoom|parque|cancha|campo|gimnasio|biblioteca|salón)\b|` +
+		`lobby|studio|museum|zoo|farm|house|clubhouse|high$|wing|commons|ballroom|plaza|beach|lanes|diamond|pitch|turf|suite|zoom|parque|cancha|campo|gimnasio|biblioteca|salón)\b|` +
 		`^\d+ .*\b(st|street|ave|avenue|rd|road|ln|lane|dr|drive|blvd|way|ct|pl|place|pkwy)\b`)
 	// activityPattern matches words that make "Field Day" or "Pool party" a title, not a place.
-	activityPattern = regexp.MustCompile(`(?i)\b(day|trip|party|night|open house|meeting|practice|fair|visit|tour|clean-?up|vs|closed|show|camp)\b`)
+	activityPattern = regexp.MustCompile(`(?i)\b(day|trip|party|night|open (house|gym)|meeting|practice|fair|visit|tour|clean-?up|vs|closed|show|camp)\b`)
 
 	locationPrefixPattern = regexp.MustCompile(`(?i)^(?:(?:at|in|en)\s+(?:the\s+|el\s+|la\s+)?|@\s*)`)
 	inlineLocationPattern = regexp.MustCompile(`\s(?:at|in|en|@)\s+(the\s+|el\s+|la\s+)?`)
 	locationSuffixPattern = regexp.MustCompile(`\s(for|with|so|and (we|the|will)|where|to|if)\s.*$`)
 
+	// notPlacePattern matches what follows "in" without being a place.
+	notPlacePattern = regexp.MustCompile(`^(observance|honor|advance|person|case|order|total)\b|^(January|February|March|April|May|June|July|August|(Septem|Octo|Novem|Decem)ber)$`)
+
 	leadInPattern = regexp.MustCompile(`(?i)^((hi|hey|hello|hola)( \pL+)?$|(just )?(a )?(quick |friendly )?reminder( that)?:?|don['’]t forget( that| about)?|` +
 		`(please )?(come )?join us( for| at)?|you(['’]re| are) invited( to)?|save the date( for)?:?|mark your calendars?( for)?|` +
 		`(we|there)(['’]ll| will|['’]re| are)? ?(be|is|are|have|having|hold|holding|host|hosting)\b|tenemos|habrá|` +
 		`(also|and|then|finally|next|plus|but|on|for|our|your|the|an?|is|el|la)\b)\s*`)
-	predicatePattern = regexp.MustCompile(`\s(is|are|will|has been|have been|takes? place|starts?|runs?|meets?|moved|es|son|serán?)(\s.*)?$`)
+	predicatePattern = regexp.MustCompile(`\s(is|are|will|has been|have been|takes? place|starts?|runs?|meets?|(got )?moved|originally|es|son|serán?)(\s.*)?$`)
 	danglingPattern  = regexp.MustCompile(`(?i)(^|\s)(on|at|from|to|until|through|by|and|is|the|this|every|starting|beginning|between|for|of|el|de|del|a|las|y|@|&)$`)
 	// asidePattern matches a fragment that is neither a title nor a location.
 	asidePattern = regexp.MustCompile(`(?i)^(\W*|\d+|(week|wk|game) #?\d+|tb[ad]|all day|home|away|arrive.*|doors.*|rsvp.*|except.*|` +
-		`(for )?\d+ weeks|please\b.*|bring\b.*|it|we|they|everyone|all|team|parents|families)$`)
+		`(for )?\d+ weeks|please\b.*|bring\b.*|it|we|they|or|date|time|starts?|ko|save the dates?|everyone|all|team|parents|families)$`)
 )
 
 // maskMentions returns text with a tab in place of each mention.
@@ -60,7 +66,7 @@ func describe(text string, mentions []mention) description {
 		return description{location: trimFragment(text[len(label):])}
 	}
 	masked := labelPattern.ReplaceAllString(maskMentions(text, mentions), "")
-	isSentence := isProse(text)
+	isSentence := isProse(text) || predicatePattern.MatchString(text) && strings.Count(text, " ") > 6 && !strings.Contains(text, "\t")
 	hasDate := len(dateparse.FilterMentions(mentions, dateparse.KindDate)) > 0
 
 	const maxFragmentCount = 20
@@ -68,8 +74,23 @@ func describe(text string, mentions []mention) description {
 	for _, fragment := range fragmentSeparator.Split(masked, maxFragmentCount) {
 		result.addFragment(trimFragment(fragment), isSentence, hasDate)
 	}
+	if result.location == "" && len(mentions) > 0 {
+		result.location = findTrailingCell(text, result.title)
+	}
 	result.title = capitalize(result.title)
 	return result
+}
+
+var placeNamePattern = regexp.MustCompile(`^\p{Lu}[\pL'’.]+( \p{Lu}[\pL'’.]*){0,3}$`)
+
+// findTrailingCell returns the last cell of a row if it is a name other than title, and otherwise "".
+func findTrailingCell(text, title string) string {
+	cells := strings.Split(text, "\t")
+	last := cells[len(cells)-1]
+	if len(cells) < 3 || title == "" || strings.Contains(last, title) || !placeNamePattern.MatchString(last) || asidePattern.MatchString(last) {
+		return ""
+	}
+	return last
 }
 
 func (d *description) addFragment(fragment string, isSentence, hasDate bool) {
@@ -84,7 +105,7 @@ func (d *description) addFragment(fragment string, isSentence, hasDate bool) {
 		return
 	}
 	title, location := splitInlineLocation(fragment, isSentence)
-	if location == "" && isPlace && (!isSentence || d.location != "") {
+	if location == "" && isPlace && len(strings.Fields(fragment)) <= maxPlaceWordCount && (!isSentence || d.location != "") {
 		d.addLocation(fragment)
 		return
 	}
@@ -101,6 +122,9 @@ func (d *description) addFragment(fragment string, isSentence, hasDate bool) {
 
 func (d *description) addLocation(location string) {
 	location = trimFragment(locationSuffixPattern.ReplaceAllString(location, ""))
+	if notPlacePattern.MatchString(location) {
+		return
+	}
 	if d.location != "" && location != "" {
 		d.location += ", "
 	}

@@ -2,21 +2,26 @@ package freetext
 
 import (
 	"cmp"
+	"regexp"
 	"slices"
 )
 
 // entry is one event on one or more dates, gathered from neighboring segments.
 type entry struct {
 	description
-	dates      []mention
-	times      []mention
-	sourceText string
+	dates             []mention
+	times             []mention
+	sourceText        string
+	isRepeatUnbounded bool
 }
 
 // merge fills in what e lacks from other.
 func (e *entry) merge(other segment) {
 	before := *e
-	e.title, e.location = cmp.Or(e.title, other.title), cmp.Or(e.location, other.location)
+	if !other.isProse || len(other.times) > 0 {
+		e.title = cmp.Or(e.title, other.title)
+	}
+	e.location = cmp.Or(e.location, other.location)
 	if len(e.times) == 0 {
 		e.times = other.times
 	}
@@ -56,7 +61,7 @@ func gatherEntries(segments []segment, subject string) []entry {
 	if len(records) == 0 {
 		return nil
 	}
-	titlesFollowDates := len(records) > 1 && len(listNearbyTitles(records[len(records)-1].listAfterInBlock())) > 0
+	titlesFollowDates := doTitlesFollowDates(records)
 	documentTitle := cmp.Or(subject, findDocumentTitle(records[0].before))
 
 	var entries []entry
@@ -75,8 +80,17 @@ func gatherEntries(segments []segment, subject string) []entry {
 	return entries
 }
 
+// doTitlesFollowDates is true when the last date has a title after it, unless that date's block
+// begins with a title, as a card does.
+func doTitlesFollowDates(records []record) bool {
+	last := records[len(records)-1]
+	before := last.listBeforeInBlock()
+	isCard := len(records) > 1 && records[len(records)-2].anchor.blockIndex != last.anchor.blockIndex && len(listNearbyTitles(before)) > 0
+	return len(listNearbyTitles(last.listAfterInBlock())) > 0 && !isCard
+}
+
 func (r record) createEntry() entry {
-	result := entry{description: r.anchor.description, dates: r.anchor.dates, sourceText: r.anchor.text}
+	result := entry{description: r.anchor.description, dates: r.anchor.dates, sourceText: r.anchor.text, isRepeatUnbounded: r.anchor.isRepeatUnbounded}
 	if !r.anchor.isArrival {
 		result.times = r.anchor.times
 	}
@@ -137,6 +151,12 @@ func (r record) gatherEntry(titlesFollowDates bool) entry {
 		result.merge(titles[0])
 	}
 	r.mergeDetails(&result, after)
+	if result.title == "" && r.anchor.isProse {
+		// An article's heading names the event that its sentences describe.
+		if headings := listNearbyTitles(reverse(r.before)); len(headings) > 0 {
+			result.title = headings[0].title
+		}
+	}
 	return result
 }
 
@@ -148,11 +168,28 @@ func (r record) mergeDetails(result *entry, neighbors []segment) {
 			result.merge(neighbor)
 		}
 	}
+	result.location = completeAddress(result.description, r.after)
 	for _, neighbor := range append([]segment{r.anchor}, neighbors...) {
 		if neighbor.isArrival && len(result.times) == 0 {
 			result.times = neighbor.times
 		}
 	}
+}
+
+var streetNumberPattern = regexp.MustCompile(`^\d+ \pL`)
+
+// completeAddress returns the location with the name on the line above a street address, or with
+// the street address on the line below a name.
+func completeAddress(current description, segments []segment) string {
+	for index := 1; index < len(segments); index++ {
+		venue, street := segments[index-1], segments[index]
+		name := cmp.Or(venue.location, venue.title)
+		isPair := venue.isPlain() && !venue.isProse && venue.blockIndex == street.blockIndex && streetNumberPattern.MatchString(street.location)
+		if isPair && name != "" && name != current.title && (current.location == name || current.location == street.location) {
+			return name + ", " + street.location
+		}
+	}
+	return current.location
 }
 
 func (r record) listAfterInBlock() []segment {

@@ -52,7 +52,7 @@ func Read(text string, options schedule.Options) ([]schedule.Item, error) {
 	}
 	restoreClosures(segments)
 	subject := describe(envelope.subject, parser.FindMentions(envelope.subject)).title
-	items, err := buildItems(gatherEntries(segments, subject), options)
+	items, err := buildItems(gatherEntries(applyContext(segments), subject), options)
 	if err != nil {
 		return nil, err
 	}
@@ -72,6 +72,7 @@ func buildItems(entries []entry, options schedule.Options) ([]schedule.Item, err
 		for _, date := range current.dates {
 			for _, item := range buildItemsOnDate(date, current.times, options) {
 				item.Title, item.Location, item.SourceText = current.title, current.location, current.sourceText
+				item.IsRepeatUnbounded = current.isRepeatUnbounded
 				if !slices.ContainsFunc(items, func(other schedule.Item) bool { return isSameEvent(item, other) }) {
 					items = append(items, item)
 				}

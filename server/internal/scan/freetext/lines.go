@@ -66,7 +66,7 @@ func splitSentences(line string, mentions []mention) []string {
 			mentions = mentions[1:]
 		}
 		isInMention := len(mentions) > 0 && mentions[0].Start <= offset
-		if endsSentence(line, offset) && (!isInMention || mentions[0].End == offset+1 && isProse(line[start:offset])) {
+		if endsSentence(line, offset) && (!isInMention || mentions[0].End == offset+1 && isProse(line[start:])) {
 			sentences, start = append(sentences, line[start:offset+1]), offset+2
 		}
 	}

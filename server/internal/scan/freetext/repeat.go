@@ -18,6 +18,8 @@ var (
 	weekCountPattern = regexp.MustCompile(`(?i)\b(\d\d?)[ -](weeks?|semanas)\b`)
 	// boundsTitlePattern matches the words around dates that only bound a rule, as in "Season runs".
 	boundsTitlePattern = regexp.MustCompile(`(?i)^$|\b(season|session|term|runs?|dates|start(s|ing)?|begin(s|ning)?|end(s|ing)?|temporada)\b`)
+	weekOfPattern      = regexp.MustCompile(`(?i)\bweek of\b`)
+	monthBoundsPattern = regexp.MustCompile(`(?i)\b(?:(\pL+) ?(?:-|–|through|thru|to) ?|(?:in|during) )(\pL+)\b`)
 	noSchoolPattern    = regexp.MustCompile(`(?i)\bno (school|hay clases)\b`)
 )
 
@@ -130,6 +132,7 @@ func (s *segment) expand(bounds []mention, today localtime.Date, hasTime bool) b
 		return false
 	}
 
+	s.isRepeatUnbounded = first.IsZero() && isOpenEnded
 	first = cmp.Or(first, today)
 	if isOpenEnded {
 		last = first.AddDays(7*parseWeekCount(s.text) - 1)
@@ -157,6 +160,29 @@ func findBounds(dates []mention) (first, last localtime.Date, isDateList bool) {
 		}
 	}
 	return first, last, isDateList
+}
+
+// findMonthBounds returns the span of "in February" or "February through April", or nil.
+func findMonthBounds(text string, parser *dateparse.Parser) []mention {
+	for _, match := range monthBoundsPattern.FindAllStringSubmatch(text, -1) {
+		firstMonths := dateparse.FilterMentions(parser.FindMentions(cmp.Or(match[1], match[2])), dateparse.KindMonth)
+		lastMonths := dateparse.FilterMentions(parser.FindMentions(match[2]), dateparse.KindMonth)
+		if len(firstMonths) == 0 || len(lastMonths) == 0 {
+			continue
+		}
+		const monthsPerYear = 12
+		first := firstMonths[0].Date
+		monthCount := int(lastMonths[0].Date.Month-first.Month+monthsPerYear)%monthsPerYear + 1
+		return []mention{{Kind: dateparse.KindDate, Date: first, EndDate: localtime.DateOf(first.UTC().AddDate(0, monthCount, -1))}}
+	}
+	return nil
+}
+
+// extendToWeeks makes each single date of "no practice the week of March 15" span seven days.
+func extendToWeeks(dates []mention) {
+	for index, date := range dates {
+		dates[index].EndDate = cmp.Or(date.EndDate, date.Date.AddDays(6))
+	}
 }
 
 func parseWeekCount(text string) int {

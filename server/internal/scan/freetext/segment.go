@@ -30,6 +30,8 @@ type segment struct {
 	isArrival bool
 	// isIgnored marks a segment that holds only dates that are not events, or that a repeat rule consumed.
 	isIgnored bool
+	// isRepeatUnbounded is true when dates come from a rule with no stated start or end.
+	isRepeatUnbounded bool
 }
 
 // isAnchor reports whether s says on which days an event takes place.
@@ -58,9 +60,7 @@ func splitSegments(lines []string, parser *dateparse.Parser) ([]segment, error) 
 			parser = parser.WithMonth(months[0])
 		}
 		for _, sentence := range splitSentences(line, mentions) {
-			for _, clause := range splitClauses(sentence, parser.FindMentions(sentence)) {
-				segments = append(segments, parseSegment(clause, blockIndex, parser))
-			}
+			segments = append(segments, parseSentence(sentence, blockIndex, parser)...)
 		}
 		if len(segments) > maxLineCount {
 			return nil, ErrTooManyLines
@@ -69,8 +69,22 @@ func splitSegments(lines []string, parser *dateparse.Parser) ([]segment, error) 
 	return segments, nil
 }
 
+// parseSentence returns one segment for each clause. A clause with no title, such as the second of
+// "Conferences are May 4 at 5pm and May 5 at 8am", continues the previous one.
+func parseSentence(sentence string, blockIndex int, parser *dateparse.Parser) []segment {
+	var segments []segment
+	for index, clause := range splitClauses(sentence, parser.FindMentions(sentence)) {
+		current := parseSegment(clause, blockIndex, parser)
+		if index > 0 && current.title == "" {
+			current.title = segments[index-1].title
+		}
+		segments = append(segments, current)
+	}
+	return segments
+}
+
 var (
-	listConnectorPattern   = regexp.MustCompile(`(?i)^[\s,]*(and|&|\+|y)?\s*(on|el)?\s*$`)
+	listConnectorPattern   = regexp.MustCompile(`(?i)^[\s,]*(and|or|&|\+|y)?\s*(on|el)?\s*$`)
 	rangeConnectorPattern  = regexp.MustCompile(`(?i)^[\s,]*([-–—]|to|until|through)\s*$`)
 	clauseSeparatorPattern = regexp.MustCompile(`,? (and|then|y) |, |\t| \| `)
 )
@@ -162,7 +176,17 @@ func parseSegment(text string, blockIndex int, parser *dateparse.Parser) segment
 		if index > 0 {
 			gap = text[mentions[index-1].End:current.Start]
 		}
+		// In "RSVP by May 1 at 5pm", the time belongs to the date that is not an event.
+		if current.Kind == dateparse.KindTime && index > 0 && mentions[index-1].Role == dateparse.RoleNonEvent && len(strings.TrimSpace(gap)) <= len(", at") {
+			continue
+		}
 		result.addMention(current, gap)
+	}
+	if result.repeat != nil && len(result.dates) == 0 {
+		result.dates = findMonthBounds(text, parser)
+	}
+	if weekOfPattern.MatchString(text) {
+		extendToWeeks(result.exceptionDates)
 	}
 	if len(result.times) == 0 && result.isArrival {
 		result.times = dateparse.FilterMentions(mentions, dateparse.KindTime)[:1]
@@ -179,6 +203,8 @@ func parseSegment(text string, blockIndex int, parser *dateparse.Parser) segment
 // addMention records current, which gap separates from the previous mention.
 func (s *segment) addMention(current mention, gap string) {
 	switch {
+	case current.Role == dateparse.RoleNonEvent && current.Kind == dateparse.KindTime && len(s.times) > 0:
+		// As in "leaves at 9 and is back by 2".
 	case current.Role == dateparse.RoleNonEvent:
 		s.isIgnored = true
 	case current.Kind == dateparse.KindRepeat:
@@ -205,8 +231,6 @@ func (s *segment) addRepeat(repeat dateparse.Repeat) {
 
 func (s *segment) addTime(current mention, gap string) {
 	switch {
-	case s.isIgnored && len(s.exceptionDates) == 0 && len(strings.TrimSpace(gap)) <= len(", at"):
-		// The time belongs to a date that is not an event, as in "RSVP by May 1 at 5pm".
 	case current.Role == dateparse.RoleArrival:
 		s.isArrival = len(s.times) == 0
 	case len(s.times) == 0:

@@ -13,6 +13,8 @@ type Options struct {
 	ReferenceTime time.Time
 	// TimeZone is the zone of times that name none, and of every returned time.
 	TimeZone *time.Location
+	// IsOCRText lets a stated weekday correct a day number that OCR may have misread.
+	IsOCRText bool
 }
 
 // ReferenceDate returns the date of ReferenceTime in TimeZone.
@@ -42,6 +44,8 @@ type Item struct {
 	IsMeridiemGuessed bool
 	// IsDateOrderGuessed is true when the document does not show whether day or month comes first.
 	IsDateOrderGuessed bool
+	// IsRepeatUnbounded marks a date of a repeat rule for which the document gives no start or end.
+	IsRepeatUnbounded bool
 }
 
 // LastDate returns the date on which the item ends.

@@ -65,6 +65,7 @@ var (
 	truePattern   = regexp.MustCompile(`(?i)^(true|yes|y|1|x|s[ií])$`)
 	awayPattern   = regexp.MustCompile(`(?i)^(a|away|@|visitante)$`)
 	versusPattern = regexp.MustCompile(`(?i)^(vs?\.? |at |@)`)
+	numberPattern = regexp.MustCompile(`^#?\d+$`)
 	letterPattern = regexp.MustCompile(`\pL{3}`)
 )
 
@@ -97,6 +98,10 @@ func (r row) getMatchup() string {
 
 func (r row) getTitle() string {
 	title, matchup := r.getCell(fieldTitle), r.getMatchup()
+	if numberPattern.MatchString(title) {
+		// A column named "Game" may hold game numbers.
+		title = ""
+	}
 	if opponent := cmp.Or(r.getCell(fieldOpponent), r.getCell(fieldAwayTeam)); title != "" && strings.Contains(title, opponent) {
 		return title
 	}

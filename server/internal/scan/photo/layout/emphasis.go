@@ -4,8 +4,6 @@ import (
 	"cmp"
 	"regexp"
 	"slices"
-
-	"cubby/server/internal/scan/photo/ocr"
 )
 
 // genericHeadlinePattern matches large text that does not name the event.
@@ -13,12 +11,8 @@ var genericHeadlinePattern = regexp.MustCompile(`(?i)^\W*(you.?(re| are) invited
 
 // findHeadline returns the lines that are set much larger than the body text, or "".
 func findHeadline(phrases []phrase) string {
-	const minConfidence = 70
 	candidates := filterPhrases(phrases, func(p phrase) bool {
-		isLegible := slices.ContainsFunc(p.words, func(word ocr.Word) bool {
-			return word.Confidence >= minConfidence && letterRunPattern.MatchString(word.Text)
-		})
-		return p.hasWords() && !p.hasDate() && !p.hasTime() && isLegible && !genericHeadlinePattern.MatchString(p.text)
+		return p.hasWords() && !p.hasDate() && !p.hasTime() && p.isLegible() && !genericHeadlinePattern.MatchString(p.text)
 	})
 	if len(candidates) == 0 {
 		return ""

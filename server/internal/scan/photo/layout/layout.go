@@ -14,20 +14,29 @@ import (
 
 // Document is the content of a page.
 type Document struct {
-	// Tables holds the rows of each table, month grid and matrix. Each has a header row.
-	Tables [][][]string
+	// Tables holds each table, month grid and matrix.
+	Tables []Table
 	// Text is everything else. A tab separates cells, and an empty line separates blocks.
 	Text string
 	// Headline is the text that is set much larger than the rest, or "".
 	Headline string
 }
 
+// Table is rows of cells for the table reader: headings of one cell, a header, and the body.
+type Table struct {
+	// Caption is the heading above the table, or "".
+	Caption string
+	Rows    [][]string
+}
+
 // analyzer accumulates the Document of one page.
 type analyzer struct {
 	parser *dateparse.Parser
 	today  localtime.Date
-	tables [][][]string
-	lines  []string
+	tables []Table
+	// sharedTime is a time that the page states once for all of its events, or "".
+	sharedTime string
+	lines      []string
 	// hasMonthHeading is true once lines has a month under which bare day numbers are dates.
 	hasMonthHeading bool
 }
@@ -46,6 +55,7 @@ func Analyze(words []ocr.Word, options schedule.Options) Document {
 	}
 
 	headline := findHeadline(phrases)
+	a.sharedTime = findSharedTime(phrases)
 	phrases = a.extractMonthGrids(removeTimestamps(phrases))
 	a.readRegion(a.mergeStackedTimes(a.mergeDateBadges(phrases)), 0)
 	return Document{Tables: a.tables, Text: strings.TrimSpace(strings.Join(a.lines, "\n")), Headline: headline}
@@ -66,10 +76,10 @@ func (a *analyzer) readRegion(phrases []phrase, depth int) {
 	textStart := 0
 	for index := 0; index < len(rows); index++ {
 		if rowCount, precedingRows := a.readTable(rows[index:], rows[textStart:index]); rowCount > 0 {
-			a.readText(precedingRows)
+			a.readText(precedingRows, depth > 0)
 			textStart = index + rowCount
 			index = textStart - 1
 		}
 	}
-	a.readText(rows[textStart:])
+	a.readText(rows[textStart:], depth > 0)
 }

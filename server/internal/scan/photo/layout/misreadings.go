@@ -19,7 +19,6 @@ const (
 // numberContexts are the positions at which only a number can stand. Group 1 is the number.
 var numberContexts = []*regexp.Regexp{
 	regexp.MustCompile(`\b` + monthName + `\.? (` + digitLike + `{1,2})` + ordinal + `?(?:$|[ ,.:–-])`),
-	regexp.MustCompile(`^(?i:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)([il]\d?)$`),
 	regexp.MustCompile(`(?:^|day |day, )(` + digitLike + `{1,2})` + ordinal + `?[ -]` + monthName + `\b`),
 	regexp.MustCompile(`(?:^|[ @–—-])(` + digitLike + `{1,2})(?::` + digitLike + `{2}\b|(?::` + digitLike + `{2})? ?` + meridiem + `)`),
 	regexp.MustCompile(`\d:(` + digitLike + `{2})(?:\b|` + meridiem + `)`),
@@ -41,12 +40,17 @@ var rewrites = []struct {
 	pattern     *regexp.Regexp
 	replacement string
 }{
+	// A 1 without a base becomes a quotation mark.
+	{regexp.MustCompile(`(^| )[‘']([ap]m)\b`), "${1}1$2"},
 	// Bullets and the remains of grid lines.
 	{regexp.MustCompile(`^([e¢©®°«»*+•·|_=‘'"“.,:]\s+|[¢©®°«»•_‘“]+)+`), ""},
 	{regexp.MustCompile(`[\s|_]+$|_+`), ""},
 	// A superscript ordinal suffix becomes a symbol.
-	{regexp.MustCompile(`(\pL\.? \d\d?)[°%"”™*®'’]+[a-z]?`), "${1}th"},
+	{regexp.MustCompile(`(` + monthName + `\.? \d\d?)[°%"”™*®'’]+[a-z]?`), "${1}th"},
 	{regexp.MustCompile(`(\d ?[ap])(?:rn|rm|n)\b`), "${1}m"},
+	{regexp.MustCompile(`(\d ?[AP])[HN]\b`), "${1}M"},
+	{regexp.MustCompile(`^(\d\d?) ([0-5]\d ?` + meridiem + `)$`), "$1:$2"},
+	{regexp.MustCompile(`^(` + monthName + `)([ilg])$`), "$1 $2"},
 	{regexp.MustCompile(`\b(\d\d?) ?[:;] ?([0-5]\d(?: ?` + meridiem + `| ?[–-]))`), "$1:$2"},
 	{regexp.MustCompile(`^(\d\d?)-([0-5][05] ?` + meridiem + `)`), "$1:$2"},
 	// Two narrow ones merge into one letter; nothing is scheduled at 1 am.

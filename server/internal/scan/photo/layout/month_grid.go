@@ -30,7 +30,7 @@ func (a *analyzer) extractMonthGrids(phrases []phrase) []phrase {
 			return image.Pt(getCenterX(p.box), getCenterY(p.box)).In(grid.bounds) && !p.isMonth()
 		}
 		if month, isFound := a.findGridMonth(grid, phrases); isFound && grid.hasRoomForText() {
-			a.tables = append(a.tables, a.readGridCells(grid, month, a.splitAtColumns(filterPhrases(phrases, isInside), grid.separators)))
+			a.addTable(a.readGridCells(grid, month, a.splitAtColumns(filterPhrases(phrases, isInside), grid.separators)), nil)
 		}
 		phrases = slices.DeleteFunc(phrases, isInside)
 	}
@@ -171,7 +171,7 @@ func (a *analyzer) removeDayNumber(cell []phrase, grid monthGrid) []phrase {
 		for _, number := range grid.numbers {
 			words = slices.DeleteFunc(words, func(word ocr.Word) bool { return word.Box == number.box })
 		}
-		if len(words) > 0 && (len(words) > 1 || !dayNumberPattern.MatchString(words[0].Text)) {
+		if len(words) > 0 && (len(words) > 1 || !dayNumberPattern.MatchString(words[0].Text)) && (current.hasTime() || current.isLegible() || len(words) > 1 || len(words[0].Text) <= 2) {
 			remaining = append(remaining, a.newPhrase(words))
 		}
 	}

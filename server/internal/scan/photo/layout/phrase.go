@@ -54,6 +54,14 @@ func (p phrase) isDate() bool  { return p.hasDate() && !p.hasWords() }
 func (p phrase) isTime() bool  { return p.hasTime() && !p.hasDate() && !p.hasWords() }
 func (p phrase) isMonth() bool { return p.hasMention(dateparse.KindMonth) && p.remainder == "" }
 
+// isLegible reports whether p has a word that is unlikely to be artwork.
+func (p phrase) isLegible() bool {
+	const minConfidence = 70
+	return slices.ContainsFunc(p.words, func(word ocr.Word) bool {
+		return word.Confidence >= minConfidence && letterRunPattern.MatchString(word.Text)
+	})
+}
+
 func (p phrase) isWeekday() bool {
 	return len(p.mentions) == 1 && p.mentions[0].IsRelative && p.remainder == ""
 }

@@ -8,6 +8,8 @@ import (
 	"strings"
 
 	"cubby/server/internal/scan/dateparse"
+	"cubby/server/internal/scan/freetext"
+	"cubby/server/internal/scan/photo/ocr"
 	"cubby/server/internal/scan/table"
 )
 
@@ -31,7 +33,7 @@ func (a *analyzer) readTable(rows, precedingRows []row) (int, []row) {
 		return 0, precedingRows
 	}
 	if kind != matrixNone {
-		a.tables = append(a.tables, slices.Concat(a.listHeadings(precedingRows), a.readMatrix(kind, rows[0], body)))
+		a.addTable(slices.Concat(a.listHeadings(precedingRows), a.readMatrix(kind, rows[0], body)), precedingRows)
 		return 1 + len(body), precedingRows
 	}
 
@@ -40,8 +42,47 @@ func (a *analyzer) readTable(rows, precedingRows []row) (int, []row) {
 	if !slices.ContainsFunc(slices.Concat(body...), phrase.hasDate) {
 		precedingRows = removeDateHeading(precedingRows)
 	}
-	a.tables = append(a.tables, slices.Concat(headings, cells))
+	if !slices.ContainsFunc(slices.Concat(body...), phrase.hasTime) {
+		cells = appendTimeColumn(cells, a.sharedTime)
+	}
+	a.addTable(slices.Concat(headings, cells), precedingRows)
 	return 1 + len(body), precedingRows
+}
+
+// addTable takes the caption from the last of precedingRows that holds only words.
+func (a *analyzer) addTable(cells [][]string, precedingRows []row) {
+	added := Table{Rows: cells}
+	for _, current := range precedingRows {
+		if len(current) == 1 && current[0].hasWords() && len(current[0].mentions) == 0 {
+			added.Caption = current[0].text
+		}
+	}
+	a.tables = append(a.tables, added)
+}
+
+// appendTimeColumn gives every row of cells the time that the page states once, if it states one.
+func appendTimeColumn(cells [][]string, sharedTime string) [][]string {
+	if sharedTime == "" {
+		return cells
+	}
+	columnCount := len(cells[0])
+	cells[0] = append(cells[0], "Time")
+	for index, current := range cells {
+		if len(current) == columnCount {
+			cells[index] = append(current, sharedTime)
+		}
+	}
+	return cells
+}
+
+// findSharedTime returns the time of a note such as "All games start at 10:00", or "".
+func findSharedTime(phrases []phrase) string {
+	for _, current := range phrases {
+		if times := dateparse.FilterMentions(current.mentions, dateparse.KindTime); len(times) > 0 && !current.hasDate() && freetext.StatesSharedTime(current.text) {
+			return current.text[times[0].Start:times[0].End]
+		}
+	}
+	return ""
 }
 
 // listHeadings returns the text above a table as rows of one cell. It may give the year or the date.
@@ -149,13 +190,19 @@ func (c columns) findIndex(box image.Rectangle) int {
 	return index
 }
 
+// separate reports whether two adjacent words are in different columns. Words with an ordinary
+// space between them belong to text that spans the columns.
+func (c columns) separate(left, right ocr.Word) bool {
+	return c.findIndex(right.Box) > c.findIndex(left.Box) && 10*measureGapX(left.Box, right.Box) > 6*left.TextHeight
+}
+
 // splitAtColumns divides the phrases that run across a separator.
 func (a *analyzer) splitAtColumns(phrases []phrase, separators columns) []phrase {
 	var parts []phrase
 	for _, current := range phrases {
 		start := 0
 		for end := 1; end <= len(current.words); end++ {
-			if end == len(current.words) || separators.findIndex(current.words[end].Box) > separators.findIndex(current.words[start].Box) {
+			if end == len(current.words) || separators.separate(current.words[end-1], current.words[end]) {
 				parts, start = append(parts, a.newPhrase(current.words[start:end])), end
 			}
 		}

@@ -8,11 +8,13 @@ import (
 )
 
 // readText appends rows as lines of text, with an empty line between blocks.
-func (a *analyzer) readText(rows []row) {
+func (a *analyzer) readText(rows []row, isColumn bool) {
 	a.lines = append(a.lines, "")
 	blockGap := findBlockGap(rows)
+	// A column with one date is a card, which is one block however it is spaced.
+	isCard := isColumn && countPhrases(slices.Concat(rows...), phrase.hasDate) == 1
 	for index := 0; index < len(rows); {
-		if index > 0 && measureRowGap(rows[index-1], rows[index]) > blockGap {
+		if index > 0 && !isCard && measureRowGap(rows[index-1], rows[index]) > blockGap {
 			a.lines = append(a.lines, "")
 		}
 		if rowCount := a.readDateList(rows[index:]); rowCount > 0 {
@@ -52,7 +54,9 @@ func findBlockGap(rows []row) int {
 // beside it, and returns their number. The text of one date may take several lines.
 func (a *analyzer) readDateList(rows []row) int {
 	const maxRowsBeforeLabel, maxRowsAfterLabel = 3, 6
-	isLabel := func(p phrase) bool { return p.isDate() && !p.hasTime() || isWeekdayAndDay(p) || a.hasMonthHeading && p.isDayNumber() }
+	isLabel := func(p phrase) bool {
+		return p.isDate() && !p.hasTime() || isWeekdayAndDay(p) || a.hasMonthHeading && p.isDayNumber()
+	}
 	firstLabels := filterPhrases(slices.Concat(rows[:min(len(rows), maxRowsBeforeLabel+1)]...), isLabel)
 	if len(firstLabels) == 0 || measureGapY(computeBounds(rows[0]), firstLabels[0].box) > 3*firstLabels[0].textHeight {
 		return 0

@@ -52,7 +52,10 @@ func isNextWord(previous, word ocr.Word) bool {
 
 // isStrayMark reports whether group is a bullet, an icon or artwork that was read as a few letters.
 func isStrayMark(group []ocr.Word) bool {
-	const minConfidence, minShortConfidence = 45, 80
+	const minConfidence, minLoneWordConfidence, minShortConfidence = 45, 60, 80
+	if len(group) == 1 && len(group[0].Text) <= 2 && group[0].Confidence < minLoneWordConfidence {
+		return true
+	}
 	return !slices.ContainsFunc(group, func(word ocr.Word) bool {
 		isLong := letterRunPattern.MatchString(word.Text)
 		return digitPattern.MatchString(word.Text) || meridiemPattern.MatchString(word.Text) || isLong && (word.Confidence >= minConfidence || len(word.Text) > 5) ||
@@ -63,4 +66,3 @@ func isStrayMark(group []ocr.Word) bool {
 var meridiemPattern = regexp.MustCompile(meridiem)
 
 var shortWordPattern = regexp.MustCompile(`^(\pL\.?\pL\.?|[A-Z@&#]|\pL/\pL)$`)
-

@@ -89,7 +89,7 @@ func addReadings(ctx context.Context, lines []*line, scales []lineScale) error {
 			images = append(images, current.render(scale))
 		}
 	}
-	wordsByImage, err := runTesseract(ctx, images, modeSingleLine)
+	wordsByImage, err := runTesseract(ctx, images)
 	if err != nil {
 		return err
 	}
@@ -118,4 +118,3 @@ func (l *line) addReading(words []Word, scaledWidth int) {
 	}
 	l.readings = append(l.readings, words)
 }
-

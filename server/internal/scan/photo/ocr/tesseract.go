@@ -15,13 +15,8 @@ import (
 
 const programName = "tesseract"
 
-// pageMode is a value of tesseract's --psm option.
-type pageMode string
-
-const (
-	modeSingleLine pageMode = "7"
-	modeSparseText pageMode = "11"
-)
+// singleLineMode is the value of --psm that treats each image as one line of text.
+const singleLineMode = "7"
 
 // Columns of tesseract's TSV output.
 const (
@@ -45,7 +40,7 @@ func IsInstalled() bool {
 
 // runTesseract returns the words of each image, in that image's coordinates. One process reads
 // all images, because loading the model costs as much as recognizing twenty lines.
-func runTesseract(ctx context.Context, images []*image.Gray, mode pageMode) (words [][]Word, err error) {
+func runTesseract(ctx context.Context, images []*image.Gray) (words [][]Word, err error) {
 	if len(images) == 0 {
 		return nil, nil
 	}
@@ -60,7 +55,7 @@ func runTesseract(ctx context.Context, images []*image.Gray, mode pageMode) (wor
 	}
 
 	// Segments are already dark on light, so tesseract's second attempt on the inverse is disabled.
-	command := exec.CommandContext(ctx, programName, listPath, "stdout", "--psm", string(mode), "--dpi", "300",
+	command := exec.CommandContext(ctx, programName, listPath, "stdout", "--psm", singleLineMode, "--dpi", "300",
 		"-c", "tessedit_do_invert=0", "-c", "tessedit_create_tsv=1")
 	// OpenMP threads slow tesseract down when several scans run at once.
 	command.Env = append(os.Environ(), "OMP_THREAD_LIMIT=1")

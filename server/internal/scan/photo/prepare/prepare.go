@@ -3,6 +3,7 @@ package prepare
 
 import (
 	"image"
+	"image/color"
 	"math"
 
 	"github.com/disintegration/imaging"
@@ -30,9 +31,12 @@ func Scale(source image.Image, widthFactor, heightFactor float64) *image.Gray {
 	return convertToGray(imaging.Resize(source, width, height, imaging.CatmullRom))
 }
 
-// RotateQuarterTurn returns source rotated by 90° counterclockwise.
-func RotateQuarterTurn(source *image.Gray) *image.Gray {
-	return convertToGray(imaging.Rotate90(source))
+// Rotate returns source turned counterclockwise by quarterTurnCount × 90°.
+func Rotate(source *image.Gray, quarterTurnCount int) *image.Gray {
+	if quarterTurnCount == 0 {
+		return source
+	}
+	return convertToGray(imaging.Rotate(source, float64(90*quarterTurnCount), color.White))
 }
 
 // convertToGray composites source over white and keeps the luma.

@@ -129,11 +129,19 @@ func (c *chain) measureTextHeight() int {
 	return heights[len(heights)*3/4]
 }
 
+// isStroked is false for a solid blob, such as the inside of an "o".
+func isStroked(c component) bool {
+	return 100*c.pixelCount < 68*c.box.Dx()*c.box.Dy() || c.box.Dy() > 3*c.box.Dx()
+}
+
 // isPartOf reports whether c consists of the dots, accents or counters of other's letters.
 func (c *chain) isPartOf(other *chain) bool {
 	overlap := c.box.Intersect(other.box.Inset(-other.box.Dy() / 5))
 	if 10*overlap.Dx()*overlap.Dy() < 8*c.box.Dx()*c.box.Dy() || c.box.Dx()*c.box.Dy() >= other.box.Dx()*other.box.Dy() {
 		return false
+	}
+	if c.layer != other.layer && 5*c.box.Dy() > other.box.Dy() && 4*c.measureTextHeight() < 3*other.measureTextHeight() && !slices.ContainsFunc(c.glyphs, isStroked) {
+		return true
 	}
 	return len(c.glyphs) < len(other.glyphs) && (len(other.glyphs) > 2 && 5*c.box.Dy() > other.box.Dy() || c.layer == other.layer && len(c.glyphs) == 1 && c.box.Dy() < 2*minGlyphHeight)
 }

@@ -68,20 +68,35 @@ func (l *layer) fillComponent(mask *image.Gray, seedIndex int) {
 func (l *layer) measureContrast(c component) (contrast int, uniformity float64) {
 	ring := c.box.Inset(-2).Intersect(l.page.Rect)
 	var levels histogram
-	levels.addRows(l.page, ring)
+	l.addRows(&levels, ring)
 	for y := ring.Min.Y; y < ring.Max.Y; y++ {
-		levels[l.page.GrayAt(ring.Min.X, y).Y]++
-		levels[l.page.GrayAt(ring.Max.X-1, y).Y]++
+		l.addPixel(&levels, ring.Min.X, y)
+		l.addPixel(&levels, ring.Max.X-1, y)
 	}
 	median := levels.findQuantile(0.5)
 	contrast = median - int(c.darkest)
-	return contrast, float64(levels.count(median-contrast/5, median+contrast/5)) / float64(levels.count(0, 255))
+	return contrast, float64(levels.count(median-contrast/5, median+contrast/5)) / float64(max(1, levels.count(0, 255)))
 }
 
 // isInteriorOfFrame reports whether the page beyond c's border is as dark as c, as it is around
 // the inside of a table cell in the inverted layer.
 func (l *layer) isInteriorOfFrame(c component, contrast int) bool {
 	var levels histogram
-	levels.addRows(l.page, c.box.Inset(-max(2, c.box.Dy()/6)).Intersect(l.page.Rect))
-	return levels.findQuantile(0.5)-int(c.darkest) < contrast/2
+	l.addRows(&levels, c.box.Inset(-max(2, c.box.Dy()/6)).Intersect(l.page.Rect))
+	return levels.findQuantile(0.55)-int(c.darkest) < contrast/2
+}
+
+// addRows adds the first and the last row of box to levels.
+func (l *layer) addRows(levels *histogram, box image.Rectangle) {
+	for x := box.Min.X; x < box.Max.X; x++ {
+		l.addPixel(levels, x, box.Min.Y)
+		l.addPixel(levels, x, box.Max.Y-1)
+	}
+}
+
+// addPixel skips grid lines and underlines, which say nothing about the background.
+func (l *layer) addPixel(levels *histogram, x, y int) {
+	if index := l.page.PixOffset(x, y); l.labels[index] != ruleLabel {
+		levels[l.page.Pix[index]]++
+	}
 }

@@ -1,17 +1,7 @@
 package segment
 
-import "image"
-
 // histogram counts pixels by gray level.
 type histogram [256]int
-
-// addRows adds the first and the last row of box.
-func (h *histogram) addRows(page *image.Gray, box image.Rectangle) {
-	for x := box.Min.X; x < box.Max.X; x++ {
-		h[page.GrayAt(x, box.Min.Y).Y]++
-		h[page.GrayAt(x, box.Max.Y-1).Y]++
-	}
-}
 
 // count returns the number of pixels with a level from first to last, both inclusive.
 func (h *histogram) count(first, last int) (total int) {

@@ -48,8 +48,15 @@ func (c *chain) resemblesText() bool {
 	}
 	darkest := slices.MinFunc(c.glyphs, func(a, b component) int { return cmp.Compare(a.darkest, b.darkest) }).darkest
 	contrast, uniformity := c.layer.measureContrast(component{box: c.box, darkest: darkest})
-	if len(c.glyphs) <= 2 {
-		return contrast >= 3*minGlyphContrast/2 && uniformity >= 0.75 && c.box.Dy() > minGlyphHeight+1
+	switch {
+	case len(c.glyphs) > 2:
+		return contrast >= minGlyphContrast && uniformity >= minGlyphUniformity
+	case c.box.Dy() <= minGlyphHeight+1 || contrast < 3*minGlyphContrast/2:
+		return false
+	case c.box.Dx() >= 3*c.box.Dy() && c.box.Dx() < 8*c.box.Dy():
+		// Blur joins the letters of a small word into one wide glyph.
+		return uniformity >= 0.6
+	default:
+		return uniformity >= 0.75
 	}
-	return contrast >= minGlyphContrast && uniformity >= minGlyphUniformity
 }
