@@ -12,10 +12,12 @@ const ALLOWED_URL_PATTERN = /^(https?|mailto):/i
 interface LinkifiedTextProps extends Omit<TextProps, 'children'> {
   text: string
   linkColor?: ColorName
+  /** A link captures its touches, so a long press on it does not reach an enclosing Pressable. */
+  onLinkLongPress?: () => void
 }
 
 /** User text in which web addresses and email addresses are tappable. Other URL schemes remain plain text. */
-export function LinkifiedText({ text, linkColor = 'primary', ...props }: LinkifiedTextProps) {
+export function LinkifiedText({ text, linkColor = 'primary', onLinkLongPress, ...props }: LinkifiedTextProps) {
   const colors = useColors()
   const { openUrl } = useDeviceServices()
 
@@ -29,6 +31,7 @@ export function LinkifiedText({ text, linkColor = 'primary', ...props }: Linkifi
             key={index}
             role="link"
             onPress={() => void openUrl(url)}
+            onLongPress={onLinkLongPress}
             style={[styles.link, { color: colors[linkColor] }]}
           >
             {token.toString()}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { useActiveGroup, useGroups } from '@/api/groups'
+import { usePrefetchChat } from '@/api/messages'
 import { GroupHeader } from '@/components/GroupHeader'
 import { Icon, type IconName } from '@/components/Icon'
 import { QueryBoundary } from '@/components/QueryBoundary'
@@ -12,7 +13,7 @@ import { SkeletonList } from '@/components/Skeleton'
 import { createStyles } from '@/hooks/useTheme'
 import { renderScreenLayout } from '@/offline/ScreenLayout'
 import { usePushOffer } from '@/push/usePushPermission'
-import { Screen as ChatScreen } from '@/components/Screen'
+import { ChatScreen } from '@/screens/chat/ChatScreen'
 import { DirectoryScreen } from '@/screens/directory/DirectoryScreen'
 import { HomeScreen } from '@/screens/home/HomeScreen'
 import { ProfileScreen } from '@/screens/profile/ProfileScreen'
@@ -39,7 +40,7 @@ export function TabsScreen() {
     if (isAccessLost && isFocused) resetToGroupPicker()
   }, [isAccessLost, isFocused])
 
-  if (group) return <TabNavigator unreadCount={group.unreadCount} />
+  if (group) return <TabNavigator groupId={group.id} unreadCount={group.unreadCount} />
   return (
     <SafeAreaView style={styles.screen}>
       <QueryBoundary query={groupsQuery}>{() => <SkeletonList />}</QueryBoundary>
@@ -47,12 +48,13 @@ export function TabsScreen() {
   )
 }
 
-function TabNavigator({ unreadCount }: { unreadCount: number }) {
+function TabNavigator({ groupId, unreadCount }: { groupId: string; unreadCount: number }) {
   const { t } = useTranslation('app')
   const screenOptions = useTabScreenOptions()
   const chatBadge = unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount || undefined
   const chatLabel = unreadCount > 0 ? t('tabs.chatUnread', { count: unreadCount }) : t('tabs.chat')
   usePushOffer()
+  usePrefetchChat(groupId)
 
   return (
     <Tab.Navigator

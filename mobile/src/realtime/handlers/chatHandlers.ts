@@ -1,12 +1,10 @@
-import { invalidateQueryKeys } from '@/api/queryClient'
-import { queryKeys } from '@/api/queryKeys'
+import { cacheMessage, invalidateThread } from '@/api/chatCache'
 
 import type { RealtimeHandlers } from '../types'
 
-const invalidateThread: RealtimeHandlers['chat.changed'] = ({ groupId, resourceId }, queryClient) =>
-  invalidateQueryKeys(queryClient, queryKeys.messages(resourceId), queryKeys.thread(resourceId), queryKeys.threads(groupId), queryKeys.groups())
-
 export const chatHandlers: RealtimeHandlers = {
-  'chat.message': invalidateThread,
-  'chat.changed': invalidateThread,
+  'chat.message': ({ groupId, message }, queryClient) => {
+    if (groupId && message) cacheMessage(queryClient, groupId, message)
+  },
+  'chat.changed': ({ groupId, resourceId }, queryClient) => invalidateThread(queryClient, groupId, resourceId),
 }
