@@ -1,0 +1,86 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native'
+
+import { fakeApi } from '@/testing/fakeApi'
+import { createCommentFixture, createPostFixture } from '@/testing/postFixtures'
+import { renderScreen } from '@/testing/renderScreen'
+
+import { PostDetailScreen } from './PostDetailScreen'
+
+const COMMENTS_PATH = '/posts/{postId}/comments'
+
+const renderDetail = () => renderScreen('PostDetail', PostDetailScreen, { postId: 'post-1' })
+const pressSend = () => userEvent.press(screen.getByRole('button', { name: 'Send' }))
+const enterComment = async (text: string) => userEvent.paste(await screen.findByLabelText('Add a comment'), text)
+const listSentIds = () => fakeApi.listRequests('post', COMMENTS_PATH).map(({ body }) => (body as { id: string }).id)
+
+async function sendFailingComment(text: string) {
+  fakeApi.dropConnection('post', COMMENTS_PATH)
+  await enterComment(text)
+  await pressSend()
+  await screen.findByText(/Can’t reach Cubby/)
+}
+
+beforeEach(() => {
+  fakeApi.respond('get', '/posts/{postId}', createPostFixture())
+  fakeApi.respond('get', COMMENTS_PATH, { items: [] })
+})
+
+it('lists earlier comments above later ones', async () => {
+  fakeApi.respond('get', COMMENTS_PATH, ({ query }) =>
+    query.cursor
+      ? { items: [createCommentFixture({ id: 'first', text: 'Reply one' })] }
+      : { items: [createCommentFixture({ id: 'second', text: 'Reply two' })], nextCursor: 'cursor' }
+  )
+  renderDetail()
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Show earlier comments' }))
+
+  await screen.findByText('Reply one')
+  expect(screen.getAllByText(/^Reply/)[0]).toHaveTextContent('Reply one')
+})
+
+it('clears the text box once the comment is saved', async () => {
+  fakeApi.respond('post', COMMENTS_PATH, createCommentFixture())
+  renderDetail()
+  await enterComment('See you there')
+
+  await pressSend()
+
+  await waitFor(() => expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue(''))
+})
+
+it('keeps the text of a comment that fails', async () => {
+  renderDetail()
+
+  await sendFailingComment('See you there')
+
+  expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('See you there')
+})
+
+it('retries a comment with the same id', async () => {
+  renderDetail()
+  await sendFailingComment('See you there')
+
+  await pressSend()
+
+  const [firstId] = listSentIds()
+  expect(listSentIds()).toEqual([firstId, firstId])
+})
+
+it('sends an edited comment with a new id', async () => {
+  renderDetail()
+  await sendFailingComment('See you at 5')
+
+  await sendFailingComment('See you at 6')
+
+  expect(new Set(listSentIds()).size).toBe(2)
+})
+
+it('refuses a comment of more than 4,000 characters', async () => {
+  renderDetail()
+
+  await enterComment('a'.repeat(4001))
+
+  expect(screen.getByText('Use 4,000 characters or fewer')).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled()
+})
