@@ -76,7 +76,7 @@ test('post composer', async ({ backend, openApp }) => {
   await captureScreen(page, 'post-composer-uploading')
   await setAirplaneMode(page, true)
   await page.unrouteAll()
-  await page.getByText(/Order form\.pdf: /).waitFor()
+  await getButton(page, 'Try again').waitFor()
   await captureScreen(page, 'post-composer-upload-failed')
   await setAirplaneMode(page, false)
   await getButton(page, 'Try again').click()

@@ -15,7 +15,7 @@ export function RemoteImage({ url, alt = '', ...props }: RemoteImageProps) {
   return (
     <Image
       source={source}
-      alt={alt}
+      accessibilityLabel={alt}
       recyclingKey={url}
       contentFit="cover"
       transition={animationDurationMs}

@@ -12,7 +12,6 @@ import { Touchable } from '@/components/Touchable'
 import { fixedColors } from '@/constants/colors'
 import { minTargetSize, radii, spacing } from '@/constants/layout'
 import { createStyles } from '@/hooks/useTheme'
-import { formatList } from '@/i18n/format'
 import { AttachmentRow } from '@/screens/posts/AttachmentRow'
 import { formatFileSize } from '@/screens/posts/postText'
 
@@ -46,27 +45,27 @@ export function AttachmentDraftList({ attachments }: { attachments: AttachmentDr
   )
 }
 
-/** One notice for each distinct reason, which names the attachments that it applies to. */
+/** Names each file that the server refused. The uploads that may still succeed share one notice and one button. */
 function UploadErrors({ attachments: { drafts, retryDraft } }: { attachments: AttachmentDrafts }) {
   const { t } = useTranslation()
-  const failedDrafts = drafts.filter((draft) => draft.error)
-  const retryableDrafts = failedDrafts.filter((draft) => isRetryableError(draft.error))
-  const messages = new Set(failedDrafts.map((draft) => getErrorMessage(draft.error)))
-  const listNames = (message: string) =>
-    formatList(failedDrafts.filter((draft) => getErrorMessage(draft.error) === message).map((draft) => draft.name))
+  const retryableDrafts = drafts.filter((draft) => isRetryableError(draft.error))
+  const refusedDrafts = drafts.filter((draft) => draft.error && !isRetryableError(draft.error))
 
   return (
     <>
-      {[...messages].map((message) => (
-        <Notice key={message} kind="error" message={`${listNames(message)}: ${message}`} />
+      {refusedDrafts.map(({ key, name, error }) => (
+        <Notice key={key} kind="error" message={`${name}: ${getErrorMessage(error)}`} />
       ))}
-      {retryableDrafts.length > 0 && (
-        <Button
-          label={t('tryAgain')}
-          icon="refresh-cw"
-          variant="tonal"
-          onPress={() => retryableDrafts.forEach(retryDraft)}
-        />
+      {retryableDrafts[0] && (
+        <>
+          <Notice kind="error" message={getErrorMessage(retryableDrafts[0].error)} />
+          <Button
+            label={t('tryAgain')}
+            icon="refresh-cw"
+            variant="tonal"
+            onPress={() => retryableDrafts.forEach(retryDraft)}
+          />
+        </>
       )}
     </>
   )

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 import { useSchedule } from '@/api/schedule'
 import type { Schemas } from '@/api/types'
@@ -11,6 +12,7 @@ import { SearchField } from '@/components/SearchField'
 import { Sheet } from '@/components/Sheet'
 import { SkeletonList } from '@/components/Skeleton'
 import { Text } from '@/components/Text'
+import { spacing } from '@/constants/layout'
 import { isOpen } from '@/schedule/events'
 import { ScheduleLinkRow } from '@/screens/posts/ScheduleLinkRow'
 
@@ -46,7 +48,7 @@ function LinkChoices({ links, onSelect }: { links: PostLink[]; onSelect: (link: 
   const matches = links.filter((link) => link.title.toLowerCase().includes(searchText.trim().toLowerCase()))
 
   return (
-    <>
+    <View style={styles.list}>
       {links.length >= MIN_SEARCHABLE_COUNT && (
         <SearchField label={t('linkPicker.search')} value={searchText} onChangeText={setSearchText} />
       )}
@@ -64,7 +66,7 @@ function LinkChoices({ links, onSelect }: { links: PostLink[]; onSelect: (link: 
         </Text>
       )}
       {matches.length === 0 && <EmptyState illustration="calendar" title={t('linkPicker.empty')} />}
-    </>
+    </View>
   )
 }
 
@@ -77,3 +79,5 @@ function convertToLinks({ event, signUp }: Schemas['ScheduleItem']): PostLink[] 
   }
   return []
 }
+
+const styles = StyleSheet.create({ list: { gap: spacing.sm } })

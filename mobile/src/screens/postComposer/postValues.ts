@@ -5,7 +5,7 @@ import type { Schemas } from '@/api/types'
 import { createTextSchema } from '@/components/form/schemas'
 import { i18n } from '@/i18n'
 
-export const MAX_TEXT_LENGTH = 4000
+const MAX_TEXT_LENGTH = 4000
 export const MAX_LINK_COUNT = 10
 export const MIN_OPTION_COUNT = 2
 export const MAX_OPTION_COUNT = 10

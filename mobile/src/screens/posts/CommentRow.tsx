@@ -37,7 +37,7 @@ export const CommentRow = memo(function CommentRow({ comment, groupId }: Comment
           <Text variant="captionStrong" color="headingText" numberOfLines={1} style={styles.name}>
             {name}
           </Text>
-          <Text variant="caption">
+          <Text variant="caption" numberOfLines={1} style={styles.time}>
             <TimeAgo time={comment.createdAt} />
           </Text>
         </View>
@@ -86,5 +86,6 @@ const useStyles = createStyles((colors) => ({
   },
   header: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm, marginRight: spacing.xxl },
   name: { flexShrink: 1 },
+  time: { flexShrink: 0 },
   menuButton: { position: 'absolute', top: -2, right: 0 },
 }))
