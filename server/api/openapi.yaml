@@ -1293,7 +1293,8 @@ paths:
     post:
       operationId: createScan
       tags: [scans]
-      description: Starts reading a photo, a CSV, TSV, xlsx or ICS file, or pasted text.
+      description: >-
+        Starts reading a photo, a CSV, TSV, xlsx or ICS file, or pasted text. A file over 5 MB is import_too_large, a photo is feature_disabled without a photo reader, and a sixth unfinished scan is rate_limited.
       requestBody:
         required: true
         content:
@@ -2788,12 +2789,18 @@ components:
         - isAppointment
         - isMeridiemGuessed
         - isDateOrderGuessed
+        - isRepeatUnbounded
         - isDuplicate
       properties:
-        title: {type: string}
+        title:
+          type: string
+          description: Empty when the source gives none.
         type: {$ref: '#/components/schemas/EventType'}
         start: {type: string, format: date-time}
-        end: {type: string, format: date-time}
+        end:
+          type: string
+          format: date-time
+          description: Exclusive, as in Event. Absent when the source gives none.
         isAllDay: {type: boolean}
         location: {type: string}
         sourceText: {type: string}
@@ -2801,9 +2808,41 @@ components:
         isAppointment: {type: boolean}
         isMeridiemGuessed: {type: boolean}
         isDateOrderGuessed: {type: boolean}
+        isRepeatUnbounded:
+          type: boolean
+          description: The item is a date of a repeat rule for which the source gives no start or end.
         isDuplicate:
           type: boolean
-          description: The group already has a matching event.
+          description: The caller can see a matching event in the group.
+    ScanFailureCause:
+      type: string
+      enum:
+        - unreadable
+        - unsupported_format
+        - invalid_encoding
+        - invalid_cell
+        - unknown_time_zone
+        - item_limit
+        - row_limit
+        - cell_limit
+        - line_limit
+        - mention_limit
+        - occurrence_limit
+        - text_size_limit
+        - workbook_size_limit
+        - workbook_tag_limit
+    ScanFailure:
+      type: object
+      required: [cause]
+      properties:
+        cause: {$ref: '#/components/schemas/ScanFailureCause'}
+        limit:
+          type: integer
+          description: The maximum that was exceeded. Text size is in KB and workbook size in MB.
+        rowNumber:
+          type: integer
+          description: The 1-based row of invalid_cell.
+        cellText: {type: string}
     Scan:
       type: object
       required: [id, status, items]
@@ -2814,7 +2853,7 @@ components:
         items:
           type: array
           items: {$ref: '#/components/schemas/ScanItem'}
-        failureCode: {$ref: '#/components/schemas/ErrorCode'}
+        failure: {$ref: '#/components/schemas/ScanFailure'}
     EventOverlap:
       type: object
       required: [eventId, title, groupName]

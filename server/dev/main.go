@@ -16,9 +16,12 @@ import (
 	_ "gocloud.dev/blob/memblob"
 	"golang.org/x/crypto/bcrypt"
 
+	"cubby/server/dev/fake"
 	"cubby/server/dev/seed"
 	"cubby/server/internal/app"
 	"cubby/server/internal/config"
+	"cubby/server/internal/scan"
+	"cubby/server/internal/scan/photo"
 )
 
 func main() {
@@ -56,6 +59,7 @@ func runServer(options options) error {
 		PushSender:  &fakes.pushes,
 		SMSSender:   &fakes.sms,
 		EmailSender: &fakes.emails,
+		ScanReader:  selectScanReader(options),
 		BcryptCost:  bcrypt.MinCost,
 	}
 	if !options.shouldSkipSeed {
@@ -70,6 +74,20 @@ func runServer(options options) error {
 	}
 	application.Handler = allowCrossOriginRequests(fakes.addRoutes(application.Handler))
 	return serveApp(ctx, config, application)
+}
+
+func selectScanReader(options options) scan.ScanReader {
+	switch {
+	case options.useFakeScanReader:
+		fmt.Println("Scan returns three sample dates for any photo, because -fake-scan-reader is set.")
+		return fake.ScanReader{}
+	case !photo.IsAvailable():
+		fmt.Println("Scan returns three sample dates for any photo, because tesseract is not on PATH.")
+		return fake.ScanReader{}
+	default:
+		fmt.Println("Scan reads photos with tesseract.")
+		return photo.Reader{}
+	}
 }
 
 func serveApp(ctx context.Context, config config.Config, application *app.App) error {

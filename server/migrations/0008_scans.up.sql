@@ -3,11 +3,13 @@ CREATE TABLE scans (
     group_id     uuid NOT NULL REFERENCES groups ON DELETE CASCADE,
     created_by   uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     upload_id    uuid REFERENCES uploads ON DELETE CASCADE,
+    is_photo     boolean NOT NULL,
     pasted_text  text,
     time_zone    text NOT NULL,
     status       text NOT NULL DEFAULT 'reading' CHECK (status IN ('reading', 'ready', 'failed')),
-    failure_code text,
-    items        jsonb NOT NULL DEFAULT '[]',
+    -- The API's ScanFailure, and its list of ScanItem.
+    failure      jsonb,
+    items        jsonb,
     created_at   timestamptz NOT NULL,
     CHECK ((upload_id IS NULL) <> (pasted_text IS NULL))
 );

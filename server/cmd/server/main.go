@@ -20,6 +20,7 @@ import (
 	"cubby/server/internal/clock"
 	"cubby/server/internal/config"
 	"cubby/server/internal/db"
+	"cubby/server/internal/scan/photo"
 )
 
 func main() {
@@ -56,6 +57,11 @@ func runServer() error {
 	if err := addSenders(&dependencies, config); err != nil {
 		return err
 	}
+	if photo.IsAvailable() {
+		dependencies.ScanReader = photo.Reader{}
+	} else {
+		logger.WarnContext(ctx, "tesseract is not on PATH; Scan reads files and pasted text but no photos")
+	}
 	return serveApp(ctx, config, dependencies)
 }
 
@@ -73,6 +79,7 @@ func serveApp(ctx context.Context, config config.Config, dependencies app.Depend
 		"isPushEnabled", dependencies.PushSender != nil,
 		"isSmsEnabled", dependencies.SMSSender != nil,
 		"isEmailEnabled", dependencies.EmailSender != nil,
+		"isPhotoScanEnabled", dependencies.ScanReader != nil,
 	)
 	return application.Serve(ctx, listener)
 }

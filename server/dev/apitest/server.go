@@ -93,6 +93,7 @@ func (s *Server) start(t testing.TB, options []Option) {
 		PushSender:  s.Pushes,
 		SMSSender:   s.SMS,
 		EmailSender: s.Emails,
+		ScanReader:  fake.ScanReader{},
 		BcryptCost:  bcrypt.MinCost,
 	}
 	for _, option := range options {

@@ -29,11 +29,13 @@ import (
 	"cubby/server/internal/realtime"
 	"cubby/server/internal/reminder"
 	"cubby/server/internal/safety"
+	"cubby/server/internal/scan"
 	"cubby/server/internal/signup"
 	"cubby/server/internal/upload"
 )
 
-// Dependencies are the resources that an entry opens, passes in and closes. A nil sender turns its feature off.
+// Dependencies are the resources that an entry opens, passes in and closes.
+// A nil sender or reader turns its feature off.
 type Dependencies struct {
 	Logger *slog.Logger
 	Clock  clock.Clock
@@ -44,6 +46,7 @@ type Dependencies struct {
 	PushSender  gateway.PushSender
 	SMSSender   gateway.SMSSender
 	EmailSender gateway.EmailSender
+	ScanReader  scan.ScanReader
 
 	// BcryptCost is zero for bcrypt's default.
 	BcryptCost int
@@ -94,6 +97,7 @@ func buildServices(config config.Config, dependencies Dependencies, notifier *no
 	services.Account = account.NewService(store, clock, services.Group)
 	services.Notification = notification.NewService(store, clock)
 	services.Upload = upload.NewService(store, dependencies.Bucket, clock)
+	services.Scan = scan.NewService(store, clock, services.Upload, dependencies.ScanReader)
 	services.Post = post.NewService(store, clock, notifier)
 	services.Feed = feed.NewService(store, clock)
 	services.Chat = chat.NewService(store, clock, notifier)
@@ -122,6 +126,7 @@ func buildServerConfig(config config.Config, dependencies Dependencies) api.Serv
 		IsPhoneSignInEnabled:   dependencies.SMSSender != nil,
 		IsPasswordResetEnabled: dependencies.EmailSender != nil,
 		IsPushEnabled:          dependencies.PushSender != nil,
+		IsPhotoScanEnabled:     dependencies.ScanReader != nil,
 		PublicURL:              config.PublicURL,
 		SupportEmail:           optional.NonZero(config.SupportEmail),
 		SupportPhone:           optional.NonZero(config.SupportPhone),

@@ -9,12 +9,15 @@ import (
 	"cubby/server/internal/httpapi"
 	"cubby/server/internal/notification"
 	"cubby/server/internal/reminder"
+	"cubby/server/internal/scan"
 	"cubby/server/internal/upload"
 )
 
 const (
 	defaultWorkerCount = 8
 	pushWorkerCount    = 8
+	// scanWorkerCount is low because each photo occupies a processor core.
+	scanWorkerCount = 2
 
 	reminderInterval = 5 * time.Second
 
@@ -29,6 +32,8 @@ func buildJobConfig(dependencies Dependencies, services httpapi.Services) *river
 	river.AddWorker(workers, river.WorkFunc(services.Auth.SendCode))
 	river.AddWorker(workers, river.WorkFunc(services.Auth.DeleteExpired))
 	river.AddWorker(workers, river.WorkFunc(services.Upload.DeleteExpiredUploads))
+	river.AddWorker(workers, river.WorkFunc(services.Scan.ReadScan))
+	river.AddWorker(workers, river.WorkFunc(services.Scan.DeleteExpired))
 	river.AddWorker(workers, river.WorkFunc(services.Safety.SendReportEmail))
 	river.AddWorker(workers, river.WorkFunc(services.Reminder.CreateDueReminders))
 	river.AddWorker(workers, river.WorkFunc(services.Notification.DeleteExpired))
@@ -39,12 +44,14 @@ func buildJobConfig(dependencies Dependencies, services httpapi.Services) *river
 		Queues: map[string]river.QueueConfig{
 			river.QueueDefault:     {MaxWorkers: defaultWorkerCount},
 			notification.PushQueue: {MaxWorkers: pushWorkerCount},
+			scan.Queue:             {MaxWorkers: scanWorkerCount},
 			reminder.Queue:         {MaxWorkers: 1},
 		},
 		PeriodicJobs: []*river.PeriodicJob{
 			newPeriodicJob(time.Hour, auth.DeleteExpiredArgs{}),
 			newPeriodicJob(time.Hour, notification.DeleteExpiredArgs{}),
 			newPeriodicJob(reminderInterval, reminder.CreateDueArgs{}),
+			newPeriodicJob(time.Hour, scan.DeleteExpiredArgs{}),
 			newPeriodicJob(time.Hour, upload.CleanupArgs{}),
 		},
 		Logger:                      dependencies.Logger,

@@ -61,8 +61,6 @@ var accessCases = map[string]accessCase{
 	"createShareLink":        {audience: anyUser},
 	"revokeShareLink":        {audience: anyUser},
 	"createUpload":           {audience: anyUser},
-	"createScan":             {audience: anyUser, body: `{"groupId": "{groupId}", "text": "Game on March 6", "timeZone": "UTC"}`},
-	"getScan":                {audience: anyUser},
 
 	"getGroup":              {audience: anyMember},
 	"updateGroup":           {audience: activeMember, body: `{"name": "Renamed"}`},
@@ -133,6 +131,10 @@ var accessCases = map[string]accessCase{
 	"listMessages":  {audience: activeMember},
 	"sendMessage":   {audience: activeMember, body: textBody},
 	"deleteMessage": {audience: activeMember},
+
+	"createScan": {audience: activeMember, body: `{"groupId": "{groupId}", "text": "Game on March 6", "timeZone": "UTC"}`},
+	// Only its creator can get a scan, so the admin of the fixture cannot.
+	"getScan": {audience: anyUser},
 
 	"createReport":  {audience: activeMember, body: `{"targetType": "post", "targetId": "{postId}", "reason": "spam"}`},
 	"listReports":   {audience: activeMember},

@@ -67,7 +67,7 @@ func createAccessFixture(t *testing.T, group *apitest.Group, author *apitest.Mem
 		"{threadId}", content.Thread.ID.String(),
 		"{messageId}", content.MessageID.String(),
 		"{reportId}", reportInput.ID.String(),
-		"{scanId}", uuid.NewString(),
+		"{scanId}", author.CreateScan(t, group, api.ScanInput{Text: new(group.Name + " game on March 6")}).ID.String(),
 		"{code}", "UNKNOWN",
 		"{kind}", "calendar",
 	)}

@@ -23,6 +23,7 @@ import (
 	"cubby/server/internal/realtime"
 	"cubby/server/internal/reminder"
 	"cubby/server/internal/safety"
+	"cubby/server/internal/scan"
 	"cubby/server/internal/signup"
 	"cubby/server/internal/upload"
 )
@@ -41,6 +42,7 @@ type Services struct {
 	Reminder     *reminder.Service
 	Post         *post.Service
 	Safety       *safety.Service
+	Scan         *scan.Service
 	SignUp       *signup.Service
 	Upload       *upload.Service
 }

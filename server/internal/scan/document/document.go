@@ -9,6 +9,7 @@ import (
 	"strings"
 
 	"github.com/gabriel-vasile/mimetype"
+	"golang.org/x/text/encoding"
 	"golang.org/x/text/encoding/unicode"
 	"golang.org/x/text/transform"
 	"golang.org/x/text/unicode/norm"
@@ -35,6 +36,9 @@ const MaxImageBytes = 25 * schedule.Megabyte
 // ErrImageTooLarge reports an image larger than MaxImageBytes.
 var ErrImageTooLarge = &schedule.LimitError{Name: "image size", Maximum: MaxImageBytes / schedule.Megabyte, Unit: "MB"}
 
+// ErrInvalidEncoding reports text in a legacy encoding such as Windows-1252. It matches schedule.ErrMalformed.
+var ErrInvalidEncoding = fmt.Errorf("%w: text is neither UTF-8 nor UTF-16 with a byte order mark", schedule.ErrMalformed)
+
 const workbookMediaType = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 
 // markupMediaTypes are text formats whose tags would end up in titles.
@@ -58,9 +62,9 @@ func (r Reader) Read(ctx context.Context, content []byte, options schedule.Optio
 	case mediaType.Is(workbookMediaType):
 		return readWorkbook(content, options)
 	case isText(mediaType):
-		text, _, err := transform.Bytes(unicode.BOMOverride(unicode.UTF8.NewDecoder()), content)
+		text, _, err := transform.Bytes(transform.Chain(unicode.BOMOverride(transform.Nop), encoding.UTF8Validator), content)
 		if err != nil {
-			return nil, fmt.Errorf("%w: decode text: %w", schedule.ErrMalformed, err)
+			return nil, ErrInvalidEncoding
 		}
 		return ReadText(ctx, string(text), options)
 	default:

@@ -61,6 +61,24 @@ func TestReadDetectsTextFormat(t *testing.T) {
 	}
 }
 
+func TestReadDecodesUTF8WhoseFirstAccentIsLate(t *testing.T) {
+	t.Parallel()
+	text := "Date,Time,Event\n" + strings.Repeat("Mar 5,9am,Game\n", 500) + "Mar 6,9am,Práctica\n"
+
+	items, err := readContent(t, []byte(text))
+
+	require.NoError(t, err)
+	require.Equal(t, "Práctica", items[len(items)-1].Title)
+}
+
+func TestReadRejectsWindows1252Accent(t *testing.T) {
+	t.Parallel()
+
+	_, err := readContent(t, []byte("Date,Time,Event\nMar 6,9am,Pr\xe1ctica\n"))
+
+	require.ErrorIs(t, err, document.ErrInvalidEncoding)
+}
+
 func TestReadPassesImageToPhotoReader(t *testing.T) {
 	t.Parallel()
 

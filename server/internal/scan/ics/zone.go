@@ -2,6 +2,7 @@ package ics
 
 import (
 	"cmp"
+	"errors"
 	"fmt"
 	"strings"
 	"time"
@@ -11,6 +12,9 @@ import (
 	"cubby/server/internal/localtime"
 	"cubby/server/internal/scan/schedule"
 )
+
+// ErrUnknownTimeZone reports a TZID that matches no zone, which leaves its times ambiguous.
+var ErrUnknownTimeZone = errors.New("not a known time zone")
 
 // commonZoneNames are compared by offset with a VTIMEZONE that has a name of its own.
 var commonZoneNames = []string{
@@ -48,7 +52,7 @@ func (r *zoneResolver) resolveID(id string) (*time.Location, error) {
 		r.zonesByID[id] = cmp.Or(loadIANAZone(id), ical.WindowsTimezoneToIANA(id), r.matchDefinition(id))
 	}
 	if r.zonesByID[id] == nil {
-		return nil, fmt.Errorf("TZID %.60q is not a known time zone", id)
+		return nil, fmt.Errorf("TZID %.60q is %w", id, ErrUnknownTimeZone)
 	}
 	return r.zonesByID[id], nil
 }
