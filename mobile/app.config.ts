@@ -44,7 +44,11 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: applicationId,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
-    infoPlist: { ...englishStrings.ios, ITSAppUsesNonExemptEncryption: false },
+    infoPlist: {
+      ...englishStrings.ios,
+      ITSAppUsesNonExemptEncryption: false,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyCollectedDataTypes: collectedDataTypes.map((dataType) => ({

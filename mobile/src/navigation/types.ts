@@ -47,7 +47,6 @@ type AppParamList = RootParamList
 
 declare global {
   // Types `useNavigation()` without a type argument, as React Navigation documents.
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends AppParamList {}
