@@ -201,7 +201,8 @@ func scanDayWithoutMonth(position cursor, hasWeekday, hasMonthContext bool) (raw
 	isOrdinal := next.index > position.index+1
 	followsArticle := position.peek(-1).is("the") && position.peek(-2).is("on") && endsPhrase(next)
 	isFirstWord := position.index == 0 || position.index == 1 && position.peek(-1).kind == tokenSymbol
-	isInMonth := hasMonthContext && (hasWeekday || isFirstWord)
+	isCountOrCode := next.peek(0).is("of") || next.peek(0).kind == tokenWord && next.peek(0).isJoined
+	isInMonth := hasMonthContext && (hasWeekday || isFirstWord && !isCountOrCode)
 	return rawDate{day: day}, next, isInMonth || isOrdinal && (hasWeekday || followsArticle)
 }
 

@@ -39,10 +39,10 @@ var (
 	notPlacePattern = regexp.MustCompile(`^(observance|honor|advance|person|case|order|total)\b|^(January|February|March|April|May|June|July|August|(Septem|Octo|Novem|Decem)ber)$`)
 
 	leadInPattern = regexp.MustCompile(`(?i)^((hi|hey|hello|hola)( \pL+)?$|(just )?(a )?(quick |friendly )?reminder( that)?:?|don['’]t forget( that| about)?|` +
-		`(please )?(come )?join us( for| at)?|you(['’]re| are) invited( to)?|save the date( for)?:?|mark your calendars?( for)?|` +
+		`(please )?(come )?join us( for| at)?|you(['’]re| are) invited( to)?|save the date( for)?:?|(please )?(also )?mark your calendars?( for)?|` +
 		`(we|there)(['’]ll| will|['’]re| are)? ?(be|is|are|have|having|hold|holding|host|hosting)\b|tenemos|habrá|` +
-		`(also|and|then|finally|next|plus|but|on|for|our|your|the|an?|is|el|la)\b)\s*`)
-	predicatePattern = regexp.MustCompile(`\s(is|are|will|has been|have been|takes? place|starts?|runs?|meets?|(got )?moved|originally|es|son|serán?)(\s.*)?$`)
+		`(later (that|this) \w+|also|and|then|finally|next|plus|but|on|for|our|your|the|an?|is|el|la)\b)\s*`)
+	predicatePattern = regexp.MustCompile(`\s(is|are|will|has been|have been|takes? place|starts?|begins?|runs?|meets?|(got )?moved|originally|es|son|serán?)(\s.*)?$`)
 	danglingPattern  = regexp.MustCompile(`(?i)(^|\s)(on|at|from|to|until|through|by|and|is|the|this|every|starting|beginning|between|for|of|el|de|del|a|las|y|@|&)$`)
 	// asidePattern matches a fragment that is neither a title nor a location.
 	asidePattern = regexp.MustCompile(`(?i)^(\W*|\d+|(week|wk|game) #?\d+|tb[ad]|all day|home|away|arrive.*|doors.*|rsvp.*|except.*|` +
@@ -94,7 +94,7 @@ func findTrailingCell(text, title string) string {
 }
 
 func (d *description) addFragment(fragment string, isSentence, hasDate bool) {
-	if asidePattern.MatchString(fragment) {
+	if asidePattern.MatchString(fragment) && (!isSentence || !leadInPattern.MatchString(fragment)) {
 		return
 	}
 	prefix := locationPrefixPattern.FindString(fragment)
@@ -139,7 +139,9 @@ func splitInlineLocation(fragment string, isSentence bool) (title, location stri
 	}
 	title, location = fragment[:match[0]], fragment[match[1]:]
 	hasArticle := match[2] >= 0
-	if hasArticle || placePattern.MatchString(location) || activityPattern.MatchString(title) || isSentence && location != strings.ToLower(location) {
+	// Team names are mostly plurals.
+	areLongNames := strings.Contains(title, " ") && strings.Contains(location, " ") && !strings.HasSuffix(location, "s")
+	if hasArticle || areLongNames || placePattern.MatchString(location) || activityPattern.MatchString(title) || isSentence && location != strings.ToLower(location) {
 		return title, location
 	}
 	return fragment, ""

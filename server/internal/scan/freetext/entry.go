@@ -66,7 +66,7 @@ func gatherEntries(segments []segment, subject string) []entry {
 
 	var entries []entry
 	for _, current := range records {
-		if agenda := current.gatherAgenda(); len(agenda) > 0 {
+		if agenda := current.gatherAgenda(); len(agenda) > 0 && (len(records) > 1 || current.listsAgenda()) {
 			entries = append(entries, agenda...)
 		} else if len(records) == 1 {
 			entries = append(entries, current.gatherOnlyEntry(documentTitle))
@@ -123,6 +123,12 @@ func (r record) gatherAgenda() []entry {
 		}
 	}
 	return entries
+}
+
+// listsAgenda tells a program from a flyer that mentions a second time, such as "Raffle at 7pm".
+func (r record) listsAgenda() bool {
+	timed := slices.DeleteFunc(slices.Clone(r.after), func(current segment) bool { return len(current.times) == 0 })
+	return len(timed) > 2 || !slices.ContainsFunc(timed, func(current segment) bool { return current.title == "" || !current.startsWithTime })
 }
 
 // gatherOnlyEntry reads a flyer, an invitation or a card, where every line is about one event.

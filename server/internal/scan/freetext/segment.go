@@ -44,15 +44,25 @@ func (s segment) isPlain() bool {
 	return !s.isAnchor() && len(s.times) == 0 && !s.isIgnored
 }
 
-func splitSegments(lines []string, parser *dateparse.Parser) ([]segment, error) {
+// maxLinesBetweenDays is how many lines without a date or time end the scope of a month heading.
+const maxLinesBetweenDays = 6
+
+func splitSegments(lines []string, documentParser *dateparse.Parser) ([]segment, error) {
 	var segments []segment
+	parser, linesSinceDate := documentParser, 0
 	blockIndex, mentionCount := 0, 0
 	for _, line := range lines {
 		if line == "" {
 			blockIndex++
 			continue
 		}
+		if linesSinceDate++; linesSinceDate > maxLinesBetweenDays {
+			parser = documentParser
+		}
 		mentions := parser.FindMentions(line)
+		if len(mentions) > 0 {
+			linesSinceDate = 0
+		}
 		if mentionCount += len(mentions); mentionCount > maxMentionCount {
 			return nil, ErrTooManyMentions
 		}

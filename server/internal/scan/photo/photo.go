@@ -7,14 +7,12 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"image"
 	"time"
 
 	"cubby/server/internal/bitmap"
 	"cubby/server/internal/scan/photo/layout"
 	"cubby/server/internal/scan/photo/ocr"
 	"cubby/server/internal/scan/photo/prepare"
-	"cubby/server/internal/scan/photo/segment"
 	"cubby/server/internal/scan/schedule"
 )
 
@@ -51,34 +49,3 @@ func (Reader) Read(ctx context.Context, content []byte, options schedule.Options
 	return ReadDocument(layout.Analyze(words, options), options)
 }
 
-// RecognizeWords returns the words of source in the first orientation that is legible, or else in
-// the most legible one. A phone held flat above a page often records the wrong orientation.
-func RecognizeWords(ctx context.Context, source *image.Gray) ([]ocr.Word, error) {
-	var best []ocr.Word
-	for _, quarterTurnCount := range []int{0, 1, 3, 2} {
-		words, err := ocr.Recognize(ctx, segment.Find(prepare.Straighten(prepare.Rotate(source, quarterTurnCount))))
-		if err != nil {
-			return nil, err
-		}
-		if quarterTurnCount == 0 || countLegibleWords(words) > countLegibleWords(best) {
-			best = words
-		}
-		if countLegibleWords(best) >= max(minLegibleWordCount, len(best)/maxWordsPerLegibleWord) {
-			break
-		}
-	}
-	return best, nil
-}
-
-// A page is legible with minLegibleWordCount legible words, and one in every maxWordsPerLegibleWord.
-const minLegibleWordCount, maxWordsPerLegibleWord = 3, 20
-
-func countLegibleWords(words []ocr.Word) (count int) {
-	const minConfidence, minLength = 88, 4
-	for _, word := range words {
-		if word.Confidence >= minConfidence && len(word.Text) >= minLength {
-			count++
-		}
-	}
-	return count
-}

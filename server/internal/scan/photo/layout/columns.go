@@ -3,11 +3,13 @@ package layout
 import (
 	"math"
 	"slices"
+	"strings"
 )
 
 // columnSplit divides rows[start:end] into two columns that are read one after the other.
 type columnSplit struct {
 	start, end  int
+	x           int
 	left, right []phrase
 }
 
@@ -15,7 +17,7 @@ type columnSplit struct {
 // The gutters of a table do not qualify, because its columns describe the same events.
 func findColumnSplit(rows []row) (columnSplit, bool) {
 	var best columnSplit
-	bestScore := 0.0
+	bestScore, tables := 0.0, findTableSpans(rows)
 	for _, x := range listGutterCandidates(rows) {
 		start := 0
 		for end := 0; end <= len(rows); end++ {
@@ -23,7 +25,7 @@ func findColumnSplit(rows []row) (columnSplit, bool) {
 				continue
 			}
 			split := splitRows(rows, start, end, x)
-			if score := float64(len(split.left)+len(split.right)) * split.measureIndependence(rows); score > bestScore {
+			if score := float64(len(split.left)+len(split.right)) * split.measureIndependence(tables); score > bestScore {
 				best, bestScore = split, score
 			}
 			start = end + 1
@@ -46,7 +48,7 @@ func listGutterCandidates(rows []row) []int {
 }
 
 func splitRows(rows []row, start, end, x int) columnSplit {
-	split := columnSplit{start: start, end: end}
+	split := columnSplit{start: start, end: end, x: x}
 	for _, current := range slices.Concat(rows[start:end]...) {
 		if current.box.Min.X < x {
 			split.left = append(split.left, current)
@@ -58,8 +60,8 @@ func splitRows(rows []row, start, end, x int) columnSplit {
 }
 
 // measureIndependence is 0 when the sides must be read together, and at most 1.
-func (s columnSplit) measureIndependence(rows []row) float64 {
-	if len(s.left) == 0 || len(s.right) == 0 || s.cutsTable(rows) {
+func (s columnSplit) measureIndependence(tables []tableSpan) float64 {
+	if len(s.left) == 0 || len(s.right) == 0 || s.separatesLabels() || slices.ContainsFunc(tables, func(t tableSpan) bool { return t.isCutBy(s) }) {
 		return 0
 	}
 	left, right := profileColumn(s.left), profileColumn(s.right)
@@ -75,19 +77,33 @@ func (s columnSplit) measureIndependence(rows []row) float64 {
 	}
 }
 
-// cutsTable reports whether the gutter passes through a header whose halves are not both headers.
-func (s columnSplit) cutsTable(rows []row) bool {
-	for index := s.start; index < s.end; index++ {
-		halves := splitRows(rows, index, index+1, computeBounds(s.right).Min.X)
-		if len(halves.left) == 0 || len(halves.right) == 0 {
-			continue
-		}
-		isRepeated := halves.left[0].text == halves.right[0].text
-		if findMatrixKind(rows[index:]) != matrixNone || isHeaderRow(rows[index]) && !isRepeated {
-			return true
+// tableSpan is the position of a table or a matrix: rows[start:end], beginning with header.
+type tableSpan struct {
+	start, end int
+	header     row
+}
+
+func findTableSpans(rows []row) []tableSpan {
+	var spans []tableSpan
+	for index, current := range rows {
+		if isHeaderRow(current) || findMatrixKind(rows[index:]) != matrixNone {
+			spans = append(spans, tableSpan{index, index + 1 + len(takeTableBody(rows[index:])), current})
 		}
 	}
-	return false
+	return spans
+}
+
+// isCutBy reports whether the gutter of split passes through t, other than between two copies of
+// its header, which are tables side by side.
+func (t tableSpan) isCutBy(split columnSplit) bool {
+	rightIndex := slices.IndexFunc(t.header, func(p phrase) bool { return p.box.Max.X > split.x })
+	return t.start < split.end && split.start < t.end && rightIndex > 0 && t.header[rightIndex].text != t.header[0].text
+}
+
+// separatesLabels reports whether the left side holds labels, such as "Date:", for the right side.
+func (s columnSplit) separatesLabels() bool {
+	isLabel := func(p phrase) bool { return strings.HasSuffix(p.text, ":") && len(p.words) <= 2 && !p.hasDate() }
+	return countPhrases(s.left, isLabel) >= 2 && !slices.ContainsFunc(s.left, phrase.hasTime)
 }
 
 // columnProfile summarizes what one side of a gutter holds.

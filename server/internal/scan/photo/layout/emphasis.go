@@ -36,8 +36,10 @@ func removeTimestamps(phrases []phrase) []phrase {
 	// In a chat, the events' own times are inside the sentences.
 	isChat := slices.ContainsFunc(sentences, phrase.hasTime) && 4*len(sentences) >= len(phrases)
 	bounds, bodyHeight := computeBounds(phrases), computeTextHeight(sentences)
+	isAtTop := func(p phrase) bool { return p.box.Min.Y-bounds.Min.Y < p.textHeight }
+	hasStatusBar := countPhrases(filterPhrases(phrases, isAtTop), phrase.hasTime) == 1
 	return slices.DeleteFunc(phrases, func(p phrase) bool {
-		isClock := p.box.Min.Y-bounds.Min.Y < p.textHeight && statusBarClockPattern.MatchString(p.text)
+		isClock := hasStatusBar && isAtTop(p) && statusBarClockPattern.MatchString(p.text)
 		return isClock || isChat && p.hasTime() && !p.hasWords() && 100*p.textHeight < 82*bodyHeight
 	})
 }

@@ -35,9 +35,7 @@ func findMatrixKind(rows []row) matrixKind {
 		return matrixNone
 	}
 	sample := slices.Concat(rows[1:min(len(rows), 1+sampleRowCount)]...)
-	cells := filterPhrases(sample, func(p phrase) bool {
-		return slices.ContainsFunc(header[1:], func(h phrase) bool { return measureGapX(h.box, p.box) < 0 })
-	})
+	cells := filterPhrases(sample, func(p phrase) bool { return p.box.Max.X > header[0].box.Max.X })
 	hasStub := func(axis func(phrase) bool, stub func(phrase) bool) bool {
 		first := header[slices.IndexFunc(header, axis)]
 		return slices.ContainsFunc(sample, func(p phrase) bool { return stub(p) && p.box.Max.X < first.box.Min.X })
@@ -80,7 +78,13 @@ func (a *analyzer) readMatrix(kind matrixKind, header row, body []row) [][]strin
 	}
 	events := [][]string{eventHeader}
 	for _, current := range splitRecords(lines, separators.matchMainColumn(lines, isStub)) {
-		for index, cell := range separators.joinCells(slices.Concat(current.rows...)) {
+		cells := slices.Concat(current.rows...)
+		if kind == matrixOfTimes && len(cells) == 1 && slices.ContainsFunc(separators, func(x int) bool { return countCuts(cells, x) > 0 }) {
+			// A note across the columns has no time.
+			events = append(events, []string{current.anchor.text, "", cells[0].text})
+			continue
+		}
+		for index, cell := range separators.joinCells(cells) {
 			if event := a.readMatrixCell(kind, current.anchor, header[index], cell); event != nil {
 				events = append(events, event)
 			}

@@ -21,6 +21,9 @@ var numberContexts = []*regexp.Regexp{
 	regexp.MustCompile(`\b` + monthName + `\.? (` + digitLike + `{1,2})` + ordinal + `?(?:$|[ ,.:–-])`),
 	regexp.MustCompile(`(?:^|day |day, )(` + digitLike + `{1,2})` + ordinal + `?[ -]` + monthName + `\b`),
 	regexp.MustCompile(`(?:^|[ @–—-])(` + digitLike + `{1,2})(?::` + digitLike + `{2}\b|(?::` + digitLike + `{2})? ?` + meridiem + `)`),
+	regexp.MustCompile(`^([lIi|]\d|\d[lIi|Oo])$`),
+	regexp.MustCompile(`^([lI\d]{1,2})(?:st|th)\b`),
+	regexp.MustCompile(`(?:^| )([SlI])[–—-]\d\d?(?::\d\d)? ?` + meridiem),
 	regexp.MustCompile(`\d:(` + digitLike + `{2})(?:\b|` + meridiem + `)`),
 	regexp.MustCompile(`(?:^|[ –-]|(?i:sun|mon|tue|wed|thu|fri|sat))(` + digitLike + `{1,2})/\d`),
 	regexp.MustCompile(`\d/(` + digitLike + `{1,2})(?:$|[ /:,–-])`),
@@ -45,6 +48,10 @@ var rewrites = []struct {
 	// Bullets and the remains of grid lines.
 	{regexp.MustCompile(`^([e¢©®°«»*+•·|_=‘'"“.,:]\s+|[¢©®°«»•_‘“]+)+`), ""},
 	{regexp.MustCompile(`[\s|_]+$|_+`), ""},
+	{regexp.MustCompile(`[ .]*\.{2,}[ .]*`), " "},
+	{regexp.MustCompile(`(?i)(day)\. (` + monthName + `|\d)`), "$1, $2"},
+	{regexp.MustCompile(`(\d ?[ap])[-,]m\b`), "$1.m"},
+	{regexp.MustCompile(`^(\d+) ?(vs?\.?) ?(\d+)$`), "$1 $2 $3"},
 	// A superscript ordinal suffix becomes a symbol.
 	{regexp.MustCompile(`(` + monthName + `\.? \d\d?)[°%"”™*®'’]+[a-z]?`), "${1}th"},
 	{regexp.MustCompile(`(\d ?[ap])(?:rn|rm|n)\b`), "${1}m"},

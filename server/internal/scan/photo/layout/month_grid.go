@@ -31,6 +31,8 @@ func (a *analyzer) extractMonthGrids(phrases []phrase) []phrase {
 		}
 		if month, isFound := a.findGridMonth(grid, phrases); isFound && grid.hasRoomForText() {
 			a.addTable(a.readGridCells(grid, month, a.splitAtColumns(filterPhrases(phrases, isInside), grid.separators)), nil)
+			// Left as a heading, the month would turn stray numbers into dates.
+			phrases = slices.DeleteFunc(phrases, phrase.isMonth)
 		}
 		phrases = slices.DeleteFunc(phrases, isInside)
 	}

@@ -15,17 +15,13 @@ type record struct {
 	rows   []row
 }
 
-// assignRows distributes rows among anchors; both are sorted from top to bottom. Anchors are
-// either level with the first of their rows or centered on them: the better fit is used.
+// assignRows distributes rows among anchors; both are sorted from top to bottom.
 func assignRows(anchors []phrase, rows []row) []record {
 	boxes := make([]image.Rectangle, len(rows))
 	for index, current := range rows {
 		boxes[index] = computeBounds(current)
 	}
-	ends, topCost := partitionByTop(anchors, boxes)
-	if centerEnds, centerCost := partitionByCenter(anchors, boxes); centerCost < topCost {
-		ends = centerEnds
-	}
+	ends := partitionRows(anchors, boxes)
 	records := make([]record, len(anchors))
 	start := 0
 	for index, anchor := range anchors {
@@ -34,7 +30,50 @@ func assignRows(anchors []phrase, rows []row) []record {
 	return records
 }
 
-// partitionByTop returns the exclusive end index of each anchor's boxes, and the total misalignment.
+// partitionRows returns the exclusive end index of each anchor's boxes. Clear gaps between the
+// records decide. Without them, anchors are level with their first row or centered on their rows.
+func partitionRows(anchors []phrase, boxes []image.Rectangle) []int {
+	if ends, isClear := partitionByGap(anchors, boxes); isClear {
+		return ends
+	}
+	ends, topCost := partitionByTop(anchors, boxes)
+	if centerEnds, centerCost := partitionByCenter(anchors, boxes); centerCost < topCost {
+		return centerEnds
+	}
+	return ends
+}
+
+// partitionByGap cuts at the widest gap between each two anchors. It reports whether all of these
+// gaps are clearly wider than the other gaps between the same anchors.
+func partitionByGap(anchors []phrase, boxes []image.Rectangle) (ends []int, isClear bool) {
+	index := 0
+	for anchorIndex, next := range anchors[1:] {
+		bottom, end, widest, secondWidest := anchors[anchorIndex].box.Max.Y, index, 0, 0
+		for {
+			top := next.box.Min.Y
+			isLast := index == len(boxes) || boxes[index].Min.Y >= top
+			if !isLast {
+				top = boxes[index].Min.Y
+			}
+			if gap := top - bottom; gap > widest {
+				end, widest, secondWidest = index, gap, widest
+			} else {
+				secondWidest = max(secondWidest, gap)
+			}
+			if isLast {
+				break
+			}
+			bottom, index = max(bottom, boxes[index].Max.Y), index+1
+		}
+		if widest < secondWidest+next.textHeight/2 {
+			return nil, false
+		}
+		ends = append(ends, end)
+	}
+	return append(ends, len(boxes)), true
+}
+
+// partitionByTop returns the ends for anchors that are level with their first row, and the total misalignment.
 func partitionByTop(anchors []phrase, boxes []image.Rectangle) (ends []int, cost int) {
 	start := 0
 	for index, anchor := range anchors {

@@ -50,7 +50,7 @@ func (a *analyzer) mergeDateBadges(phrases []phrase) []phrase {
 		// A month above a column of day numbers is a heading.
 		isHeading := following.text != "" && !following.hasDate() && following.startsWithDate() && !isAboveMonth(following, phrases)
 		isAboveNumber := (upper.isMonth() && !isHeading || upper.isWeekday()) && lower.isDayNumber()
-		isAboveName := (upper.isDayNumber() || isWeekdayAndDay(upper)) && lower.isMonth() && isCentered(upper, lower)
+		isAboveName := (upper.isDayNumber() || isWeekdayAndDay(upper)) && lower.isMonth() && isCentered(upper, lower) && !isHeading
 		isWeekdayLine := upper.isWeekday() && (lower.isDate() || lower.isMonth()) && !upper.hasDate()
 		if isAboveNumber || isAboveName || isWeekdayLine || isMonthBeforeDay(upper, lower) {
 			return slices.Concat(upper.words, lower.words)
@@ -110,4 +110,14 @@ func isBesideTitleAndDetail(upper, lower phrase, phrases []phrase) bool {
 		return computeTextHeight(filterPhrases(phrases, func(other phrase) bool { return other.hasWords() && sharesLine(other.box, timePhrase.box) }))
 	}
 	return 100*measureNeighbors(lower) < 90*measureNeighbors(upper)
+}
+
+// mergeDatesWithTimes joins a date with the time that is wrapped below it in the same table cell.
+func (a *analyzer) mergeDatesWithTimes(rows []row) []row {
+	return groupRows(a.mergeStacks(slices.Concat(rows...), func(upper, lower, following phrase) []ocr.Word {
+		if !upper.isDate() || upper.hasTime() || !lower.isTime() || following.isTime() {
+			return nil
+		}
+		return slices.Concat(upper.words, lower.words)
+	}))
 }

@@ -118,7 +118,7 @@ func takeTableBody(rows []row) []row {
 		if isHeaderRow(current) || gap > maxGapInTextHeights*computeTextHeight(current) || index > 1 && findMatrixKind(rows[index:]) != matrixNone {
 			break
 		}
-		isWrappedLine := end == index && gap < computeTextHeight(current) && !spansColumns(current[0], rows[0])
+		isWrappedLine := end == index && gap < computeTextHeight(current) && (!current[0].hasWords() || !spansColumns(current[0], rows[0]))
 		if len(current) > 1 || isWrappedLine {
 			end = index + 1
 		} else if index-end >= 3 {
@@ -228,13 +228,13 @@ func (a *analyzer) readTableCells(header row, body []row) [][]string {
 	var section []row
 	for _, current := range body {
 		only := current[0]
-		if len(current) == 1 && (only.isMonth() || only.hasDate() && !hasDateColumn || spansColumns(only, header)) {
-			cells, section = append(append(cells, separators.readSection(section)...), []string{only.text}), nil
+		if len(current) == 1 && (only.isMonth() || only.hasDate() && !hasDateColumn || !only.isDate() && !only.isTime() && spansColumns(only, header)) {
+			cells, section = append(append(cells, separators.readSection(a.mergeDatesWithTimes(section))...), []string{only.text}), nil
 		} else {
 			section = append(section, a.splitAtColumns(current, separators))
 		}
 	}
-	cells = append(cells, separators.readSection(section)...)
+	cells = append(cells, separators.readSection(a.mergeDatesWithTimes(section))...)
 	return a.labelColumns(cells)
 }
 

@@ -61,6 +61,10 @@ func (a *analyzer) readDateList(rows []row) int {
 	if len(firstLabels) == 0 || measureGapY(computeBounds(rows[0]), firstLabels[0].box) > 3*firstLabels[0].textHeight {
 		return 0
 	}
+	isHeading := len(rows) > 1 && !slices.ContainsFunc(rows[0], isLabel) && 10*computeTextHeight(rows[0]) > 14*computeTextHeight(rows[1]) && !isBadge(firstLabels[0])
+	if isHeading {
+		return 0
+	}
 	isInColumn := func(p phrase) bool { return measureGapX(p.box, firstLabels[0].box) < 0 }
 	interrupts := func(p phrase) bool { return isInColumn(p) && !isLabel(p) || !isInColumn(p) && p.hasDate() }
 	rowCount := 0

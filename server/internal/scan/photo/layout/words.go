@@ -47,7 +47,7 @@ func groupWords(words []ocr.Word) [][]ocr.Word {
 func isNextWord(previous, word ocr.Word) bool {
 	smaller, larger := min(previous.TextHeight, word.TextHeight), max(previous.TextHeight, word.TextHeight)
 	gap := word.Box.Min.X - previous.Box.Max.X
-	return sharesLine(previous.Box, word.Box) && 10*larger <= 17*smaller && float64(gap) <= maxWordGap*float64(smaller)
+	return !word.StartsCell && sharesLine(previous.Box, word.Box) && 10*larger <= 17*smaller && float64(gap) <= maxWordGap*float64(smaller)
 }
 
 // isStrayMark reports whether group is a bullet, an icon or artwork that was read as a few letters.

@@ -12,9 +12,10 @@ import (
 )
 
 const (
-	// maxRetryCount bounds the segments that are recognized again, and so the time for a noisy page.
-	maxRetryCount = 50
-	lineMargin    = 10
+	// These bound the lines that are recognized again, and so the time for a page with much artwork.
+	maxNumberRetryCount = 40
+	maxTextRetryCount   = 12
+	lineMargin          = 10
 )
 
 // Word is a recognized word.
@@ -26,6 +27,8 @@ type Word struct {
 	TextHeight int
 	// Confidence ranges from 0 to 100.
 	Confidence int
+	// StartsCell is true for the first word after a vertical grid line.
+	StartsCell bool
 }
 
 // lineScale is the size at which a segment is given to tesseract.
@@ -77,8 +80,7 @@ func selectDoubtfulLines(lines []*line) []*line {
 			withoutDigits = append(withoutDigits, current)
 		}
 	}
-	doubtful := slices.Concat(withDigits, withoutDigits)
-	return doubtful[:min(len(doubtful), maxRetryCount)]
+	return slices.Concat(withDigits[:min(len(withDigits), maxNumberRetryCount)], withoutDigits[:min(len(withoutDigits), maxTextRetryCount)])
 }
 
 // addReadings recognizes each line at each scale.
@@ -114,7 +116,7 @@ func (l *line) addReading(words []Word, scaledWidth int) {
 	toPageX := func(x int) int { return l.CropBox.Min.X + (x-lineMargin)*l.CropBox.Dx()/scaledWidth }
 	for index, word := range words {
 		words[index].Box = image.Rect(toPageX(word.Box.Min.X), l.Box.Min.Y, toPageX(word.Box.Max.X), l.Box.Max.Y)
-		words[index].TextHeight = l.TextHeight
+		words[index].TextHeight, words[index].StartsCell = l.TextHeight, l.StartsCell && index == 0
 	}
 	l.readings = append(l.readings, words)
 }

@@ -110,7 +110,7 @@ func parseTSV(output string, imageCount int) ([][]Word, error) {
 			return nil, fmt.Errorf("parse OCR output: page %d is outside 1 to %d", pageNumber, imageCount)
 		}
 		box := image.Rect(0, 0, numbers[columnWidth], numbers[columnHeight]).Add(image.Pt(numbers[columnLeft], numbers[columnTop]))
-		words[pageNumber-1] = append(words[pageNumber-1], Word{fields[columnText], box, box.Dy(), numbers[columnConfidence]})
+		words[pageNumber-1] = append(words[pageNumber-1], Word{Text: fields[columnText], Box: box, Confidence: numbers[columnConfidence]})
 	}
 	return words, nil
 }

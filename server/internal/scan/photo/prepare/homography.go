@@ -8,6 +8,8 @@ import (
 // homography is a row-major 3 × 3 projective transform.
 type homography [9]float64
 
+var identity = newScaling(1, 1)
+
 func newScaling(x, y float64) homography { return homography{x, 0, 0, 0, y, 0, 0, 0, 1} }
 
 func newTranslation(x, y float64) homography { return homography{1, 0, x, 0, 1, y, 0, 0, 1} }

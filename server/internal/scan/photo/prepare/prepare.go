@@ -33,9 +33,6 @@ func Scale(source image.Image, widthFactor, heightFactor float64) *image.Gray {
 
 // Rotate returns source turned counterclockwise by quarterTurnCount × 90°.
 func Rotate(source *image.Gray, quarterTurnCount int) *image.Gray {
-	if quarterTurnCount == 0 {
-		return source
-	}
 	return convertToGray(imaging.Rotate(source, float64(90*quarterTurnCount), color.White))
 }
 

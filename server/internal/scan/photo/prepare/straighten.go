@@ -21,13 +21,16 @@ const (
 // Straighten removes the perspective and the skew of the page in source. It keeps what lies
 // outside the detected outline, because the outline may be a table on a larger page.
 func Straighten(source *image.Gray) *image.Gray {
-	toSource, page, slopeLimit := newScaling(1, 1), source.Rect, maxSlope
+	toSource, page, slopeLimit := identity, source.Rect, maxSlope
 	if outline, isFound := findOutline(source); isFound {
 		toSource, page = rectifyOutline(outline)
 		slopeLimit = maxResidualSlope
 	}
 	if slope := measureSkew(warpImage(source, toSource, insetByFraction(page, 0.1)), slopeLimit); math.Abs(slope) >= minSlope {
 		toSource = toSource.multiply(newRotation(math.Atan(slope)))
+	}
+	if toSource == identity {
+		return source
 	}
 	// The limit bounds the output when the perspective maps a source corner towards infinity.
 	limit := page.Inset(-max(source.Rect.Dx(), source.Rect.Dy()) / 2)

@@ -116,6 +116,11 @@ func (c *chain) measureFit(glyph component) float64 {
 			bestFit = max(bestFit, overlap/taller)
 		}
 	}
+	if bestFit > 0 && glyph.box.Min.X > c.box.Max.X {
+		if _, isSeparated := c.layer.findVerticalRule(glyph.box, c.box.Max.X, glyph.box.Min.X); isSeparated {
+			return 0
+		}
+	}
 	return bestFit
 }
 

@@ -35,6 +35,7 @@ func newLayer(page *image.Gray) *layer {
 			result.fillComponent(mask, index)
 		}
 	}
+	result.absorbCellBorders()
 	return result
 }
 

@@ -17,6 +17,8 @@ type Segment struct {
 	Box, CropBox image.Rectangle
 	// TextHeight is the approximate height of a capital letter in pixels.
 	TextHeight int
+	// StartsCell is true when a vertical grid line lies just left of the text.
+	StartsCell bool
 	Image      *image.Gray
 }
 
@@ -34,10 +36,15 @@ func Find(page *image.Gray) []Segment {
 		if slices.ContainsFunc(chains, candidate.isPartOf) {
 			continue
 		}
-		cropBox := candidate.getCropBox()
-		segments = append(segments, Segment{candidate.box, cropBox, candidate.measureTextHeight(), candidate.layer.renderCrop(cropBox)})
+		segments = append(segments, candidate.createSegment())
 	}
 	return segments
+}
+
+func (c *chain) createSegment() Segment {
+	cropBox, textHeight := c.getCropBox(), c.measureTextHeight()
+	_, startsCell := c.layer.findVerticalRule(c.box, c.box.Min.X, c.box.Min.X-2*textHeight)
+	return Segment{Box: c.box, CropBox: cropBox, TextHeight: textHeight, StartsCell: startsCell, Image: c.renderCrop(cropBox)}
 }
 
 // resemblesText requires a cleaner background of a short chain, which texture forms by chance.
