@@ -5,7 +5,7 @@ import type { TestOptions } from './e2e/support/test'
 
 function createServerEntry({ port, url, databaseUrl }: DevServer, flags: string) {
   return {
-    command: `go -C server run ./dev -listen-address 127.0.0.1:${port} -app-url ${appUrl} -reset -fake-scan-reader ${flags}`,
+    command: `go -C server run ./dev -listen-address 127.0.0.1:${port} -app-url ${appUrl} -reset ${flags}`,
     env: { DATABASE_URL: databaseUrl, BLOB_URL: 'mem://' },
     url: `${url}/readyz`,
     timeout: 300_000,
@@ -45,7 +45,8 @@ export default defineConfig<TestOptions>({
     },
   ],
   webServer: [
-    createServerEntry(mainServer, ''),
+    createServerEntry(mainServer, '-fake-scan-reader'),
+    // This server reads photos with Tesseract where it is installed.
     createServerEntry(clockServer, '-no-seed'),
     {
       // Metro rebuilds changed files on each page load, so one that is already running is up to date.

@@ -95,7 +95,7 @@ export function claimSlot(
 }
 
 /** Opens a form from the floating "+" button. */
-export async function openCreateForm(page: Page, name: 'Event' | 'Sign-up'): Promise<void> {
+export async function openCreateForm(page: Page, name: 'Event' | 'Sign-up' | 'Scan'): Promise<void> {
   await page.getByRole('button', { name: 'Add', exact: true }).click()
   await page
     .getByRole('dialog')

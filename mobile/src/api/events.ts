@@ -46,6 +46,13 @@ export function useCreateEvent(groupId: string) {
   )
 }
 
+/** Creates all of the events or none. */
+export function useCreateEventBatch(groupId: string) {
+  return useScheduleMutation((body: Schemas['EventBatchInput']) =>
+    unwrapResponse(api.POST('/groups/{groupId}/event-batches', { params: { path: { groupId } }, body }))
+  )
+}
+
 export function useUpdateEvent(eventId: string) {
   return useScheduleMutation((body: Schemas['EventPatch']) =>
     unwrapResponse(api.PATCH('/events/{eventId}', { params: { path: { eventId } }, body }))

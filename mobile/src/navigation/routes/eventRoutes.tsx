@@ -9,7 +9,7 @@ import type { RoutesTranslate } from '../types'
 export type EventParamList = {
   EventDetail: { eventId: string }
   /** Edits `eventId`, or without it creates an event, on `date` ("2027-03-06") if given. */
-  EventForm: { groupId: string; eventId?: string; date?: string }
+  EventForm: { groupId: string; eventId?: string; date?: string; isAfterEmptyScan?: boolean }
   CalendarLinks: undefined
 }
 

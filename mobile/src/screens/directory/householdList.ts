@@ -1,25 +1,15 @@
 import type { Schemas } from '@/api/types'
+import { createSearchMatcher } from '@/i18n/search'
 
 type Household = Schemas['Household']
 
-/** Lowercases `text` and removes its diacritics. */
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-}
-
 /** Returns the households in which every word of `search` is part of the household's, an adult's or a child's name. */
 export function searchHouseholds(households: Household[], search: string): Household[] {
-  const words = normalizeText(search).split(/\s+/)
+  const isMatch = createSearchMatcher(search)
 
-  return households.filter(({ name, adults, children }) => {
-    const names = normalizeText(
-      [name, ...adults.map((adult) => adult.displayName), ...children.map((child) => child.name)].join(' ')
-    )
-    return words.every((word) => names.includes(word))
-  })
+  return households.filter(({ name, adults, children }) =>
+    isMatch([name, ...adults.map((adult) => adult.displayName), ...children.map((child) => child.name)].join(' '))
+  )
 }
 
 /**

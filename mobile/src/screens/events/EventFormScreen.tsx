@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native'
+import { StackActions, useNavigation } from '@react-navigation/native'
 import { randomUUID } from 'expo-crypto'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -7,21 +7,22 @@ import { useCreateEvent, useEvent } from '@/api/events'
 import { useSeries } from '@/api/series'
 import type { Schemas } from '@/api/types'
 import { NewEventForm } from '@/components/eventForm/NewEventForm'
+import { Notice } from '@/components/Notice'
 import { QueryBoundary } from '@/components/QueryBoundary'
-import type { RootScreenProps } from '@/navigation/types'
+import type { RootParamList, RootScreenProps } from '@/navigation/types'
 import { buildEventInput, createBlankEventValues, type EventFormValues } from '@/schedule/eventValues'
 import { showSnackbar } from '@/stores/snackbarStore'
 
 import { EditEventForm } from './EditEventForm'
 
 export function EventFormScreen({ route }: RootScreenProps<'EventForm'>) {
-  const { groupId, eventId, date } = route.params
+  const { eventId } = route.params
 
-  return eventId ? <EditEvent eventId={eventId} /> : <CreateEvent groupId={groupId} date={date} />
+  return eventId ? <EditEvent eventId={eventId} /> : <CreateEvent {...route.params} />
 }
 
-function CreateEvent({ groupId, date }: { groupId: string; date?: string }) {
-  const { t } = useTranslation('events')
+function CreateEvent({ groupId, date, isAfterEmptyScan }: RootParamList['EventForm']) {
+  const { t } = useTranslation(['events', 'scan'])
   const navigation = useNavigation()
   const createEvent = useCreateEvent(groupId)
   // One id for all attempts, so that a retry after a lost response creates no second event.
@@ -29,11 +30,19 @@ function CreateEvent({ groupId, date }: { groupId: string; date?: string }) {
 
   async function saveEvent(values: EventFormValues) {
     const { items } = await createEvent.mutateAsync({ ...buildEventInput(values), id })
-    navigation.goBack()
+    // Scan stays below this form for another attempt, which a save makes unnecessary.
+    navigation.dispatch(StackActions.pop(isAfterEmptyScan ? 2 : 1))
     showSnackbar({ message: t('form.added', { count: items.length }) })
   }
 
-  return <NewEventForm groupId={groupId} initialValues={createBlankEventValues(date)} onSubmit={saveEvent} />
+  return (
+    <NewEventForm
+      groupId={groupId}
+      initialValues={createBlankEventValues(date)}
+      header={isAfterEmptyScan && <Notice kind="warning" message={t('scan:failure.unreadable')} />}
+      onSubmit={saveEvent}
+    />
+  )
 }
 
 function EditEvent({ eventId }: { eventId: string }) {
