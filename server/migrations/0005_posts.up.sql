@@ -68,10 +68,12 @@ SELECT p.id AS post_id, m.user_id, m.role,
        p.group_id, p.author_id, p.text, p.pinned, p.event_id, p.sign_up_id, p.created_at, p.edited_at
 FROM posts p
 JOIN active_memberships m ON m.group_id = p.group_id
-WHERE (p.event_id IS NULL
-       OR EXISTS (SELECT FROM event_viewers v WHERE v.event_id = p.event_id AND v.user_id = m.user_id))
-  AND (p.sign_up_id IS NULL
-       OR EXISTS (SELECT FROM sign_up_viewers v WHERE v.sign_up_id = p.sign_up_id AND v.user_id = m.user_id))
+-- A linked post has the viewers of its event or of its sign-up's event, if there is one.
+WHERE (coalesce(p.event_id, p.sign_up_id) IS NULL
+       OR (SELECT is_event_visible(e.invited_household_ids, e.is_private, e.created_by, m.user_id, m.household_id, m.role) IS TRUE
+           FROM events e
+           WHERE e.id = coalesce(p.event_id, (SELECT s.event_id FROM sign_ups s WHERE s.id = p.sign_up_id))
+          ) IS NOT FALSE)
   AND NOT EXISTS (SELECT FROM blocks b WHERE b.user_id = m.user_id AND b.blocked_user_id = p.author_id);
 
 -- The event or sign-up of each linked post. The post expires when that ends or is deleted.

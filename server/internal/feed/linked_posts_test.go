@@ -132,3 +132,17 @@ func TestPatchWithNullRemovesLink(t *testing.T) {
 
 	require.Equal(t, []string{"recent: Wear blue", "upcoming: Game"}, listAllLabels(t, group))
 }
+
+func TestPostLinkedToSignUpHasTheViewersOfItsEvent(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	invitee, otherMember := group.CreateMember(t), group.CreateMember(t)
+	eventInput, signUpInput := apitest.NewEventInput(), apitest.NewSignUpInput()
+	eventInput.InvitedHouseholdIds = apitest.ListHouseholdIDs(invitee)
+	signUpInput.EventID, signUpInput.EventDate = new(group.CreateEvent(t, eventInput).ID), nil
+
+	post := createPost(t, group, api.PostInput{Text: "No nuts", SignUpID: &group.CreateSignUps(t, signUpInput)[0].ID})
+
+	apitest.RequireStatus(t, invitee.Get(t, apitest.FormatPostPath(post, "")), http.StatusOK)
+	apitest.RequireStatus(t, otherMember.Get(t, apitest.FormatPostPath(post, "")), http.StatusNotFound)
+}
