@@ -29,7 +29,7 @@ func TestFeedOrdersItsSections(t *testing.T) {
 	group.Server.Clock.Advance(3 * day)
 	game := createEventAt(t, group, "Game", 3*day)
 	createEventAt(t, group, "Practice", day)
-	snacks := createSignUpAt(t, group, "Snacks", 2*day)
+	snacks := createSignUpAt(t, group, 2*day)
 	createPost(t, group, api.PostInput{Text: "Wear blue", EventID: &game.ID})
 	createPost(t, group, api.PostInput{Text: "No nuts", SignUpID: &snacks.ID})
 	createPost(t, group, api.PostInput{Text: "Lost jacket"})
@@ -66,7 +66,7 @@ func TestFeedKeepsEventUntilItsEnd(t *testing.T) {
 func TestFeedKeepsSignUpUntilLocalMidnight(t *testing.T) {
 	t.Parallel()
 	group := apitest.NewGroup(t)
-	createSignUpAt(t, group, "Snacks", 0)
+	createSignUpAt(t, group, 0)
 	midnightInNewYork := time.Date(2027, time.March, 2, 5, 0, 0, 0, time.UTC)
 
 	group.Server.Clock.Set(midnightInNewYork.Add(-time.Minute))

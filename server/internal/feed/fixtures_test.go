@@ -23,10 +23,11 @@ func createEventAt(t testing.TB, group *apitest.Group, title string, offset time
 	return group.CreateEvent(t, buildEventInput(group, title, offset))
 }
 
-func createSignUpAt(t testing.TB, group *apitest.Group, title string, offset time.Duration) api.SignUp {
+// createSignUpAt creates a sign-up called "Snacks" on the date at offset from the server's current time.
+func createSignUpAt(t testing.TB, group *apitest.Group, offset time.Duration) api.SignUp {
 	t.Helper()
 	input := apitest.NewSignUpInput()
-	input.Title, input.EventDate = title, &types.Date{Time: group.Server.Clock.Now().Add(offset)}
+	input.EventDate = &types.Date{Time: group.Server.Clock.Now().Add(offset)}
 	return group.CreateSignUps(t, input)[0]
 }
 
@@ -70,7 +71,7 @@ func listAllLabels(t *testing.T, group *apitest.Group) []string {
 // createOneOfEachItem adds an event, a sign-up, and a linked post that has an attachment, a poll and a comment.
 func createOneOfEachItem(t testing.TB, group *apitest.Group) {
 	t.Helper()
-	createSignUpAt(t, group, "Snacks", day)
+	createSignUpAt(t, group, day)
 	post := createPost(t, group, api.PostInput{
 		EventID:   new(createEventAt(t, group, "Game", day).ID),
 		UploadIds: &[]uuid.UUID{group.Admin.CreatePhotoUpload(t)},

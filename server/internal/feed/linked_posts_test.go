@@ -115,7 +115,7 @@ func TestPatchReplacesEventLinkWithSignUpLink(t *testing.T) {
 	t.Parallel()
 	group := apitest.NewGroup(t)
 	post := createPost(t, group, api.PostInput{Text: "No nuts", EventID: new(createEventAt(t, group, "Game", day).ID)})
-	signUp := createSignUpAt(t, group, "Snacks", day)
+	signUp := createSignUpAt(t, group, day)
 
 	response := group.Admin.Patch(t, apitest.FormatPostPath(post, ""), map[string]any{"signUpId": signUp.ID})
 

@@ -39,15 +39,16 @@ func TestCleanupKeepsUploadsThatAreInUse(t *testing.T) {
 	t.Parallel()
 	group, groupPhoto := createApprovalGroupWithPhoto(t)
 	postedPhoto, _ := createPostedPhoto(t, group, group.Admin)
-	profilePhoto, scannedPhoto := createProfilePhoto(t, group.Admin.User), group.Admin.UploadPhoto(t)
-	group.Server.Exec(t, `INSERT INTO scans (id, group_id, created_by, upload_id, time_zone, created_at)
-		VALUES (gen_random_uuid(), $1, $2, $3, 'UTC', $4)`, group.ID, group.Admin.ID, scannedPhoto.ID, apitest.StartTime)
+	profilePhoto := createProfilePhoto(t, group.Admin.User)
+	scannedFile := group.Admin.CreateUpload(t, "season.txt", []byte("Game on March 6 at 9am"))
+	scanInput := api.ScanInput{GroupID: group.ID, UploadID: &scannedFile.ID, TimeZone: apitest.TimeZone}
+	apitest.RequireStatus(t, group.Admin.Post(t, "/scans", scanInput), http.StatusCreated)
 	group.Server.Clock.Advance(25 * time.Hour)
 
 	group.Server.RunJob(t, upload.CleanupArgs{})
 
-	for _, photo := range []api.Upload{groupPhoto, postedPhoto, profilePhoto, scannedPhoto} {
-		requireDownloadStatus(t, group.Admin.User, photo, http.StatusOK)
+	for _, used := range []api.Upload{groupPhoto, postedPhoto, profilePhoto, scannedFile} {
+		apitest.RequireStatus(t, group.Admin.Get(t, used.URL), http.StatusOK)
 	}
 }
 
