@@ -89,7 +89,13 @@ func evaluateImage(ctx context.Context, path string, zone *time.Location) (resul
 	}
 	startTime := time.Now()
 	items, readErr := photo.Reader{}.Read(ctx, content, schedule.Options{ReferenceTime: referenceTime, TimeZone: zone})
-	return result{filepath.Base(path), time.Since(startTime), scoreItems(expected.Events, items), readErr}, nil
+	return result{
+		name:     filepath.Base(path),
+		duration: time.Since(startTime),
+		score:    scoreItems(expected.Events, removePastItems(items)),
+		strictF1: scoreItems(expected.Events, items).computeF1(),
+		readErr:  readErr,
+	}, nil
 }
 
 func loadLabel(path string) (label, error) {

@@ -11,7 +11,9 @@ type result struct {
 	name     string
 	duration time.Duration
 	score
-	readErr error
+	// strictF1 counts past items as spurious, which score leaves out.
+	strictF1 float64
+	readErr  error
 }
 
 func (r result) format(isVerbose bool) string {
@@ -36,9 +38,10 @@ func (r result) format(isVerbose bool) string {
 func formatSummary(results []result) string {
 	var total score
 	var durations []time.Duration
-	sumF1 := 0.0
+	sumF1, sumStrictF1 := 0.0, 0.0
 	for _, current := range results {
 		sumF1 += current.computeF1()
+		sumStrictF1 += current.strictF1
 		durations = append(durations, current.duration)
 		total.matchCount += current.matchCount
 		total.correctTitleCount += current.correctTitleCount
@@ -47,8 +50,9 @@ func formatSummary(results []result) string {
 	}
 	slices.Sort(durations)
 	median := (durations[(len(durations)-1)/2] + durations[len(durations)/2]) / 2
-	return fmt.Sprintf("\nimages             %d\nmean F1            %.3f\ntitle accuracy     %s\nlocation accuracy  %s\nmedian seconds     %.2f\n",
-		len(results), sumF1/float64(len(results)), formatRatio(total.correctTitleCount, total.matchCount),
+	return fmt.Sprintf("\nimages             %d\nmean F1            %.3f (%.3f with past items)\ntitle accuracy     %s\nlocation accuracy  %s\nmedian seconds     %.2f\n",
+		len(results), sumF1/float64(len(results)), sumStrictF1/float64(len(results)),
+		formatRatio(total.correctTitleCount, total.matchCount),
 		formatRatio(total.correctLocationCount, total.locationCount), median.Seconds())
 }
 

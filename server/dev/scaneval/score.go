@@ -43,11 +43,10 @@ func (s score) computeF1() float64 {
 	return float64(2*s.matchCount) / float64(2*s.matchCount+errorCount)
 }
 
-// scoreItems matches items to events one-to-one on date and start time. Past items are left out,
-// because labels do not list past dates and the review screen does not save them.
+// scoreItems matches items to events one-to-one on date and start time.
 func scoreItems(events []expectedEvent, items []schedule.Item) score {
 	var result score
-	unmatched := slices.DeleteFunc(slices.Clone(items), func(item schedule.Item) bool { return item.IsPast })
+	unmatched := slices.Clone(items)
 	for _, event := range events {
 		start := strings.TrimSpace(event.Date + " " + event.StartTime)
 		index := findBestMatch(unmatched, start, event.Title)
@@ -62,6 +61,11 @@ func scoreItems(events []expectedEvent, items []schedule.Item) score {
 		result.spurious = append(result.spurious, formatStart(item)+" "+item.Title)
 	}
 	return result
+}
+
+// removePastItems returns the items that the review screen can save. Labels list no past dates.
+func removePastItems(items []schedule.Item) []schedule.Item {
+	return slices.DeleteFunc(slices.Clone(items), func(item schedule.Item) bool { return item.IsPast })
 }
 
 func (s *score) addMatch(event expectedEvent, item schedule.Item) {

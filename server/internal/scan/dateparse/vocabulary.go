@@ -71,7 +71,8 @@ var labelWords = newWordSet(`# $ field court rink room rm gym diamond pitch suit
 
 // unitWords follow a number that measures something, as in "1/2 day" or "5th grade".
 var unitWords = newWordSet(`% days hour hours minutes min mins weeks years yrs mile miles cup price
-	off grade grades graders annual floor birthday anniversary inch players kids people street avenue`)
+	off grade grades graders annual floor birthday anniversary inch inches gallon liter lb lbs pound oz
+	tsp tbsp dozen sheet size players kids people street avenue`)
 
 // functionWords may follow a bare number that is an hour or a day, as in "at 6 in the gym".
 var functionWords = newWordSet(`at in on and or for with to until from sharp tonight tomorrow today

@@ -31,6 +31,7 @@ func ReadDocument(document layout.Document, options schedule.Options) ([]schedul
 		return nil, err
 	}
 	textItems = removeTableNotes(removeUnboundedRepeats(textItems, tableItems), tableItems)
+	textItems = removePastNotes(textItems, tableItems)
 	if len(tableItems) == 0 {
 		applyHeadline(textItems, document.Headline)
 	}
@@ -58,6 +59,15 @@ func removeTableNotes(textItems, tableItems []schedule.Item) []schedule.Item {
 		}
 		return note.IsAllDay && 2*coveredCount > len(tableItems)
 	})
+}
+
+// removePastNotes drops past all-day text items, which are mostly datelines and revision dates,
+// from a page that has an upcoming item. Other past items stay, for the user to correct or remove.
+func removePastNotes(textItems, tableItems []schedule.Item) []schedule.Item {
+	if !slices.ContainsFunc(slices.Concat(textItems, tableItems), func(item schedule.Item) bool { return !item.IsPast }) {
+		return textItems
+	}
+	return slices.DeleteFunc(textItems, func(item schedule.Item) bool { return item.IsPast && item.IsAllDay })
 }
 
 // applyHeadline titles the items of a flyer, which all describe the event that its headline names.

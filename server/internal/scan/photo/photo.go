@@ -48,4 +48,3 @@ func (Reader) Read(ctx context.Context, content []byte, options schedule.Options
 	}
 	return ReadDocument(layout.Analyze(words, options), options)
 }
-
