@@ -7,6 +7,7 @@ import { Button } from '@/components/Button'
 import { Notice } from '@/components/Notice'
 import { SectionLabel } from '@/components/SectionLabel'
 import { spacing } from '@/constants/layout'
+import { ReportsNotice } from '@/screens/safety/ReportsNotice'
 
 interface DirectoryHeaderProps {
   group: Schemas['Group']
@@ -29,6 +30,7 @@ export function DirectoryHeader({ group, householdCount }: DirectoryHeaderProps)
           style={styles.notice}
         />
       )}
+      {group.role === 'admin' && <ReportsNotice groupId={group.id} style={styles.notice} />}
       <View style={styles.row}>
         <SectionLabel style={styles.count}>{t('common:householdCount', { count: householdCount })}</SectionLabel>
         {group.role === 'admin' && (
