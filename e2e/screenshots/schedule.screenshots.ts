@@ -35,7 +35,13 @@ test('schedule', async ({ backend, openApp }) => {
   await captureScreen(page, 'schedule-all-groups')
   await page.getByRole('checkbox', { name: 'My sign-ups' }).click()
   await captureScreen(page, 'schedule-my-sign-ups')
+})
 
+test('calendar links', async ({ backend, openApp }) => {
+  const { admin, groupId } = await createOrganizedGroup(backend)
+  const page = await openApp({ user: admin, groupId })
+
+  await openTab(page, 'Schedule')
   await page.getByRole('button', { name: 'Calendar links' }).click()
   await page.getByRole('button', { name: 'Add to my calendar' }).click()
   await pressDialogButton(page, 'OK')
@@ -157,6 +163,7 @@ test('sign-ups', async ({ backend, openApp }) => {
   await page.getByRole('button', { name: 'Release Orange slices' }).click()
   await captureScreen(page, 'sign-up-full')
   await page.getByRole('button', { name: 'Dismiss' }).click()
+  await page.getByRole('button', { name: 'Undo' }).waitFor({ state: 'hidden' })
   await goBack(page)
 
   await openCard(page, 'Field set-up')
@@ -164,6 +171,8 @@ test('sign-ups', async ({ backend, openApp }) => {
   await page.getByRole('radio', { name: 'All upcoming dates' }).click()
   await page.getByRole('button', { name: 'Increase spots for item 1' }).click()
   await captureScreen(page, 'sign-up-edit-series')
+  await scrollToTop(page.getByRole('heading', { name: 'dates will change' }))
+  await captureScreen(page, 'sign-up-edit-dates')
   await page.getByRole('button', { name: 'Cancel' }).click()
   await pressDialogButton(page, 'Discard')
   await goBack(page)

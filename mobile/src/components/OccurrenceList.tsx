@@ -33,7 +33,7 @@ interface OccurrenceRowProps {
   date: string
   isDetached: boolean
   /** What happens to a date that is not detached. */
-  children?: ReactNode
+  children: ReactNode
 }
 
 export function OccurrenceRow({ date, isDetached, children }: OccurrenceRowProps) {

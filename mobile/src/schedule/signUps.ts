@@ -1,11 +1,15 @@
 import type { Schemas } from '@/api/types'
 import { i18n } from '@/i18n'
 
+export function sumCapacities(slots: { capacity: number }[]): number {
+  return slots.reduce((sum, slot) => sum + slot.capacity, 0)
+}
+
 /** Counts the spots of `slots`. A slot over its capacity has no open spot, and takes none from the others. */
 export function countSpots(slots: Schemas['Slot'][]): { openCount: number; totalCount: number } {
   return {
     openCount: slots.reduce((sum, slot) => sum + Math.max(0, slot.capacity - slot.claims.length), 0),
-    totalCount: slots.reduce((sum, slot) => sum + slot.capacity, 0),
+    totalCount: sumCapacities(slots),
   }
 }
 

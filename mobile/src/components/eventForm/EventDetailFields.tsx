@@ -98,4 +98,4 @@ export function ArrivalAndNotesFields() {
   )
 }
 
-const styles = StyleSheet.create({ type: { flexGrow: 1, paddingHorizontal: spacing.sm } })
+const styles = StyleSheet.create({ type: { flexGrow: 1, paddingHorizontal: spacing.xs } })

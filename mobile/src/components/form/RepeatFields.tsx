@@ -73,6 +73,7 @@ export function RepeatRuleFields({ hint }: { hint?: string }) {
 
 const styles = StyleSheet.create({
   rule: { gap: spacing.md, paddingBottom: spacing.xs },
-  weekdays: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
-  weekday: { flexGrow: 1, maxWidth: 48, paddingHorizontal: 0 },
+  weekdays: { flexDirection: 'row', justifyContent: 'space-between', gap: 2 },
+  // A week stays on one line, as in a calendar, also where that makes a day narrower than other targets.
+  weekday: { flex: 1, minWidth: 0, maxWidth: 48, paddingHorizontal: 0 },
 })

@@ -10,6 +10,7 @@ import { OccurrenceList, OccurrenceRow } from '@/components/OccurrenceList'
 import { SectionLabel } from '@/components/SectionLabel'
 import { SkeletonCard } from '@/components/Skeleton'
 import { Text } from '@/components/Text'
+import { spacing } from '@/constants/layout'
 import { formatTime } from '@/i18n/format'
 
 import { listValueChanges } from './occurrenceChanges'
@@ -56,20 +57,12 @@ function OccurrenceOutcome({ action, isCancelled, before, after }: Occurrence) {
   return (
     <View style={styles.changes}>
       {changes.map((change) => (
-        <Text
-          key={change.after}
-          variant="secondary"
-          accessibilityLabel={t('preview.change', { ...change })}
-          style={styles.change}
-        >
+        <View key={change.after} accessible aria-label={t('preview.change', { ...change })} style={styles.change}>
           <Text variant="secondary" style={styles.previousValue}>
             {change.before}
           </Text>
-          {' → '}
-          <Text variant="button" color="primary">
-            {change.after}
-          </Text>
-        </Text>
+          <Text variant="button" color="primary" style={styles.nextValue}>{`→ ${change.after}`}</Text>
+        </View>
       ))}
     </View>
   )
@@ -77,6 +70,13 @@ function OccurrenceOutcome({ action, isCancelled, before, after }: Occurrence) {
 
 const styles = StyleSheet.create({
   changes: { flex: 1 },
-  change: { textAlign: 'right' },
-  previousValue: { textDecorationLine: 'line-through' },
+  change: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.xs,
+  },
+  previousValue: { flexShrink: 1, textAlign: 'right', textDecorationLine: 'line-through' },
+  nextValue: { flexShrink: 1, textAlign: 'right' },
 })

@@ -12,8 +12,10 @@ import { RepeatRuleFields } from '@/components/form/RepeatFields'
 import { TextField } from '@/components/form/TextField'
 import { OccurrenceList, OccurrenceRow } from '@/components/OccurrenceList'
 import { SectionLabel } from '@/components/SectionLabel'
+import { Text } from '@/components/Text'
 import { useScopedEdit } from '@/hooks/useScopedEdit'
 import { formatShortDate } from '@/i18n/format'
+import { sumCapacities } from '@/schedule/signUps'
 import { showSnackbar } from '@/stores/snackbarStore'
 
 import {
@@ -40,7 +42,8 @@ export function EditSignUpForm({ signUp, series }: SignUpSource) {
     rebaseValues: rebaseSignUpValues,
   })
   const editedSeries = scope === 'allUpcoming' ? source.series : undefined
-  const changes = buildSignUpChanges(base, useWatch({ control: form.control }) as SignUpFormValues, scope)
+  const currentValues = useWatch({ control: form.control }) as SignUpFormValues
+  const changes = buildSignUpChanges(base, currentValues, scope)
   const hasChanges = Object.keys(changes).length > 0
 
   async function saveSignUp(values: SignUpFormValues) {
@@ -87,12 +90,18 @@ export function EditSignUpForm({ signUp, series }: SignUpSource) {
           ))}
       </Card>
       <SlotFields />
-      {editedSeries && !changes.repeat && <SeriesDates series={editedSeries} />}
+      {editedSeries && !changes.repeat && <SeriesDates series={editedSeries} slots={currentValues.slots} />}
     </FormScreen>
   )
 }
 
-function SeriesDates({ series: { upcomingDates, detachedDates } }: { series: Schemas['SignUpSeries'] }) {
+interface SeriesDatesProps {
+  series: Schemas['SignUpSeries']
+  slots: Schemas['SlotInput'][]
+}
+
+/** The dates that a save changes, each with the number of spots that it will have. */
+function SeriesDates({ series: { upcomingDates, detachedDates }, slots }: SeriesDatesProps) {
   const { t } = useTranslation('events')
 
   return (
@@ -100,7 +109,13 @@ function SeriesDates({ series: { upcomingDates, detachedDates } }: { series: Sch
       <SectionLabel>{t('preview.changing', { count: upcomingDates.length })}</SectionLabel>
       <OccurrenceList
         items={[...upcomingDates, ...detachedDates].sort()}
-        renderRow={(date) => <OccurrenceRow key={date} date={date} isDetached={detachedDates.includes(date)} />}
+        renderRow={(date) => (
+          <OccurrenceRow key={date} date={date} isDetached={detachedDates.includes(date)}>
+            <Text variant="button" color="primary">
+              {t('preview.spots', { count: sumCapacities(slots) })}
+            </Text>
+          </OccurrenceRow>
+        )}
       />
     </>
   )
