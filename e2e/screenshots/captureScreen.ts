@@ -27,13 +27,20 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await setLanguage(page, language)
   for (const colorScheme of colorSchemes) {
     await page.emulateMedia({ colorScheme })
-    // The page learns of the change in its next frame.
-    await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))))
-    await page.waitForTimeout(RENDER_DELAY_MS)
+    await waitForRender(page)
     await page.screenshot({ path: `${directory}/${name}.${colorScheme}.png` })
     expect.soft(await listViolations(page), `accessibility of ${name} (${colorScheme})`).toEqual([])
   }
+  // Chromium can drop a color scheme change that coincides with a render, so it is reset while the screen is idle.
+  await page.emulateMedia({ colorScheme: 'light' })
+  await waitForRender(page)
   await setLanguage(page, 'en')
+}
+
+async function waitForRender(page: Page): Promise<void> {
+  // The page learns of a color scheme change in its next frame.
+  await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))))
+  await page.waitForTimeout(RENDER_DELAY_MS)
 }
 
 async function setLanguage(page: Page, code: string): Promise<void> {

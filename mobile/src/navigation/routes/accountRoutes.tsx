@@ -45,7 +45,7 @@ export function renderAccountRoutes(t: RoutesTranslate) {
         <Stack.Screen
           name="ChangePassword"
           component={ChangePasswordScreen}
-          options={{ title: t('profile:password.title') }}
+          options={{ title: t('profile:password.header') }}
         />
       </Stack.Group>
     </Stack.Group>

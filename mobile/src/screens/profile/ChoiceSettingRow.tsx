@@ -34,7 +34,7 @@ export function ChoiceSettingRow<Value extends string | number>({
       <ListRow
         icon={icon}
         title={title}
-        value={options.find((option) => option.value === value)?.label}
+        subtitle={options.find((option) => option.value === value)?.label}
         onPress={() => setIsOpen(true)}
       />
       <Sheet title={title} isVisible={isOpen} onClose={() => setIsOpen(false)}>
