@@ -30,6 +30,7 @@ import (
 	"cubby/server/internal/reminder"
 	"cubby/server/internal/safety"
 	"cubby/server/internal/scan"
+	"cubby/server/internal/sharelink"
 	"cubby/server/internal/signup"
 	"cubby/server/internal/upload"
 )
@@ -105,6 +106,7 @@ func buildServices(config config.Config, dependencies Dependencies, notifier *no
 	services.Event = event.NewService(store, clock, notifier)
 	services.SignUp = signup.NewService(store, clock, notifier)
 	services.Calendar = calendar.NewService(store)
+	services.ShareLink = sharelink.NewService(store, clock, config.PublicURL)
 	services.Reminder = reminder.NewService(store, clock, notifier)
 	return services
 }

@@ -9,6 +9,7 @@ import (
 	"net/netip"
 	"net/url"
 	"reflect"
+	"regexp"
 	"slices"
 	"strings"
 
@@ -16,6 +17,11 @@ import (
 )
 
 const minJWTSecretBytes = 32
+
+var (
+	appleTeamIDPattern     = regexp.MustCompile(`^[A-Z0-9]{10}$`)
+	certFingerprintPattern = regexp.MustCompile(`^([0-9A-F]{2}:){31}[0-9A-F]{2}$`)
+)
 
 // Config is the validated configuration. A nil gateway URL turns that gateway off.
 type Config struct {
@@ -34,6 +40,12 @@ type Config struct {
 
 	SupportEmail string `env:"SUPPORT_EMAIL"`
 	SupportPhone string `env:"SUPPORT_PHONE"`
+
+	AppID                   string   `env:"APP_ID" envDefault:"app.cubby.mobile"`
+	AppleTeamID             string   `env:"APPLE_TEAM_ID"`
+	AndroidCertFingerprints []string `env:"ANDROID_CERT_FINGERPRINTS"`
+	AppStoreURL             *url.URL `env:"APP_STORE_URL"`
+	PlayStoreURL            *url.URL `env:"PLAY_STORE_URL"`
 
 	TrustedProxies   []netip.Prefix `env:"TRUSTED_PROXIES"`
 	AddressRateLimit int            `env:"ADDRESS_RATE_LIMIT" envDefault:"600"`
@@ -67,6 +79,10 @@ func (c Config) validate() error {
 		validateURL("PUSH_GATEWAY_URL", c.PushGatewayURL, "http", "https"),
 		validateURL("SMS_GATEWAY_URL", c.SMSGatewayURL, "http", "https"),
 		validateURL("SMTP_URL", c.SMTPURL, "smtp", "smtps"),
+		validateURL("APP_STORE_URL", c.AppStoreURL, "https"),
+		validateURL("PLAY_STORE_URL", c.PlayStoreURL, "https"),
+		validateFingerprints("ANDROID_CERT_FINGERPRINTS", c.AndroidCertFingerprints),
+		check(c.AppleTeamID == "" || appleTeamIDPattern.MatchString(c.AppleTeamID), "APPLE_TEAM_ID must be 10 uppercase letters or digits"),
 		validateEmail("EMAIL_FROM", c.EmailFrom),
 		validateEmail("SUPPORT_EMAIL", c.SupportEmail),
 		check(len(c.JWTSecret) >= minJWTSecretBytes, "JWT_SECRET must have at least %d bytes", minJWTSecretBytes),
@@ -95,6 +111,11 @@ func validateURL(name string, value *url.URL, schemes ...string) error {
 func validateEmail(name, value string) error {
 	_, err := mail.ParseAddress(value)
 	return check(value == "" || err == nil, "%s must be an email address", name)
+}
+
+func validateFingerprints(name string, values []string) error {
+	hasInvalid := slices.ContainsFunc(values, func(value string) bool { return !certFingerprintPattern.MatchString(value) })
+	return check(!hasInvalid, "%s must be SHA-256 fingerprints of 32 uppercase hexadecimal pairs joined by colons", name)
 }
 
 func check(isValid bool, format string, args ...any) error {

@@ -37,6 +37,10 @@ func TestParseNamesInvalidVariable(t *testing.T) {
 		{"SMTP_URL", "smtp://mail.example.com", "EMAIL_FROM"},
 		{"PUSH_GATEWAY_URL", "http://push.example.com", "PUSH_IOS_BUNDLE_ID"},
 		{"SUPPORT_EMAIL", "support", "SUPPORT_EMAIL"},
+		{"APP_STORE_URL", "apps.example.com/cubby", "APP_STORE_URL"},
+		{"PLAY_STORE_URL", "market://details", "PLAY_STORE_URL"},
+		{"APPLE_TEAM_ID", "team", "APPLE_TEAM_ID"},
+		{"ANDROID_CERT_FINGERPRINTS", "AB:CD", "ANDROID_CERT_FINGERPRINTS"},
 		{"ADDRESS_RATE_LIMIT", "0", "ADDRESS_RATE_LIMIT"},
 	}
 	for _, testCase := range cases {

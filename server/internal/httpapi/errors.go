@@ -25,8 +25,17 @@ var (
 	errClientClosed = apperror.New(statusClientClosedRequest, api.ErrorCodeUnavailable, "client closed the request")
 )
 
-// writeError responds with the coded form of err. The text of an uncoded or wrapping error goes to the request log only.
+// writeError responds with the coded form of err.
 func writeError(w http.ResponseWriter, _ *http.Request, err error) {
+	coded := recordError(w, err)
+	w.Header().Set("Content-Type", "application/json")
+	w.WriteHeader(coded.Status)
+	// A write fails only when the client has disconnected.
+	_ = json.NewEncoder(w).Encode(api.Error{Code: coded.Code, Message: coded.Message, Field: optional.NonZero(coded.Field)})
+}
+
+// recordError returns the coded form of err. The text of an uncoded or wrapping error goes to the request log only.
+func recordError(w http.ResponseWriter, err error) *apperror.Error {
 	coded, isCoded := errors.AsType[*apperror.Error](err)
 	if !isCoded {
 		coded = classifyError(err)
@@ -35,10 +44,7 @@ func writeError(w http.ResponseWriter, _ *http.Request, err error) {
 	if recorder, ok := w.(*responseRecorder); ok && isLogged {
 		recorder.cause = err
 	}
-	w.Header().Set("Content-Type", "application/json")
-	w.WriteHeader(coded.Status)
-	// A write fails only when the client has disconnected.
-	_ = json.NewEncoder(w).Encode(api.Error{Code: coded.Code, Message: coded.Message, Field: optional.NonZero(coded.Field)})
+	return coded
 }
 
 func classifyError(err error) *apperror.Error {

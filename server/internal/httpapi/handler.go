@@ -8,7 +8,6 @@ import (
 
 	"cubby/server/api"
 	"cubby/server/internal/account"
-	"cubby/server/internal/apperror"
 	"cubby/server/internal/auth"
 	"cubby/server/internal/calendar"
 	"cubby/server/internal/chat"
@@ -24,8 +23,10 @@ import (
 	"cubby/server/internal/reminder"
 	"cubby/server/internal/safety"
 	"cubby/server/internal/scan"
+	"cubby/server/internal/sharelink"
 	"cubby/server/internal/signup"
 	"cubby/server/internal/upload"
+	"cubby/server/internal/web"
 )
 
 // Services are the domain services that the handlers call.
@@ -43,6 +44,7 @@ type Services struct {
 	Post         *post.Service
 	Safety       *safety.Service
 	Scan         *scan.Service
+	ShareLink    *sharelink.Service
 	SignUp       *signup.Service
 	Upload       *upload.Service
 }
@@ -60,7 +62,6 @@ type Options struct {
 
 // handler implements api.StrictServerInterface.
 type handler struct {
-	api.StrictServerInterface
 	Services
 	serverConfig api.ServerConfig
 	store        *db.Store
@@ -84,7 +85,7 @@ func NewHandler(options Options) (http.Handler, error) {
 		ErrorHandlerFunc: writeDecodeError,
 	})
 	mux.HandleFunc("GET /ws", h.serveWebSocket)
-	mux.HandleFunc("/", func(w http.ResponseWriter, r *http.Request) { writeError(w, r, apperror.NotFound("route")) })
+	pageRouter{mux: mux, site: web.NewSite(options.Config, h.Group, h.ShareLink)}.registerRoutes(limiter)
 	return logRequests(options.Logger, recoverPanics(setDefaultHeaders(mux))), nil
 }
 

@@ -77,9 +77,22 @@ func (l *rateLimiter) limitOperations(next api.StrictHandlerFunc, _ string) api.
 		default:
 			return next(ctx, w, r, request)
 		}
-		address := httprate.CanonicalizeIP(getClientAddress(r, l.trustedProxies).String())
-		return limitRequests(l.addresses, address, limited)(ctx, w, r, request)
+		return limitRequests(l.addresses, l.getAddressKey(r), limited)(ctx, w, r, request)
 	}
+}
+
+// limitPage counts every request for next against the address limit that the operations use.
+func (l *rateLimiter) limitPage(next pageFunc) pageFunc {
+	return func(w http.ResponseWriter, r *http.Request) error {
+		if l.addresses.OnLimit(w, r, l.getAddressKey(r)) {
+			return errRateLimited
+		}
+		return next(w, r)
+	}
+}
+
+func (l *rateLimiter) getAddressKey(r *http.Request) string {
+	return httprate.CanonicalizeIP(getClientAddress(r, l.trustedProxies).String())
 }
 
 // limitRequests counts every request for key. An empty key is not limited.
