@@ -15,8 +15,12 @@ const readingScan: Schemas['Scan'] = { id: 'scan-1', status: 'reading', items: [
 const readyScan: Schemas['Scan'] = { ...readingScan, status: 'ready', items: [createScanItemFixture()] }
 const photo = { uri: 'file:///flyer.jpg', name: 'flyer.jpg', mimeType: 'image/jpeg', sizeBytes: 1000 }
 
-const pressButton = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }))
 const waitForRoute = (name: string) => waitFor(() => expect(getCurrentRoute().name).toBe(name), { timeout: 10_000 })
+
+async function pressButton(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name })
+  await act(async () => fireEvent.press(button))
+}
 
 function renderScan(scan = readyScan) {
   respondWithGroup()
