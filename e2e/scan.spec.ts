@@ -1,13 +1,12 @@
 import { unwrapResponse } from './support/backend'
 import { getVisibleText, pressDialogButton } from './support/device'
 import {
-  createFlyerPhoto,
   formatPrintedDate,
   getReviewCard,
   inviteAllFamilies,
   saveReview,
   scanCsv,
-  scanPhoto,
+  scanFlyerPhoto,
   scanText,
   test,
 } from './support/scan'
@@ -17,8 +16,8 @@ import { expect } from './support/test'
 test(
   'a scanned date without invitees is flagged and blocks Save',
   { tag: '@acceptance-9' },
-  async ({ organizer: { page, admin }, browser }) => {
-    await scanPhoto(page, await createFlyerPhoto(browser))
+  async ({ organizer: { page, admin } }) => {
+    await scanFlyerPhoto(page)
     await expect(page.getByRole('heading', { name: 'Found 3 dates' })).toBeVisible()
 
     await inviteAllFamilies(page, 'vs. Blue Comets')
@@ -48,7 +47,7 @@ test('a league’s CSV saves one team’s upcoming games with one notification',
     `${getLocalDate(14)},9:00 AM,Foxes,Hornets`,
     `${getLocalDate(14)},11:00 AM,Comets,Owls`,
   ])
-  await page.getByRole('searchbox', { name: 'Keep only one team’s dates' }).fill('hornets')
+  await page.getByRole('searchbox', { name: 'Filter by team name' }).fill('hornets')
   await page.getByRole('button', { name: 'Remove 1 past date' }).click()
   await inviteAllFamilies(page)
   await saveReview(page)

@@ -1,5 +1,5 @@
 import { pressDialogButton, setAirplaneMode } from '../support/device'
-import { createFlyerPhoto, getReviewCard, inviteAllFamilies, scanCsv, scanPhoto, scanText, test } from '../support/scan'
+import { getReviewCard, inviteAllFamilies, scanCsv, scanFlyerPhoto, scanText, test } from '../support/scan'
 import { getLocalDate, getLocalTime, openCard, openCreateForm } from '../support/schedule'
 import { captureScreen } from './captureScreen'
 
@@ -29,9 +29,9 @@ test('scan sources', async ({ organizer: { page, admin, groupId }, openApp }) =>
   await captureScreen(deniedPage, 'scan-camera-denied')
 })
 
-test('scan review of a photo', async ({ organizer: { page }, browser }) => {
+test('scan review of a photo', async ({ organizer: { page } }) => {
   await page.route('**/scans/*', (route) => route.fulfill({ json: { id: '', status: 'reading', items: [] } }))
-  await scanPhoto(page, await createFlyerPhoto(browser))
+  await scanFlyerPhoto(page)
   await page.getByText('Reading your photo').waitFor()
   await captureScreen(page, 'scan-reading')
   await page.unroute('**/scans/*')

@@ -1,14 +1,10 @@
-import type { Browser, Locator, Page } from '@playwright/test'
+import type { Locator, Page } from '@playwright/test'
 
 import { pickFiles, pressDialogButton } from './device'
 import { createOrganizedGroup, getLocalDate, openCreateForm } from './schedule'
 import { test as base } from './test'
 
-interface PickedFile {
-  name: string
-  mimeType: string
-  buffer: Buffer
-}
+const FLYER_PATH = 'server/internal/scan/photo/testdata/three-dates-flyer.png'
 
 /** Adds `organizer`: a new group's admin, whose `page` shows Scan. */
 export const test = base.extend<{ organizer: Awaited<ReturnType<typeof createOrganizedGroup>> & { page: Page } }>({
@@ -26,34 +22,9 @@ export function formatPrintedDate(dayCount: number): string {
   return new Date(getLocalDate(dayCount)).toLocaleDateString('en-US', options)
 }
 
-/** Returns a slightly tilted JPEG of a flyer with three games, which are 7, 14 and 21 days after today. */
-export async function createFlyerPhoto(browser: Browser): Promise<PickedFile> {
-  const games = [
-    [formatPrintedDate(7), '9:00 AM', 'Hornets vs Comets', 'Maple School'],
-    [formatPrintedDate(14), '10:30 AM', 'Hornets vs Foxes', 'Hillcrest Park'],
-    [formatPrintedDate(21), '1:15 PM', 'Spring Cup', 'County Complex'],
-  ]
-  const rows = games.map((cells) => `<tr><td>${cells.join('<td>')}`).join('')
-  const page = await browser.newPage({ viewport: { width: 1200, height: 1500 }, deviceScaleFactor: 1 })
-  await page.setContent(`
-    <style>
-      body { margin: 0; padding: 60px; background: #b89b76; font: 28px sans-serif }
-      main { height: 1220px; padding: 80px 50px; background: #fdfcf7; rotate: 1deg }
-      table { width: 100%; border-collapse: collapse; text-align: left }
-      th, td { padding: 36px 8px; border-bottom: 2px solid #999 }
-    </style>
-    <main>
-      <h1>Riverside Youth Soccer</h1>
-      <table><tr><th>Date<th>Time<th>Event<th>Location${rows}</table>
-      <p>Bring water and shin guards.</p>
-    </main>`)
-  const buffer = await page.screenshot({ type: 'jpeg' })
-  await page.close()
-  return { name: 'flyer.jpg', mimeType: 'image/jpeg', buffer }
-}
-
-export function scanPhoto(page: Page, photo: PickedFile): Promise<void> {
-  return pickFiles(page.getByRole('button', { name: 'Choose from library' }), photo)
+/** Picks a flyer that has three dates with no year: March 6, April 16 and May 22. */
+export function scanFlyerPhoto(page: Page): Promise<void> {
+  return pickFiles(page.getByRole('button', { name: 'Choose from library' }), FLYER_PATH)
 }
 
 export function scanCsv(page: Page, lines: string[]): Promise<void> {

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
@@ -14,6 +13,7 @@ import type { ScanSource } from '@/api/scans'
 import { Button } from '@/components/Button'
 import { Illustration } from '@/components/Illustration'
 import { ProgressBar } from '@/components/ProgressBar'
+import { RemoteImage } from '@/components/RemoteImage'
 import { ScrollScreen } from '@/components/Screen'
 import { Text } from '@/components/Text'
 import { radii, spacing } from '@/constants/layout'
@@ -72,7 +72,7 @@ function PhotoPreview({ uri }: { uri: string }) {
 
   return (
     <View style={styles.preview}>
-      <Image source={{ uri }} alt="" contentFit="cover" style={StyleSheet.absoluteFill} />
+      <RemoteImage url={uri} style={StyleSheet.absoluteFill} />
       <Animated.View style={[styles.line, lineStyle]} />
     </View>
   )

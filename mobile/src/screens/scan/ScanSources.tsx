@@ -31,7 +31,7 @@ export function ScanSources({ pastedText, onChangePastedText, onSelect }: ScanSo
 
   return (
     <ScrollScreen>
-      {!isOnline && <Notice kind="offline" message={t('sources.needsConnection')} />}
+      {!isOnline && <Notice message={t('sources.needsConnection')} />}
       {isPhotoScanEnabled ? (
         <PhotoSourceCard isCameraDenied={isCameraDenied} isDisabled={!isOnline} onPick={pickPhoto} />
       ) : (

@@ -32,12 +32,16 @@ export function ReviewFooter({ groupId, items, pastCount, hiddenCount }: ReviewF
     return isOnline ? undefined : t('common:form.needsConnection')
   }
 
+  function getReadyNote(): string | undefined {
+    if (hiddenCount > 0) return t('save.hidden', { count: hiddenCount })
+    return errorMessage ? undefined : t('save.ready')
+  }
+
   const disabledReason = getDisabledReason()
-  const readyNote = hiddenCount > 0 ? t('save.hidden', { count: hiddenCount }) : t('save.ready')
   const hasCount = !disabledReason && dateCount > 1
 
   return (
-    <ScreenFooter note={disabledReason ?? readyNote}>
+    <ScreenFooter note={disabledReason ?? getReadyNote()}>
       {!!errorMessage && <Notice kind="error" message={errorMessage} />}
       <Button
         label={hasCount ? t('events:form.saveDates', { count: dateCount }) : t('common:save')}

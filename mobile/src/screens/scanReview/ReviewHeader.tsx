@@ -36,6 +36,8 @@ export function ReviewHeader({
 }: ReviewHeaderProps) {
   const { t } = useTranslation('scan')
   const photo = useScanReviewStore((state) => state.photo)
+  // Removed items count, so that the field does not disappear during the review.
+  const isFilterable = useScanReviewStore((state) => state.items.length >= MIN_FILTERABLE_COUNT)
   const duplicates = items.filter((item) => item.isDuplicate)
 
   return (
@@ -60,9 +62,7 @@ export function ReviewHeader({
           />
         )}
       </Card>
-      {(totalCount >= MIN_FILTERABLE_COUNT || filter !== '') && (
-        <SearchField label={t('filter.label')} value={filter} onChangeText={onChangeFilter} />
-      )}
+      {isFilterable && <SearchField label={t('filter.label')} value={filter} onChangeText={onChangeFilter} />}
       <RemoveButton label={t('review.removePast', { count: pastItems.length })} items={pastItems} />
       <RemoveButton label={t('review.removeDuplicates', { count: duplicates.length })} items={duplicates} />
       {items.length > 0 && items.length < totalCount && (

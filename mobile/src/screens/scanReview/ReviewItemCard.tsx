@@ -53,7 +53,7 @@ export function ReviewItemCard({ groupId, item, isPast, onChooseInvitees }: Revi
       </View>
       <View style={styles.flags}>
         <ItemFlags item={item} isPast={isPast} />
-        <InviteeNotice groupId={groupId} invitees={values.invitees} onPress={onChooseInvitees} />
+        {!isPast && <InviteeNotice groupId={groupId} invitees={values.invitees} onPress={onChooseInvitees} />}
       </View>
     </Card>
   )

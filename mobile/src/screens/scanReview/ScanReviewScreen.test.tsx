@@ -85,7 +85,7 @@ describe('ScanReviewScreen', () => {
     await renderReview({}, {}, { title: 'Hornets vs Foxes' }, {}, {})
     inviteAllFamilies()
 
-    fireEvent.changeText(screen.getByLabelText('Keep only one team’s dates'), 'hornets')
+    fireEvent.changeText(screen.getByLabelText('Filter by team name'), 'hornets')
 
     expect(await saveReview()).toMatchObject([{ items: [{ title: 'Hornets vs Foxes' }] }])
   })
