@@ -22,7 +22,7 @@ export function Badge({ label, tone = 'primary', icon, style }: BadgeProps) {
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }, style]}>
       {icon && <Icon name={icon} size={12} color={foreground} />}
-      <Text variant="badge" color={foreground} maxFontSizeMultiplier={compactMaxFontScale}>
+      <Text variant="badge" color={foreground} maxFontSizeMultiplier={compactMaxFontScale} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -39,4 +39,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
+  label: { flexShrink: 1 },
 })

@@ -12,6 +12,9 @@ import { RemoteImage } from './RemoteImage'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
+/** A longer name is set in the smaller heading size. */
+const MAX_TITLE_LENGTH = 30
+
 interface GroupBannerProps {
   group: GroupIdentity & { description?: string; householdCount?: number }
   /** Makes the banner a button with a pencil icon. */
@@ -32,14 +35,20 @@ export function GroupBanner({ group, onEdit }: GroupBannerProps) {
       style={[styles.banner, !!group.photoUrl && styles.photoBanner]}
     >
       {group.photoUrl ? <BannerPhoto url={group.photoUrl} /> : <BannerRings />}
-      <Text variant="title" role="heading" style={[styles.text, onEdit && styles.editableTitle]}>
-        {group.name}
-      </Text>
-      {subtitle !== '' && (
-        <Text variant="secondary" numberOfLines={2} style={styles.text}>
-          {subtitle}
+      <View style={[styles.caption, !!group.photoUrl && styles.photoCaption]}>
+        <Text
+          variant={group.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          role="heading"
+          style={[styles.text, onEdit && styles.editableTitle]}
+        >
+          {group.name}
         </Text>
-      )}
+        {subtitle !== '' && (
+          <Text variant="secondary" numberOfLines={2} style={styles.text}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
       {onEdit && (
         <Touchable aria-label={t('editGroup')} onPress={onEdit} style={StyleSheet.absoluteFill}>
           <View style={[styles.editIcon, !!group.photoUrl && styles.photoEditIcon]}>
@@ -55,11 +64,7 @@ function BannerPhoto({ url }: { url: string }) {
   return (
     <>
       <RemoteImage url={url} style={StyleSheet.absoluteFill} />
-      <LinearGradient
-        colors={[fixedColors.transparentBlack, fixedColors.blackOverlay]}
-        locations={[0.1, 0.65]}
-        style={StyleSheet.absoluteFill}
-      />
+      <LinearGradient colors={[fixedColors.transparentBlack, fixedColors.blackOverlay]} style={styles.photoFade} />
     </>
   )
 }
@@ -78,11 +83,14 @@ const styles = StyleSheet.create({
   banner: {
     minHeight: 104,
     justifyContent: 'flex-end',
-    padding: spacing.lg,
     borderRadius: radii.card,
     overflow: 'hidden',
   },
-  photoBanner: { minHeight: 148 },
+  photoBanner: { minHeight: 164 },
+  photoFade: { height: 56 },
+  caption: { padding: spacing.lg },
+  // The scrim covers the whole caption, so that white text is legible on any photo and at any text size.
+  photoCaption: { paddingTop: 0, backgroundColor: fixedColors.blackOverlay },
   text: { color: fixedColors.white },
   editableTitle: { marginRight: spacing.xxl },
   editIcon: {

@@ -4,7 +4,7 @@ import { useImageSource } from '@/api/uploads'
 import { animationDurationMs } from '@/constants/layout'
 
 interface RemoteImageProps extends Omit<ImageProps, 'source'> {
-  /** A photo URL from the API. */
+  /** A photo URL from the API, or the URI of a picked photo that awaits its upload. */
   url: string
 }
 

@@ -18,7 +18,7 @@ export const lightColors = {
   pinnedContainer: '#FFF3DA',
   warning: '#9C3D17',
   warningContainer: '#FDE9DF',
-  practice: '#1B659A',
+  practice: '#1F6FA8',
   practiceContainer: '#E0EFFA',
   tournament: '#5B54B8',
   tournamentContainer: '#EAE8FB',

@@ -56,7 +56,7 @@ export function useTabScreenOptions(): BottomTabNavigationOptions {
     tabBarAllowFontScaling: false,
     tabBarInactiveTintColor: colors.secondaryText,
     tabBarLabelPosition: 'below-icon',
-    tabBarLabelStyle: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 15 },
+    tabBarLabelStyle: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 15, marginHorizontal: -4, maxWidth: 96 },
     tabBarBadgeStyle: { fontFamily: fonts.extraBold, fontSize: 11, color: colors.onHighlight },
   }
 }

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image'
 import { useController, type FieldValues } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -44,8 +43,7 @@ export function PhotoField<Values extends FieldValues>({ control, name, shape }:
 
 function PhotoPreview({ photo }: { photo: PhotoValue }) {
   if (photo === null) return <Icon name="camera" size={28} color="primary" />
-  if (typeof photo === 'string') return <RemoteImage url={photo} style={StyleSheet.absoluteFill} />
-  return <Image source={{ uri: photo.uri }} alt="" contentFit="cover" style={StyleSheet.absoluteFill} />
+  return <RemoteImage url={typeof photo === 'string' ? photo : photo.uri} style={StyleSheet.absoluteFill} />
 }
 
 function usePhotoMenu(hasPhoto: boolean, onChange: (photo: PhotoValue) => void): () => void {

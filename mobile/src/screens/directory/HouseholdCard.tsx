@@ -99,7 +99,7 @@ function createMailtoUrl(email: string): string {
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: spacing.md },
-  details: { flex: 1 },
+  details: { flex: 1, justifyContent: 'center' },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, marginBottom: 2 },
   shrinking: { flexShrink: 1, maxWidth: '100%' },
   detailLine: { flexDirection: 'row', gap: 6 },

@@ -11,7 +11,7 @@ import { ScreenFooter } from '@/components/ScreenFooter'
 import { Skeleton, SkeletonScreen } from '@/components/Skeleton'
 import { radii } from '@/constants/layout'
 import { useDeviceServices } from '@/device/DeviceServicesContext'
-import { formatLongDate } from '@/i18n/format'
+import { formatMonthDay } from '@/i18n/format'
 import type { RootScreenProps } from '@/navigation/types'
 
 import { InviteCard } from './InviteCard'
@@ -39,7 +39,7 @@ function HouseholdInvite({ group }: { group: Schemas['Group'] }) {
             <InviteCard title={t('adult.cardTitle')} code={code} url={url} />
             <Notice message={t('adult.explanation')} />
           </ScrollScreen>
-          <ScreenFooter note={t('adult.expiry', { date: formatLongDate(expiresAt) })}>
+          <ScreenFooter note={t('adult.expiry', { date: formatMonthDay(expiresAt) })}>
             <Button
               label={t('groups:invite.shareLink')}
               icon="share"
