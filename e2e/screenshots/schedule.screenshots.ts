@@ -44,7 +44,7 @@ test('calendar links', async ({ backend, openApp }) => {
   await openTab(page, 'Schedule')
   await page.getByRole('button', { name: 'Calendar links' }).click()
   await page.getByRole('button', { name: 'Add to my calendar' }).click()
-  await pressDialogButton(page, 'OK')
+  await pressDialogButton(page, 'Cancel')
   await captureScreen(page, 'schedule-calendar-links')
 })
 
