@@ -83,18 +83,18 @@ func scanTrailingWeekday(position cursor) (time.Weekday, cursor, bool) {
 func scanYearFirstDate(position cursor) (rawDate, cursor, bool) {
 	year, separator, month, day := position.peek(0), position.peek(1), position.peek(2), position.peek(4)
 	monthNumber := int(monthsByName[month.text])
-	if month.isNumberIn(1, 12) {
+	if month.isNumberUpTo(12) {
 		monthNumber = month.value
 	}
 	ok := year.isFullYear() && separator.is("-", "/", ".") && position.peek(3).is(separator.text) &&
-		monthNumber != 0 && day.isNumberIn(1, 31)
+		monthNumber != 0 && day.isNumberUpTo(31)
 	return rawDate{year: year.value, month: monthNumber, day: day.value}, position.advance(5), ok
 }
 
 // scanNumericDate matches 3/6, 3/6/27, 3-6-2027 and 6.3.2027. Only "/" may omit the year.
 func scanNumericDate(position cursor) (rawDate, cursor, bool) {
 	first, separator, second := position.peek(0), position.peek(1), position.peek(2)
-	if !first.isNumberIn(1, 31) || !separator.is("/", "-", ".") || !second.isNumberIn(1, 31) || min(first.value, second.value) > 12 {
+	if !first.isNumberUpTo(31) || !separator.is("/", "-", ".") || !second.isNumberUpTo(31) || min(first.value, second.value) > 12 {
 		return rawDate{}, position, false
 	}
 	date := rawDate{month: first.value, day: second.value, isNumeric: true, isDotted: separator.is(".")}
@@ -169,7 +169,7 @@ func scanYear(position cursor, separator token) (int, cursor) {
 func scanDay(position cursor) (int, cursor, bool) {
 	current := position.peek(0)
 	switch {
-	case current.isNumberIn(1, 31):
+	case current.isNumberUpTo(31):
 		next := position.advance(1)
 		if next.peek(0).is("st", "nd", "rd", "th", "º", "ro") && (next.peek(0).isJoined || next.peek(0).is("th")) {
 			next = next.advance(1)

@@ -51,7 +51,7 @@ func followsTimePreposition(position cursor, mention rawMention) bool {
 	if previous.is(":") {
 		previous = position.peek(-2)
 	}
-	isHour := position.peek(0).isNumberIn(1, 12) || mention.clock.minute != 0
+	isHour := position.peek(0).isNumberUpTo(12) || mention.clock.minute != 0
 	return isHour && (previous.is("at", "@", "las", "time", "around", "ko", "kickoff") || previous.is("from") && mention.endClock != nil)
 }
 

@@ -31,9 +31,9 @@ func (t token) is(texts ...string) bool {
 	return slices.Contains(texts, t.text)
 }
 
-// isNumberIn reports whether t is a number of one or two digits in [minimum, maximum].
-func (t token) isNumberIn(minimum, maximum int) bool {
-	return t.kind == tokenNumber && len(t.text) <= 2 && t.value >= minimum && t.value <= maximum
+// isNumberUpTo reports whether t is a number of one or two digits in [1, maximum].
+func (t token) isNumberUpTo(maximum int) bool {
+	return t.kind == tokenNumber && len(t.text) <= 2 && t.value >= 1 && t.value <= maximum
 }
 
 func (t token) isFullYear() bool {

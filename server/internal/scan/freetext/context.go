@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"regexp"
 	"slices"
+	"strings"
 )
 
 var sharedTimePattern = regexp.MustCompile(`(?i)\b(all|each|every|both) (\pL+ )?(games?|sessions?|class(es)?|meetings?|practices?|events?|shows?|performances?|match(es)?|meets?|dates?)\b`)
@@ -16,7 +17,7 @@ func StatesSharedTime(sentence string) bool {
 // applyContext corrects segments by what the rest of the document says, before they are gathered.
 func applyContext(segments []segment) []segment {
 	resolveStrayWeekdays(segments)
-	ignoreSeasonSpans(segments)
+	ignorePeriodHeadings(segments)
 	segments = mergeDateLists(segments)
 	mergeRepeatedDate(segments)
 	shareTimes(segments)
@@ -45,11 +46,15 @@ func resolveStrayWeekdays(segments []segment) {
 
 var seasonTitlePattern = regexp.MustCompile(`(?i)^(\pL+ )?(season|session|term|temporada)( runs| dates)?$`)
 
-// ignoreSeasonSpans drops "Season: March 6 - May 8" from a document that has other dates.
-func ignoreSeasonSpans(segments []segment) {
+// ignorePeriodHeadings drops "Season: March 6 - May 8" and "Week of March 8" from a document that has other dates.
+func ignorePeriodHeadings(segments []segment) {
 	for index, current := range segments {
 		isSeason := current.givesOnlyBounds() && !current.dates[0].EndDate.IsZero() && seasonTitlePattern.MatchString(current.title)
-		if isSeason && (slices.ContainsFunc(segments[:index], segment.isAnchor) || slices.ContainsFunc(segments[index+1:], segment.isAnchor)) {
+		isWeekHeading := len(current.dates) == 1 && len(current.times) == 0 && strings.EqualFold(current.title, "week")
+		if !isSeason && !isWeekHeading {
+			continue
+		}
+		if slices.ContainsFunc(segments[:index], segment.isAnchor) || slices.ContainsFunc(segments[index+1:], segment.isAnchor) {
 			segments[index].dates, segments[index].isIgnored = nil, true
 		}
 	}
@@ -85,7 +90,7 @@ func mergeRepeatedDate(segments []segment) {
 	}
 	// Lines that each have a title and the date are a list of events on one day.
 	isListEntry := func(s *segment) bool { return s.title != "" && !s.isProse }
-	if !slices.ContainsFunc(anchors, func(s *segment) bool { return !isListEntry(s) }) || countTimedAnchors(segments) > 1 {
+	if !slices.ContainsFunc(anchors, func(s *segment) bool { return !isListEntry(s) }) || countStartTimes(segments) > 1 {
 		return
 	}
 	for _, repeated := range anchors[1:] {
@@ -93,8 +98,8 @@ func mergeRepeatedDate(segments []segment) {
 	}
 }
 
-// countTimedAnchors returns the number of distinct start times that anchors have or are followed by.
-func countTimedAnchors(segments []segment) int {
+// countStartTimes returns the number of distinct start times that anchors have or are followed by.
+func countStartTimes(segments []segment) int {
 	starts := map[int]bool{}
 	for _, current := range splitRecords(segments) {
 		timed := append([]segment{current.anchor}, current.listAfterInBlock()...)

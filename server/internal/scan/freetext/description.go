@@ -26,7 +26,8 @@ var (
 
 	placePattern = regexp.MustCompile(`(?i)\b(park|fields?|gym(nasium)?|courts?|rink|arena|stadium|pool|hall|room|rm|library|` +
 		`cafeteria|auditorium|theat(er|re)|cent(er|re)|church|elementary|(middle|high) school|campus|complex|pavilion|playground|` +
-		`lobby|studio|museum|zoo|farm|house|clubhouse|high$|wing|commons|ballroom|plaza|beach|lanes|diamond|pitch|turf|suite|zoom|parque|cancha|campo|gimnasio|biblioteca|salón)\b|` +
+		`lobby|studio|museum|zoo|farm|house|clubhouse|high$|` +
+		`wing|commons|ballroom|plaza|beach|lanes|diamond|pitch|turf|suite|zoom|parque|cancha|campo|gimnasio|biblioteca|salón)\b|` +
 		`^\d+ .*\b(st|street|ave|avenue|rd|road|ln|lane|dr|drive|blvd|way|ct|pl|place|pkwy)\b`)
 	// activityPattern matches words that make "Field Day" or "Pool party" a title, not a place.
 	activityPattern = regexp.MustCompile(`(?i)\b(day|trip|party|night|open (house|gym)|meeting|practice|fair|visit|tour|clean-?up|vs|closed|show|camp)\b`)
@@ -141,7 +142,8 @@ func splitInlineLocation(fragment string, isSentence bool) (title, location stri
 	hasArticle := match[2] >= 0
 	// Team names are mostly plurals.
 	areLongNames := strings.Contains(title, " ") && strings.Contains(location, " ") && !strings.HasSuffix(location, "s")
-	if hasArticle || areLongNames || placePattern.MatchString(location) || activityPattern.MatchString(title) || isSentence && location != strings.ToLower(location) {
+	isProperName := isSentence && location != strings.ToLower(location)
+	if hasArticle || areLongNames || isProperName || placePattern.MatchString(location) || activityPattern.MatchString(title) {
 		return title, location
 	}
 	return fragment, ""

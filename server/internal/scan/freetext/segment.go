@@ -187,7 +187,8 @@ func parseSegment(text string, blockIndex int, parser *dateparse.Parser) segment
 			gap = text[mentions[index-1].End:current.Start]
 		}
 		// In "RSVP by May 1 at 5pm", the time belongs to the date that is not an event.
-		if current.Kind == dateparse.KindTime && index > 0 && mentions[index-1].Role == dateparse.RoleNonEvent && len(strings.TrimSpace(gap)) <= len(", at") {
+		followsNonEvent := index > 0 && mentions[index-1].Role == dateparse.RoleNonEvent && len(strings.TrimSpace(gap)) <= len(", at")
+		if current.Kind == dateparse.KindTime && followsNonEvent {
 			continue
 		}
 		result.addMention(current, gap)

@@ -47,7 +47,7 @@ var fieldPatterns = []struct {
 	{fieldEnd, compileHeader(`(game|event)?(end|finish|stop)(s|sat|time)?|to|until|(hora(de)?)?fin`)},
 	{fieldDuration, compileHeader(`(duration|length|duracion)(min(ute)?s?|hours?)?`)},
 	{fieldAllDay, compileHeader(`(is)?allday(event)?|todoeldia`)},
-	{fieldTitle, compileHeader(`(event|game)?(title|name)|events?|subject|summary|activity|what|matchup|fixture|games?|match|teams|evento|titulo|actividad|nombre`)},
+	{fieldTitle, compileHeader(`(event|game)?(title|name)|events?|subject|summary|activity|class|what|matchup|fixture|games?|match|teams|evento|titulo|actividad|nombre`)},
 	{fieldType, compileHeader(`(event|game|activity)?type|category|gameevent|tipo`)},
 	{fieldHomeOrAway, compileHeader(`home(or)?away|ha|team1ishome`)},
 	{fieldHomeTeam, compileHeader(`home(team)?(name)?|team(1|a)(name|id)?|(equipo)?local`)},
@@ -59,7 +59,7 @@ var fieldPatterns = []struct {
 	{fieldVenueDetail, compileHeader(`(field|court|rink|gym|pitch|diamond|room|pool)(name|no|number|location)?|campo|cancha`)},
 	{fieldAddress, compileHeader(`(location|venue)?address|direccion`)},
 	{fieldStatus, compileHeader(`(game|event)?status|estado`)},
-	{fieldNotes, compileHeader(`(event)?description|details|notes?|comments?|descripcion|notas`)},
+	{fieldNotes, compileHeader(`(event)?descrip[tc]ion|details|notes?|comments?|notas`)},
 }
 
 func compileHeader(pattern string) *regexp.Regexp {

@@ -16,6 +16,8 @@ type row struct {
 	cells  []string
 	// header is nil for a row above the first header.
 	header *header
+	// title replaces the title cell when it is not empty.
+	title string
 }
 
 // getCell returns the first non-empty cell of the field, or "".
@@ -97,7 +99,7 @@ func (r row) getMatchup() string {
 }
 
 func (r row) getTitle() string {
-	title, matchup := r.getCell(fieldTitle), r.getMatchup()
+	title, matchup := cmp.Or(r.title, r.getCell(fieldTitle)), r.getMatchup()
 	if numberPattern.MatchString(title) {
 		// A column named "Game" may hold game numbers.
 		title = ""

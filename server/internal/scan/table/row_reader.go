@@ -1,7 +1,9 @@
 package table
 
 import (
+	"regexp"
 	"slices"
+	"strings"
 
 	"cubby/server/internal/scan/dateparse"
 	"cubby/server/internal/scan/schedule"
@@ -20,7 +22,12 @@ func (r *rowReader) readRow(current row) ([]schedule.Item, error) {
 		r.readHeading(current)
 		return nil, nil
 	}
-	mentions := r.parser.FindMentions(current.getStartText())
+	// A Month column may name each month once, on its first row.
+	if months := dateparse.FilterMentions(r.parser.FindMentions(current.getCell(fieldMonth)), dateparse.KindMonth); len(months) > 0 {
+		r.parser = r.parser.WithMonth(months[0])
+	}
+	current, titleTime := r.extractTitleTime(current)
+	mentions := r.parser.FindMentions(joinNonEmpty("; ", current.getStartText(), titleTime))
 	times := dateparse.FilterMentions(mentions, dateparse.KindTime)
 	dates, err := r.findDates(current, mentions, len(times) > 0)
 	if err != nil || len(dates) == 0 || !current.isEvent() {
@@ -31,10 +38,45 @@ func (r *rowReader) readRow(current row) ([]schedule.Item, error) {
 	}
 
 	var items []schedule.Item
-	for _, date := range dates {
+	for _, date := range expandWeekdays(dates, mentions) {
 		items = append(items, r.buildItem(current, date, times))
 	}
 	return items, nil
+}
+
+// extractTitleTime returns current without the time in a title such as "Concert at 6pm", and that
+// time. It applies only to a table that has no column for times.
+func (r *rowReader) extractTitleTime(current row) (row, string) {
+	title := current.getCell(fieldTitle)
+	if current.header.has(fieldStart) || !containsDigit(title) {
+		return current, ""
+	}
+	times := dateparse.FilterMentions(r.parser.FindMentions(title), dateparse.KindTime)
+	if len(times) == 0 || times[0].Role != dateparse.RoleEvent && times[0].Role != dateparse.RoleFrom {
+		return current, ""
+	}
+	before := timePrefixPattern.ReplaceAllString(title[:times[0].Start], "")
+	current.title = joinNonEmpty(" ", before, strings.Trim(title[times[0].End:], " ,)-–"))
+	return current, title[times[0].Start:times[0].End]
+}
+
+var timePrefixPattern = regexp.MustCompile(`(?i)[\s,(@–-]*(\b(at|from)\s*)?$`)
+
+// expandWeekdays returns each date of "Mondays, 2/1 - 2/22", and dates itself for any other row.
+func expandWeekdays(dates, mentions []dateparse.Mention) []dateparse.Mention {
+	rules := dateparse.FilterMentions(mentions, dateparse.KindRepeat)
+	if len(rules) == 0 || len(dates) != 1 || dates[0].EndDate.IsZero() || len(dateparse.FilterMentions(mentions, dateparse.KindTime)) == 0 {
+		return dates
+	}
+	span := dates[0]
+	if limit := span.Date.AddDays(schedule.OpenEndedRepeatDays); span.EndDate.After(limit) {
+		span.EndDate = limit
+	}
+	var expanded []dateparse.Mention
+	for _, date := range rules[0].Repeat.ListDates(span.Date, span.EndDate) {
+		expanded = append(expanded, dateparse.Mention{Kind: dateparse.KindDate, Date: date, IsDateOrderGuessed: span.IsDateOrderGuessed})
+	}
+	return expanded
 }
 
 func (r *rowReader) readHeading(current row) {

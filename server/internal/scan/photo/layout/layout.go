@@ -56,7 +56,7 @@ func Analyze(words []ocr.Word, options schedule.Options) Document {
 
 	headline := findHeadline(phrases)
 	a.sharedTime = findSharedTime(phrases)
-	phrases = a.extractMonthGrids(removeTimestamps(phrases))
+	phrases = a.extractMonthGrids(a.removeTimestamps(phrases))
 	a.readRegion(a.mergeStackedTimes(a.mergeDateBadges(phrases)), 0)
 	return Document{Tables: a.tables, Text: strings.TrimSpace(strings.Join(a.lines, "\n")), Headline: headline}
 }

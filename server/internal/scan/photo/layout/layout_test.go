@@ -101,6 +101,15 @@ March 5`,
 		"2027-03-05 | Picture Day")
 }
 
+func TestAnalyzeIgnoresTimeAtWhichEmailWasSent(t *testing.T) {
+	t.Parallel()
+	requireItems(t, `
+office@school.example        Fri, Jan 8, 2:47 PM
+
+Conference, February 3 at 4:20 PM`,
+		"2027-02-03 16:20 | Conference")
+}
+
 func TestAnalyzeFindsHeadline(t *testing.T) {
 	t.Parallel()
 	headline := ocr.Word{Text: "Bingo", Box: image.Rect(0, -100, 300, -40), TextHeight: 60, Confidence: 95}

@@ -10,7 +10,7 @@ import (
 // Fragments of the patterns below.
 const (
 	// digitLike is a digit or a letter that OCR confuses with one.
-	digitLike = `[\dlIi|!tTfn\]\[OoQSs§gqZzB]`
+	digitLike = `[\dlLIi|!tTfn\]\[OoQSs§gqZzB]`
 	monthName = `(?i:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)`
 	meridiem  = `(?i:[ap]\.?m\b)`
 	ordinal   = `(?:st|nd|rd|th|ST|ND|RD|TH)`
@@ -35,7 +35,7 @@ var wordLikePattern = regexp.MustCompile(`(?i)^(it|is|in|if|to|on|of|no|so|go|st
 var meridiemWordPattern = regexp.MustCompile(`\b(I am|Sam|SAM|[Ss]iam)\b`)
 
 var digitReplacer = strings.NewReplacer(
-	"l", "1", "I", "1", "i", "1", "|", "1", "!", "1", "t", "1", "T", "1", "f", "1", "]", "1", "[", "1", "n", "11",
+	"l", "1", "L", "1", "I", "1", "i", "1", "|", "1", "!", "1", "t", "1", "T", "1", "f", "1", "]", "1", "[", "1", "n", "11",
 	"O", "0", "o", "0", "Q", "0", "S", "5", "s", "5", "§", "5", "g", "9", "q", "9", "Z", "2", "z", "2", "B", "8")
 
 // rewrites correct the punctuation that OCR adds, drops or confuses.

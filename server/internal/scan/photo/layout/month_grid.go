@@ -166,6 +166,7 @@ func appendAllDayEvent(events [][]string, date localtime.Date, title string) [][
 	return append(events, []string{formatDate(date), "", title, ""})
 }
 
+// removeDayNumber returns the text of cell without its number and without artwork.
 func (a *analyzer) removeDayNumber(cell []phrase, grid monthGrid) []phrase {
 	var remaining []phrase
 	for _, current := range cell {
@@ -173,8 +174,13 @@ func (a *analyzer) removeDayNumber(cell []phrase, grid monthGrid) []phrase {
 		for _, number := range grid.numbers {
 			words = slices.DeleteFunc(words, func(word ocr.Word) bool { return word.Box == number.box })
 		}
-		if len(words) > 0 && (len(words) > 1 || !dayNumberPattern.MatchString(words[0].Text)) && (current.hasTime() || current.isLegible() || len(words) > 1 || len(words[0].Text) <= 2) {
-			remaining = append(remaining, a.newPhrase(words))
+		if len(words) == 0 {
+			continue
+		}
+		text := a.newPhrase(words)
+		isArtwork := len(words) == 1 && text.hasWords() && !text.hasTime() && !text.isLegible()
+		if !text.isDayNumber() && !isArtwork {
+			remaining = append(remaining, text)
 		}
 	}
 	return remaining

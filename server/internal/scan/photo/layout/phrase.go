@@ -39,16 +39,17 @@ func removeMentions(text string, mentions []dateparse.Mention) string {
 	for _, mention := range slices.Backward(mentions) {
 		text = text[:mention.Start] + " " + text[mention.End:]
 	}
-	return strings.Trim(strings.Join(strings.Fields(text), " "), " -–—,.:@|")
+	return strings.Trim(strings.Join(strings.Fields(text), " "), " -–—,.:@|()")
 }
 
 func (p phrase) hasMention(kind dateparse.Kind) bool {
 	return slices.ContainsFunc(p.mentions, func(mention dateparse.Mention) bool { return mention.Kind == kind && !mention.IsRelative })
 }
 
-func (p phrase) hasDate() bool  { return p.hasMention(dateparse.KindDate) }
-func (p phrase) hasTime() bool  { return p.hasMention(dateparse.KindTime) }
-func (p phrase) hasWords() bool { return letterRunPattern.MatchString(p.remainder) }
+func (p phrase) hasDate() bool       { return p.hasMention(dateparse.KindDate) }
+func (p phrase) hasTime() bool       { return p.hasMention(dateparse.KindTime) }
+func (p phrase) hasRepeatRule() bool { return p.hasMention(dateparse.KindRepeat) }
+func (p phrase) hasWords() bool      { return letterRunPattern.MatchString(p.remainder) }
 
 func (p phrase) isDate() bool  { return p.hasDate() && !p.hasWords() }
 func (p phrase) isTime() bool  { return p.hasTime() && !p.hasDate() && !p.hasWords() }
@@ -148,5 +149,3 @@ func computeTextHeight(phrases []phrase) int {
 	}
 	return computeMedian(heights)
 }
-
-func (p phrase) hasRepeatRule() bool { return p.hasMention(dateparse.KindRepeat) }

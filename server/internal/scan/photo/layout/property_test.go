@@ -30,7 +30,7 @@ func selectOne(random *rand.Rand, values ...string) string {
 	return values[random.IntN(len(values))]
 }
 
-// generateTable returns a table with random columns order and spellings, and its expected items.
+// generateTable returns a table with a random column order and spellings, and its expected items.
 func generateTable(random *rand.Rand) (page string, expected []string) {
 	order := random.Perm(4)
 	formatRow := func(cells ...string) string {

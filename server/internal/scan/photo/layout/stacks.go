@@ -61,7 +61,8 @@ func (a *analyzer) mergeDateBadges(phrases []phrase) []phrase {
 
 func isAboveMonth(candidate phrase, phrases []phrase) bool {
 	return slices.ContainsFunc(phrases, func(other phrase) bool {
-		return other.isMonth() && other.box.Min.Y > candidate.box.Min.Y && isCentered(candidate, other) && measureGapY(candidate.box, other.box) < candidate.textHeight
+		isJustBelow := other.box.Min.Y > candidate.box.Min.Y && measureGapY(candidate.box, other.box) < candidate.textHeight
+		return other.isMonth() && isJustBelow && isCentered(candidate, other)
 	})
 }
 

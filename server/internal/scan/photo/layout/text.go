@@ -61,14 +61,17 @@ func (a *analyzer) readDateList(rows []row) int {
 	if len(firstLabels) == 0 || measureGapY(computeBounds(rows[0]), firstLabels[0].box) > 3*firstLabels[0].textHeight {
 		return 0
 	}
-	isHeading := len(rows) > 1 && !slices.ContainsFunc(rows[0], isLabel) && 10*computeTextHeight(rows[0]) > 14*computeTextHeight(rows[1]) && !isBadge(firstLabels[0])
-	if isHeading {
+	startsWithHeading := len(rows) > 1 && !slices.ContainsFunc(rows[0], isLabel) && 10*computeTextHeight(rows[0]) > 14*computeTextHeight(rows[1])
+	if startsWithHeading && !isBadge(firstLabels[0]) {
 		return 0
 	}
 	isInColumn := func(p phrase) bool { return measureGapX(p.box, firstLabels[0].box) < 0 }
 	interrupts := func(p phrase) bool { return isInColumn(p) && !isLabel(p) || !isInColumn(p) && p.hasDate() }
 	rowCount := 0
-	for labelIndex := 0; rowCount < len(rows) && rowCount <= labelIndex+maxRowsAfterLabel && !slices.ContainsFunc(rows[rowCount], interrupts); rowCount++ {
+	for labelIndex := 0; rowCount < len(rows); rowCount++ {
+		if rowCount > labelIndex+maxRowsAfterLabel || slices.ContainsFunc(rows[rowCount], interrupts) {
+			break
+		}
 		if slices.ContainsFunc(rows[rowCount], isInColumn) {
 			labelIndex = rowCount
 		}
@@ -159,7 +162,7 @@ func continuesParagraph(paragraph []phrase, next phrase) bool {
 		return false
 	}
 	if openEndPattern.MatchString(last.text) {
-		return !(last.startsWithDate() && next.startsWithDate()) && len(last.words) > 2
+		return (!last.startsWithDate() || !next.startsWithDate()) && len(last.words) > 2
 	}
 	// A line wraps only where the next word does not fit.
 	width := computeBounds(append(slices.Clone(paragraph), next)).Dx()

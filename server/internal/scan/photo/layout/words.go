@@ -22,7 +22,8 @@ func removeNoise(words []ocr.Word) []ocr.Word {
 	const minShortWordConfidence = 35
 	return slices.DeleteFunc(slices.Clone(words), func(word ocr.Word) bool {
 		isShort := !digitPattern.MatchString(word.Text) && !letterRunPattern.MatchString(word.Text)
-		isDoubtful := isShort && word.Confidence < minShortWordConfidence && !meridiemPattern.MatchString(word.Text) && !connectorPattern.MatchString(word.Text)
+		mayBePartOfTime := meridiemPattern.MatchString(word.Text) || connectorPattern.MatchString(word.Text)
+		isDoubtful := isShort && word.Confidence < minShortWordConfidence && !mayBePartOfTime
 		return word.Box.Empty() || word.TextHeight <= 0 || word.Text == "" || isDoubtful || symbolNoisePattern.MatchString(word.Text)
 	})
 }
@@ -57,9 +58,10 @@ func isStrayMark(group []ocr.Word) bool {
 		return true
 	}
 	return !slices.ContainsFunc(group, func(word ocr.Word) bool {
-		isLong := letterRunPattern.MatchString(word.Text)
-		return digitPattern.MatchString(word.Text) || meridiemPattern.MatchString(word.Text) || isLong && (word.Confidence >= minConfidence || len(word.Text) > 5) ||
-			word.Confidence >= minShortConfidence && shortWordPattern.MatchString(word.Text)
+		isNumeric := digitPattern.MatchString(word.Text) || meridiemPattern.MatchString(word.Text)
+		isLongWord := letterRunPattern.MatchString(word.Text) && (word.Confidence >= minConfidence || len(word.Text) > 5)
+		isShortWord := word.Confidence >= minShortConfidence && shortWordPattern.MatchString(word.Text)
+		return isNumeric || isLongWord || isShortWord
 	})
 }
 

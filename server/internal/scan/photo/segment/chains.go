@@ -18,6 +18,8 @@ const (
 	maxGlyphGap = 1.25
 	// maxHeightRatio admits a lowercase letter beside one with an ascender and a descender.
 	maxHeightRatio = 2.3
+	// similarHeightRatio is the ratio of a capital to a lowercase letter.
+	similarHeightRatio = 1.6
 )
 
 // chain is a left-to-right sequence of glyphs on one line.
@@ -112,7 +114,12 @@ func (c *chain) measureFit(glyph component) float64 {
 		taller := float64(max(previous.box.Dy(), glyph.box.Dy()))
 		overlap := float64(min(previous.box.Max.Y, glyph.box.Max.Y) - max(previous.box.Min.Y, glyph.box.Min.Y))
 		gap := float64(glyph.box.Min.X - c.box.Max.X)
-		if taller <= maxHeightRatio*shorter && overlap >= 0.55*shorter && gap <= maxGlyphGap*taller {
+		maxGap := maxGlyphGap * taller
+		if taller > similarHeightRatio*shorter {
+			// An icon beside two lines of text must not join them.
+			maxGap = shorter
+		}
+		if taller <= maxHeightRatio*shorter && overlap >= 0.55*shorter && gap <= maxGap {
 			bestFit = max(bestFit, overlap/taller)
 		}
 	}
@@ -145,8 +152,9 @@ func (c *chain) isPartOf(other *chain) bool {
 	if 10*overlap.Dx()*overlap.Dy() < 8*c.box.Dx()*c.box.Dy() || c.box.Dx()*c.box.Dy() >= other.box.Dx()*other.box.Dy() {
 		return false
 	}
-	if c.layer != other.layer && 5*c.box.Dy() > other.box.Dy() && 4*c.measureTextHeight() < 3*other.measureTextHeight() && !slices.ContainsFunc(c.glyphs, isStroked) {
-		return true
-	}
-	return len(c.glyphs) < len(other.glyphs) && (len(other.glyphs) > 2 && 5*c.box.Dy() > other.box.Dy() || c.layer == other.layer && len(c.glyphs) == 1 && c.box.Dy() < 2*minGlyphHeight)
+	isComparable, hasFewerGlyphs := 5*c.box.Dy() > other.box.Dy(), len(c.glyphs) < len(other.glyphs)
+	isCounter := c.layer != other.layer && 4*c.measureTextHeight() < 3*other.measureTextHeight() && !slices.ContainsFunc(c.glyphs, isStroked)
+	isInsideWord := hasFewerGlyphs && len(other.glyphs) > 2
+	isDot := hasFewerGlyphs && c.layer == other.layer && len(c.glyphs) == 1 && c.box.Dy() < 2*minGlyphHeight
+	return isComparable && (isCounter || isInsideWord) || isDot
 }

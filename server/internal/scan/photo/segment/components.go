@@ -25,6 +25,7 @@ type layer struct {
 // newLayer thresholds page, removes its grid lines and labels the 8-connected components.
 func newLayer(page *image.Gray) *layer {
 	mask := thresholdInk(page)
+	markFaintVerticalLines(page, mask)
 	markRules(mask)
 	result := &layer{page: page, labels: make([]int32, len(mask.Pix))}
 	for index, value := range mask.Pix {

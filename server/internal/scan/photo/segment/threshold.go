@@ -56,6 +56,37 @@ func thresholdInk(page *image.Gray) *image.Gray {
 	return mask
 }
 
+// markFaintVerticalLines adds to mask the long vertical lines that are too faint for the threshold
+// beside text. Their fragments would otherwise be read as the digit 1.
+func markFaintVerticalLines(page, mask *image.Gray) {
+	const reach, minStep, maxGap = 3, 5, 6
+	width, height := page.Rect.Dx(), page.Rect.Dy()
+	// Each column has a current run of pixels that are darker than their neighbors on both sides.
+	starts, lasts, counts := make([]int, width), make([]int, width), make([]int, width)
+	for y := range height + maxGap + 1 {
+		for x := reach; x < width-reach; x++ {
+			index := y*width + x
+			if y < height && int(page.Pix[index])+minStep <= int(min(page.Pix[index-reach], page.Pix[index+reach])) {
+				if counts[x] == 0 {
+					starts[x] = y
+				}
+				lasts[x], counts[x] = y, counts[x]+1
+			} else if counts[x] > 0 && y-lasts[x] > maxGap {
+				if length := lasts[x] - starts[x]; length >= minRuleLength && 10*counts[x] >= 8*length {
+					fillColumn(mask, x, starts[x], lasts[x])
+				}
+				counts[x] = 0
+			}
+		}
+	}
+}
+
+func fillColumn(mask *image.Gray, x, firstY, lastY int) {
+	for y := firstY; y <= lastY; y++ {
+		mask.Pix[mask.PixOffset(x, y)] = maskInk
+	}
+}
+
 // markRules relabels the long thin lines in mask, so that a letter that touches one is separate.
 func markRules(mask *image.Gray) {
 	width, height := mask.Rect.Dx(), mask.Rect.Dy()

@@ -109,7 +109,8 @@ func (s columnSplit) separatesLabels() bool {
 // columnProfile summarizes what one side of a gutter holds.
 type columnProfile struct {
 	dateCount int
-	hasWords  bool
+	// hasDetails is true when words or times accompany the dates.
+	hasDetails bool
 	// leadingDateRatio is the fraction of the dates that begin their row.
 	leadingDateRatio float64
 	// timeRatio is the number of times for each date, at most 1.
@@ -121,7 +122,8 @@ func profileColumn(phrases []phrase) columnProfile {
 	isDated := func(p phrase) bool {
 		return p.hasDate() || p.hasRepeatRule() || isUnderMonth && leadingDayPattern.MatchString(p.text)
 	}
-	profile := columnProfile{dateCount: countPhrases(phrases, isDated), hasWords: slices.ContainsFunc(phrases, phrase.hasWords)}
+	isDetail := func(p phrase) bool { return p.hasWords() || p.isTime() }
+	profile := columnProfile{dateCount: countPhrases(phrases, isDated), hasDetails: slices.ContainsFunc(phrases, isDetail)}
 	if !profile.isSelfContained() {
 		return profile
 	}
@@ -132,17 +134,19 @@ func profileColumn(phrases []phrase) columnProfile {
 		}
 	}
 	// A heading above a bare column of dates does not describe them.
-	profile.hasWords = 2*countPhrases(phrases, phrase.hasWords) > profile.dateCount
+	profile.hasDetails = 2*countPhrases(phrases, isDetail) > profile.dateCount
 	profile.timeRatio = min(1, float64(countPhrases(phrases, phrase.hasTime))/float64(profile.dateCount))
 	return profile
 }
 
-func (p columnProfile) isSelfContained() bool { return p.dateCount > 0 && p.hasWords }
+func (p columnProfile) isSelfContained() bool { return p.dateCount > 0 && p.hasDetails }
 
 // isUnrelated reports whether side is a sidebar or an article, and not more cells of other's rows.
 func isUnrelated(side, other []phrase) bool {
 	const minPhraseCount = 3
-	if len(side) < minPhraseCount || slices.ContainsFunc(side, phrase.hasDate) || 4*countPhrases(side, phrase.hasTime) >= countPhrases(other, phrase.hasDate) && slices.ContainsFunc(side, phrase.hasTime) {
+	timeCount := countPhrases(side, phrase.hasTime)
+	isTimeColumn := timeCount > 0 && 4*timeCount >= countPhrases(other, phrase.hasDate)
+	if len(side) < minPhraseCount || isTimeColumn || slices.ContainsFunc(side, phrase.hasDate) {
 		return false
 	}
 	alignedCount := countPhrases(side, func(candidate phrase) bool {

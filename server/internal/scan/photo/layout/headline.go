@@ -26,20 +26,3 @@ func findHeadline(phrases []phrase) string {
 	})
 	return joinPhrases(slices.Concat(groupRows(lines)...), " ")
 }
-
-var statusBarClockPattern = regexp.MustCompile(`^\d\d?:\d\d( [^aApP]{1,2})?$`)
-
-// removeTimestamps drops a screenshot's clock, and the small times beside the messages of a chat.
-func removeTimestamps(phrases []phrase) []phrase {
-	const minSentenceWordCount = 4
-	sentences := filterPhrases(phrases, func(p phrase) bool { return len(p.words) >= minSentenceWordCount && p.hasWords() })
-	// In a chat, the events' own times are inside the sentences.
-	isChat := slices.ContainsFunc(sentences, phrase.hasTime) && 4*len(sentences) >= len(phrases)
-	bounds, bodyHeight := computeBounds(phrases), computeTextHeight(sentences)
-	isAtTop := func(p phrase) bool { return p.box.Min.Y-bounds.Min.Y < p.textHeight }
-	hasStatusBar := countPhrases(filterPhrases(phrases, isAtTop), phrase.hasTime) == 1
-	return slices.DeleteFunc(phrases, func(p phrase) bool {
-		isClock := hasStatusBar && isAtTop(p) && statusBarClockPattern.MatchString(p.text)
-		return isClock || isChat && p.hasTime() && !p.hasWords() && 100*p.textHeight < 82*bodyHeight
-	})
-}
