@@ -95,7 +95,7 @@ func (c *Client) NewRequest(t testing.TB, method, path string, body io.Reader) *
 // Do sends request and reads its response.
 func (c *Client) Do(t testing.TB, request *http.Request) *Response {
 	t.Helper()
-	httpResponse, err := c.Server.httpServer.Client().Do(request)
+	httpResponse, err := c.Server.httpClient.Do(request)
 	require.NoError(t, err)
 	defer httpResponse.Body.Close()
 	body, err := io.ReadAll(httpResponse.Body)

@@ -5,6 +5,7 @@ package apitest
 import (
 	"context"
 	"log/slog"
+	"net/http"
 	"net/http/httptest"
 	"strings"
 	"sync"
@@ -48,7 +49,7 @@ type Server struct {
 
 	databaseURL string
 	statements  *statementCounter
-	httpServer  *httptest.Server
+	httpClient  *http.Client
 	// startHub starts the realtime listener on its first call, so that a test with no socket saves the connection.
 	startHub func()
 }
@@ -77,6 +78,19 @@ func (s *Server) StartInstance(t testing.TB, options ...Option) *Server {
 	return &instance
 }
 
+// AttachServer returns a Server for a separate process that listens at url. It has no App, Bucket, Clock or fakes.
+func AttachServer(t testing.TB, url, databaseURL string) *Server {
+	t.Helper()
+	server := &Server{
+		URL:        url,
+		Store:      openStore(t, databaseURL, nil),
+		httpClient: http.DefaultClient,
+		startHub:   func() {},
+	}
+	server.Client = server.NewClient("")
+	return server
+}
+
 func (s *Server) start(t testing.TB, options []Option) {
 	t.Helper()
 	s.statements = &statementCounter{}
@@ -102,9 +116,9 @@ func (s *Server) start(t testing.TB, options []Option) {
 	s.App, err = app.New(config, dependencies)
 	require.NoError(t, err)
 
-	s.httpServer = httptest.NewServer(s.App.Handler)
-	t.Cleanup(s.httpServer.Close)
-	s.URL, s.Client = s.httpServer.URL, s.NewClient("")
+	httpServer := httptest.NewServer(s.App.Handler)
+	t.Cleanup(httpServer.Close)
+	s.URL, s.httpClient, s.Client = httpServer.URL, httpServer.Client(), s.NewClient("")
 
 	var hubRun sync.WaitGroup
 	hubCtx, stopHub := context.WithCancel(context.Background())
