@@ -66,6 +66,16 @@ func (p *Postgres) Restart(ctx context.Context, shutdownMode string) error {
 	return err
 }
 
+// ReadProcessID returns the process id of the postmaster.
+func (p *Postgres) ReadProcessID() (int, error) {
+	content, err := os.ReadFile(filepath.Join(p.directory, "postmaster.pid"))
+	if err != nil {
+		return 0, fmt.Errorf("read postmaster.pid: %w", err)
+	}
+	firstLine, _, _ := strings.Cut(string(content), "\n")
+	return strconv.Atoi(firstLine)
+}
+
 // Close stops the cluster and deletes it.
 func (p *Postgres) Close() error {
 	_, err := p.RunProgram(context.Background(), "pg_ctl", "stop", "--pgdata="+p.directory, "--mode=immediate")
