@@ -225,6 +225,5 @@ test('a history of 5,000 loaded messages mounts only the rows near the viewport'
   }).toPass({ intervals: [200] })
 
   const rowCount = await page.getByTestId('message-row').count()
-  console.log('ROWS', rowCount)
   expect(rowCount).toBeLessThan(MAX_MOUNTED_ROW_COUNT)
 })

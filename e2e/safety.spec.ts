@@ -17,8 +17,8 @@ test('an admin removes a message that a member reported', async ({ backend, open
   await openTab(adminPage, 'Directory')
   await adminPage.getByRole('button', { name: '1 report needs your review' }).click()
   await expect(getVisibleText(adminPage, 'Cheap watches')).toBeVisible()
-  await adminPage.getByRole('button', { name: 'Remove' }).click()
-  await pressDialogButton(adminPage, 'Remove')
+  await adminPage.getByRole('button', { name: 'Remove content' }).click()
+  await pressDialogButton(adminPage, 'Remove content')
 
   await expect(getVisibleText(adminPage, 'Nothing to review')).toBeVisible()
   await expect(getVisibleText(memberPage, 'No messages yet')).toBeVisible()

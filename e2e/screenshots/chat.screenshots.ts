@@ -63,7 +63,7 @@ test('chat conversation', async ({ backend, openApp }) => {
 
   await openMessageMenu(page, 'Of course 👍')
   await captureText(page, 'Copy message', 'chat-message-menu')
-  await pressDialogButton(page, 'Cancel')
+  await pressDialogButton(page, 'Close')
 
   await setAirplaneMode(page, true)
   await sendText(page, 'I’ll bring the extra shin guards.')

@@ -49,6 +49,7 @@ function ThreadList({ group }: { group: Schemas['Group'] }) {
                   {topicThreads.length > 0 && <SectionLabel style={styles.label}>{t('topics')}</SectionLabel>}
                 </>
               }
+              ListHeaderComponentStyle={topicThreads.length === 0 && styles.headerAboveEmptyState}
               ListEmptyComponent={
                 <EmptyState illustration="chat" title={t('noTopics')} message={t('noTopicsMessage')}>
                   <Button label={t('newTopic')} icon="plus" onPress={openCreateThread} />
@@ -68,5 +69,6 @@ function ThreadList({ group }: { group: Schemas['Group'] }) {
 
 const styles = StyleSheet.create({
   list: { padding: screenMargin, paddingBottom: floatingButtonClearance },
+  headerAboveEmptyState: { marginBottom: spacing.xxl },
   label: { marginTop: 20, marginBottom: spacing.md },
 })

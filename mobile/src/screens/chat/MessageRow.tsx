@@ -139,7 +139,7 @@ const useStyles = createStyles((colors) => ({
   pendingBubble: { borderStyle: 'dashed', backgroundColor: colors.primaryContainer },
   byline: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   name: { flexShrink: 1 },
-  time: { fontSize: 12 },
+  time: { flexShrink: 0, fontSize: 12 },
   status: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-end', gap: spacing.xs, marginTop: 3 },
   daySeparator: { marginTop: spacing.sm, marginBottom: spacing.md, fontSize: 13 },
 }))

@@ -70,6 +70,7 @@ function ReportButtons({ groupId, report }: ReportCardProps) {
       <Button
         label={confirmation.confirmLabel}
         variant={isDestructive ? 'destructive' : 'outline'}
+        size="compact"
         isLoading={resolveReport.isPending && resolveReport.variables === resolution}
         onPress={() => runConfirmedAction(confirmation, sendResolution)}
         style={styles.button}

@@ -28,7 +28,7 @@ async function renderReport(targetType: Schemas['ReportTargetType']) {
 
 it.each([
   ['Dismiss', 'dismissed', 'Report dismissed'],
-  ['Remove', 'contentRemoved', 'Removed for everyone'],
+  ['Remove content', 'contentRemoved', 'Removed for everyone'],
 ])('resolves a report with %s', async (name, resolution, expectedText) => {
   await renderReport('message')
 
@@ -41,5 +41,5 @@ it.each([
 it('does not offer to remove content for a reported member', async () => {
   await renderReport('member')
 
-  expect(screen.queryByRole('button', { name: 'Remove' })).toBeNull()
+  expect(screen.queryByRole('button', { name: 'Remove content' })).toBeNull()
 })
