@@ -19,7 +19,7 @@ export function renderSafetyRoutes(t: RoutesTranslate) {
       <Stack.Screen
         name="CreateReport"
         component={CreateReportScreen}
-        options={({ route }) => ({ ...formScreenOptions, title: t(`safety:report.action.${route.params.targetType}`) })}
+        options={{ ...formScreenOptions, title: t('safety:report.title') }}
       />
       <Stack.Screen name="Reports" component={ReportsScreen} options={{ title: t('safety:reports.title') }} />
       <Stack.Screen
