@@ -1,6 +1,8 @@
+import { readFile } from 'node:fs/promises'
+
 import type { Page } from '@playwright/test'
 
-import { unwrapResponse } from '../support/backend'
+import type { Backend, Schemas, TestUser } from '../support/backend'
 import { createShareLink } from '../support/shareLinks'
 import { test } from '../support/test'
 import { webPages } from '../support/webPages'
@@ -23,15 +25,24 @@ async function capturePage(page: Page, name: string, url: string): Promise<void>
   }
 }
 
+async function uploadPhoto(backend: Backend, user: TestUser): Promise<Schemas['Upload']> {
+  const body = new FormData()
+  body.append('file', new Blob([await readFile('mobile/assets/icon.png')]), 'photo.png')
+  const headers = { Authorization: `Bearer ${user.token}` }
+  const response = await fetch(`${backend.url}/uploads`, { method: 'POST', headers, body })
+  if (!response.ok) throw new Error(`uploading a photo returned status ${response.status}`)
+  return (await response.json()) as Schemas['Upload']
+}
+
 test('web pages', async ({ backend, page }) => {
   for (const { name, createUrl } of webPages) await capturePage(page, name, await createUrl(backend))
 })
 
 test('invite page with a photo', async ({ backend, page }) => {
-  const organizer = await backend.logIn('dana@example.com', 'cubby-dev-password')
-  const { items } = await unwrapResponse(organizer.api.GET('/groups'))
-  const group = items.find(({ inviteCode }) => inviteCode)
-  await capturePage(page, 'invite-photo', `${backend.url}/join/${group?.inviteCode}`)
+  const admin = await backend.createUser()
+  const photo = await uploadPhoto(backend, admin)
+  const group = await backend.createGroup(admin, { photoUploadId: photo.id })
+  await capturePage(page, 'invite-photo', `${backend.url}/join/${group.inviteCode}`)
 })
 
 test('schedule page of a season', async ({ backend, page }) => {

@@ -46,6 +46,7 @@ func TestListLinksReturnsOnlyOwnLinks(t *testing.T) {
 func TestRevokedLinkEndsAtOnce(t *testing.T) {
 	t.Parallel()
 	runForEachKind(t, func(t *testing.T, kind api.ShareLinkKind) {
+		t.Helper()
 		user := apitest.NewServer(t).CreateUser(t)
 		path := user.CreateShareLink(t, kind)
 		etag := user.Server.Get(t, path).Header.Get("ETag")
@@ -100,6 +101,7 @@ func TestAccountDeletionEndsLink(t *testing.T) {
 func TestLeavingGroupRemovesItsEvents(t *testing.T) {
 	t.Parallel()
 	runForEachKind(t, func(t *testing.T, kind api.ShareLinkKind) {
+		t.Helper()
 		group := apitest.NewGroup(t)
 		event := group.CreateEvent(t, apitest.NewEventInput())
 		member := group.CreateMember(t)
@@ -115,6 +117,7 @@ func TestLeavingGroupRemovesItsEvents(t *testing.T) {
 func TestLinkOmitsEventsOfPendingMembership(t *testing.T) {
 	t.Parallel()
 	runForEachKind(t, func(t *testing.T, kind api.ShareLinkKind) {
+		t.Helper()
 		input := api.GroupInput{Name: "Room 12", Privacy: new(api.GroupPrivacyAdminApproval)}
 		group := apitest.NewServer(t).CreateUser(t).CreateGroup(t, input)
 		event := group.CreateEvent(t, apitest.NewEventInput())
@@ -128,6 +131,7 @@ func TestLinkOmitsEventsOfPendingMembership(t *testing.T) {
 func TestLinkOmitsEventThatInvitesOnlyOtherHouseholds(t *testing.T) {
 	t.Parallel()
 	runForEachKind(t, func(t *testing.T, kind api.ShareLinkKind) {
+		t.Helper()
 		group := apitest.NewGroup(t)
 		input := apitest.NewEventInput()
 		input.InvitedHouseholdIds = apitest.ListHouseholdIDs(group.CreateMember(t))
@@ -142,6 +146,7 @@ func TestLinkOmitsEventThatInvitesOnlyOtherHouseholds(t *testing.T) {
 func TestLinkOmitsDeletedEvent(t *testing.T) {
 	t.Parallel()
 	runForEachKind(t, func(t *testing.T, kind api.ShareLinkKind) {
+		t.Helper()
 		group := apitest.NewGroup(t)
 		event := group.CreateEvent(t, apitest.NewEventInput())
 		group.Admin.DeleteEvent(t, event)

@@ -8,6 +8,7 @@ import (
 	"net/http"
 	"net/url"
 
+	"github.com/nyaruka/phonenumbers"
 	"golang.org/x/text/language"
 
 	"cubby/server/internal/i18n"
@@ -60,9 +61,21 @@ func parsePageTemplates() map[pageKey]*template.Template {
 
 func parsePageTemplate(path, languageCode string) *template.Template {
 	translator := i18n.GetTranslator(languageCode)
-	functions := template.FuncMap{"t": func(messageID string) string { return translator.Translate(messageID, nil) }}
+	functions := template.FuncMap{
+		"t":           func(messageID string) string { return translator.Translate(messageID, nil) },
+		"formatPhone": formatPhone,
+	}
 	return template.Must(template.New("layout.html").Funcs(functions).
 		ParseFS(templateFiles, "templates/layout.html", "templates/partials.html", path))
+}
+
+// formatPhone groups the digits of phone. It returns a number without a country code as the operator wrote it.
+func formatPhone(phone string) string {
+	number, err := phonenumbers.Parse(phone, phonenumbers.UNKNOWN_REGION)
+	if err != nil {
+		return phone
+	}
+	return phonenumbers.Format(number, phonenumbers.INTERNATIONAL)
 }
 
 // getTranslator returns the translator that matches the Accept-Language header of r best.

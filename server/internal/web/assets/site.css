@@ -66,7 +66,7 @@
 body {
   display: flex;
   flex-direction: column;
-  gap: 8px;
+  gap: 12px;
   min-height: 100dvh;
   padding: 12px 16px;
   background: var(--background);
@@ -95,13 +95,14 @@ ul, ol { display: grid; gap: 8px; padding-left: 24px; }
 main { display: grid; gap: 16px; width: 100%; max-width: 44rem; margin: 0 auto auto; }
 main.narrow { max-width: 28rem; }
 .page-title { display: grid; gap: 4px; padding: 8px 4px 0; }
+.page-title .secondary { font-size: 0.9375rem; text-wrap: balance; }
 .site-header, .site-footer { display: flex; flex-wrap: wrap; justify-content: center; gap: 0 16px; }
 .site-header a, .site-footer a { display: flex; align-items: center; gap: 10px; min-height: 44px; text-decoration: none; }
 .site-footer { padding-top: 16px; }
 .site-footer a { justify-content: center; min-width: 44px; color: var(--secondary-text); font-size: 0.875rem; }
 .site-footer a:hover { text-decoration: underline; }
 .brand { color: var(--heading-text); font-size: 1.5rem; font-weight: 900; }
-.hero { display: grid; gap: 16px; padding: 32px 0 16px; text-align: center; }
+.hero { display: grid; gap: 16px; padding: 32px 0 16px; text-align: center; text-wrap: balance; }
 .hero h1 { font-size: 2.125rem; line-height: 1.15; }
 
 /* Components */
@@ -218,7 +219,7 @@ main.narrow { max-width: 28rem; }
 .details { display: grid; gap: 2px 20px; margin-top: 4px; color: var(--secondary-text); font-weight: 600; }
 .details p { display: flex; gap: 8px; }
 .details .icon { width: 1em; height: 1.5em; }
-.event-time { color: var(--body-text); font-weight: 700; }
+.event-time { color: var(--body-text); font-weight: 700; text-wrap: balance; }
 .cancelled h3, .cancelled .event-time { color: var(--secondary-text); text-decoration: line-through; }
 
 @media (min-width: 40rem), print {

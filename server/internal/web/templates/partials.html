@@ -42,7 +42,7 @@
   <p>{{t "web.contact.text"}}</p>
   <div class="button-row">
     {{with .SupportEmail}}<a class="button tonal" href="mailto:{{.}}">{{template "icon" "mail"}}{{.}}</a>{{end}}
-    {{with .SupportPhone}}<a class="button tonal" href="tel:{{.}}">{{template "icon" "smartphone"}}{{.}}</a>{{end}}
+    {{with .SupportPhone}}<a class="button tonal" href="tel:{{.}}">{{template "icon" "smartphone"}}{{formatPhone .}}</a>{{end}}
   </div>
   {{else}}
   <p>{{t "web.contact.unconfigured"}}</p>
