@@ -2525,7 +2525,7 @@ components:
       type: object
       required: [pushToken, platform]
       properties:
-        pushToken: {type: string, minLength: 1, maxLength: 1000}
+        pushToken: {type: string, minLength: 1, maxLength: 1000, pattern: '^[!-~]+$'}
         platform: {$ref: '#/components/schemas/DevicePlatform'}
     AttachmentKind:
       type: string

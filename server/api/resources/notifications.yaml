@@ -166,5 +166,5 @@ components:
       type: object
       required: [pushToken, platform]
       properties:
-        pushToken: {type: string, minLength: 1, maxLength: 1000}
+        pushToken: {type: string, minLength: 1, maxLength: 1000, pattern: '^[!-~]+$'}
         platform: {$ref: '#/components/schemas/DevicePlatform'}

@@ -45,9 +45,11 @@ func startObjectStore(t *testing.T) objectStore {
 	}
 	urls := map[string]string{}
 	for _, component := range []string{"master", "volume", "filer", "s3"} {
-		httpPort := findFreePort(t)
+		httpPort, grpcPort := findFreePort(t), findFreePort(t)
 		urls[component] = "http://127.0.0.1:" + httpPort
-		args = append(args, "-"+component+".port="+httpPort, "-"+component+".port.grpc="+findFreePort(t))
+		args = append(args, "-"+component+".port="+httpPort, "-"+component+".port.grpc="+grpcPort)
+		// SeaweedFS has no option for this path, and a killed process leaves the socket behind.
+		t.Cleanup(func() { require.NoError(t, os.RemoveAll("/tmp/seaweedfs-"+component+"-grpc-"+grpcPort+".sock")) })
 	}
 	var log strings.Builder
 	command := exec.CommandContext(t.Context(), "weed", args...)

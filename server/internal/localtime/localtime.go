@@ -4,6 +4,7 @@ package localtime
 import (
 	"errors"
 	"fmt"
+	"regexp"
 	"time"
 	_ "time/tzdata" // Zone names resolve on hosts without a zone database.
 )
@@ -11,11 +12,13 @@ import (
 // ErrUnknownZone reports a name that is not an IANA time zone.
 var ErrUnknownZone = errors.New("unknown IANA time zone")
 
-// LoadZone returns the IANA time zone called name. Unlike time.LoadLocation, it rejects
-// "" and "Local", so the result never depends on the host's configuration.
+var zoneNamePattern = regexp.MustCompile(`^[A-Z][\w+-]*(/[A-Z][\w+-]*)*$`)
+
+// LoadZone returns the IANA time zone called name. Unlike time.LoadLocation, it rejects "", "Local" and the other
+// paths of the host's zone directory, such as "localtime" and "./UTC", which another instance or a phone cannot load.
 func LoadZone(name string) (*time.Location, error) {
 	zone, err := time.LoadLocation(name)
-	if err != nil || name == "" || name == "Local" {
+	if err != nil || name == "Local" || !zoneNamePattern.MatchString(name) {
 		return nil, fmt.Errorf("%w: %q", ErrUnknownZone, name)
 	}
 	return zone, nil

@@ -37,10 +37,19 @@ func TestResolve(t *testing.T) {
 
 func TestLoadZoneRejectsNamesOutsideTheIANADatabase(t *testing.T) {
 	t.Parallel()
-	for _, name := range []string{"", "Local", "Mars/Olympus"} {
+	for _, name := range []string{"", "Local", "Mars/Olympus", "localtime", "posixrules", "./UTC", "America//New_York"} {
 		_, err := localtime.LoadZone(name)
 
 		require.ErrorIs(t, err, localtime.ErrUnknownZone, "name %q", name)
+	}
+}
+
+func TestLoadZoneAcceptsEveryFormOfIANAName(t *testing.T) {
+	t.Parallel()
+	for _, name := range []string{"UTC", "EST5EDT", "Etc/GMT+12", "America/Port-au-Prince", "America/Argentina/Buenos_Aires"} {
+		_, err := localtime.LoadZone(name)
+
+		require.NoError(t, err)
 	}
 }
 
