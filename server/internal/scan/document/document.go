@@ -9,7 +9,6 @@ import (
 	"strings"
 
 	"github.com/gabriel-vasile/mimetype"
-	"golang.org/x/text/encoding"
 	"golang.org/x/text/encoding/unicode"
 	"golang.org/x/text/transform"
 	"golang.org/x/text/unicode/norm"
@@ -62,14 +61,20 @@ func (r Reader) Read(ctx context.Context, content []byte, options schedule.Optio
 	case mediaType.Is(workbookMediaType):
 		return readWorkbook(content, options)
 	case isText(mediaType):
-		text, _, err := transform.Bytes(transform.Chain(unicode.BOMOverride(transform.Nop), encoding.UTF8Validator), content)
-		if err != nil {
-			return nil, ErrInvalidEncoding
-		}
-		return ReadText(ctx, string(text), options)
+		return readTextFile(ctx, content, options)
 	default:
 		return nil, newFormatError(mediaType)
 	}
+}
+
+// readTextFile refuses undecodable bytes, which the user fixes by saving the file again. In a calendar, which comes from
+// a program that the user does not control, they remain as U+FFFD.
+func readTextFile(ctx context.Context, content []byte, options schedule.Options) ([]schedule.Item, error) {
+	text, _, err := transform.String(unicode.BOMOverride(unicode.UTF8.NewDecoder()), string(content))
+	if err != nil || (strings.Contains(text, "\ufffd") && !ics.IsCalendar(text)) {
+		return nil, ErrInvalidEncoding
+	}
+	return ReadText(ctx, text, options)
 }
 
 // ReadText returns the items in pasted or decoded text: a calendar, a delimited table or free text.

@@ -79,6 +79,17 @@ func TestReadRejectsWindows1252Accent(t *testing.T) {
 	require.ErrorIs(t, err, document.ErrInvalidEncoding)
 }
 
+func TestReadKeepsCalendarEventWithUndecodableByte(t *testing.T) {
+	t.Parallel()
+	event := "BEGIN:VEVENT\nUID:1\nDTSTART:20270306T140000Z\nSUMMARY:St. Anne\x92s\nEND:VEVENT\n"
+
+	items, err := readContent(t, []byte("BEGIN:VCALENDAR\n"+event+"END:VCALENDAR\n"))
+
+	require.NoError(t, err)
+	require.Len(t, items, 1)
+	require.Equal(t, "St. Anne\ufffds", items[0].Title)
+}
+
 func TestReadPassesImageToPhotoReader(t *testing.T) {
 	t.Parallel()
 
