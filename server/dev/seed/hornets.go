@@ -15,7 +15,7 @@ const (
 
 func (s *seeder) buildHornets() sampleGroup {
 	return sampleGroup{
-		input: api.GroupInput{Name: "U10 Hornets", Description: new("Rec league soccer")},
+		input: api.GroupInput{ID: &hornetsID, Name: "U10 Hornets", Description: new("Rec league soccer")},
 		memberNames: []string{
 			dana, priya, marcus, lucia, "Wei", "Tasha", "Samir", "Beth", "Erik", "Elena", "Kim", "Grace", "Tom", "Renee",
 		},

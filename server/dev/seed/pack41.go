@@ -14,7 +14,7 @@ const (
 
 func (s *seeder) buildPack41() sampleGroup {
 	return sampleGroup{
-		input:       api.GroupInput{Name: "Pack 41", Description: new("Cub Scouts")},
+		input:       api.GroupInput{ID: &pack41ID, Name: "Pack 41", Description: new("Cub Scouts")},
 		memberNames: []string{marcus, dana, "Carlos", "Tom", "Wei", "Renee"},
 		events:      s.buildPack41Events(),
 		signUps: []sampleSignUp{{

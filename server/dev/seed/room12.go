@@ -11,7 +11,7 @@ const fieldTrip = "Science museum field trip"
 
 func (s *seeder) buildRoom12() sampleGroup {
 	return sampleGroup{
-		input:       api.GroupInput{Name: "Room 12", Description: new("Ms. Alvarez's fourth grade")},
+		input:       api.GroupInput{ID: &room12ID, Name: "Room 12", Description: new("Ms. Alvarez's fourth grade")},
 		memberNames: []string{priya, dana, lucia, "Josh", "Aminata", "Grace", "Samir", "Beth"},
 		events:      s.buildRoom12Events(),
 		signUps: []sampleSignUp{{

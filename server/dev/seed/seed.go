@@ -27,6 +27,13 @@ const (
 	historyDayCount = 21
 )
 
+// The app derives a group's banner color from its id. These ids give green, blue and violet.
+var (
+	hornetsID = uuid.MustParse("293cec7e-1ebd-4750-9c58-03aec0eb713e")
+	room12ID  = uuid.MustParse("f2819fef-5f3d-445f-ba43-ceea055d9893")
+	pack41ID  = uuid.MustParse("01e4e3f6-475e-4efe-9672-314722ae1f37")
+)
+
 // seeder creates the sample data. Its clock starts historyDayCount days ago, so that the groups have a past.
 type seeder struct {
 	httpapi.Services
