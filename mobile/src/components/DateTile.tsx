@@ -1,4 +1,5 @@
 import dayjs from 'dayjs'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { tones, type Tone } from '@/constants/colors'
@@ -9,6 +10,7 @@ import { countDaysFromToday, formatDate, formatLongDate, type DateInput } from '
 import { Text } from './Text'
 
 const WEEKDAY_RANGE_DAYS = 7
+const MARCH_INDEX = 2
 
 interface DateTileProps {
   date: DateInput
@@ -17,10 +19,13 @@ interface DateTileProps {
 
 /** The day of the month, below the weekday within the next 7 days and below the month otherwise. */
 export function DateTile({ date, tone = 'primary' }: DateTileProps) {
+  const { t } = useTranslation('dates')
   const colors = useColors()
   const { foreground, background } = tones[tone]
   const dayOffset = countDaysFromToday(date)
   const showsWeekday = dayOffset >= 0 && dayOffset < WEEKDAY_RANGE_DAYS
+  // Intl abbreviates both March and Tuesday to "mar" in Spanish.
+  const month = dayjs(date).month() === MARCH_INDEX ? t('marchAbbreviation') : formatDate(date, { month: 'short' })
 
   return (
     <View
@@ -30,7 +35,7 @@ export function DateTile({ date, tone = 'primary' }: DateTileProps) {
       style={[styles.tile, { backgroundColor: colors[background] }]}
     >
       <Text variant="label" color={foreground} maxFontSizeMultiplier={compactMaxFontScale}>
-        {formatDate(date, showsWeekday ? { weekday: 'short' } : { month: 'short' })}
+        {showsWeekday ? formatDate(date, { weekday: 'short' }) : month}
       </Text>
       <Text variant="title" color={foreground} maxFontSizeMultiplier={compactMaxFontScale} style={styles.day}>
         {dayjs(date).date()}

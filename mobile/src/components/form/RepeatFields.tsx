@@ -1,6 +1,6 @@
 import { useController, useFormContext, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { compactMaxFontScale, spacing } from '@/constants/layout'
 import { formatWeekday } from '@/i18n/format'
@@ -11,6 +11,9 @@ import { Chip } from '../Chip'
 import { SwitchRow } from '../SwitchRow'
 import { DateField } from './DateField'
 import { Field } from './Field'
+
+/** The narrowest window in which a card holds seven targets of the minimum size in one row. */
+const SINGLE_ROW_MIN_WIDTH = 384
 
 /** The "Repeat weekly" switch of a new event or sign-up, with its rule and the number of dates. */
 export function RepeatFields() {
@@ -41,6 +44,7 @@ export function RepeatRuleFields({ hint }: { hint?: string }) {
   const { t } = useTranslation('events')
   const { control, clearErrors } = useFormContext<RepeatValues>()
   const { field, fieldState } = useController({ control, name: 'weekdays' })
+  const isSingleRow = useWindowDimensions().width >= SINGLE_ROW_MIN_WIDTH
 
   function toggleWeekday(weekday: number) {
     const others = field.value.filter((other) => other !== weekday)
@@ -51,17 +55,17 @@ export function RepeatRuleFields({ hint }: { hint?: string }) {
   return (
     <View style={styles.rule}>
       <Field label={t('repeat.weekdays')} error={fieldState.error?.message}>
-        <View role="group" aria-label={t('repeat.weekdays')} style={styles.weekdays}>
+        <View role="group" aria-label={t('repeat.weekdays')} style={isSingleRow ? styles.singleRow : styles.twoRows}>
           {listWeekdays().map((weekday) => (
             <Chip
               key={weekday}
               role="checkbox"
-              label={formatWeekday(weekday, 'narrow')}
+              label={formatWeekday(weekday, isSingleRow ? 'narrow' : 'short')}
               aria-label={formatWeekday(weekday)}
               isSelected={field.value.includes(weekday)}
               maxFontScale={compactMaxFontScale}
               onPress={() => toggleWeekday(weekday)}
-              style={styles.weekday}
+              style={isSingleRow ? styles.singleRowDay : styles.twoRowsDay}
             />
           ))}
         </View>
@@ -73,7 +77,8 @@ export function RepeatRuleFields({ hint }: { hint?: string }) {
 
 const styles = StyleSheet.create({
   rule: { gap: spacing.md, paddingBottom: spacing.xs },
-  weekdays: { flexDirection: 'row', justifyContent: 'space-between', gap: 2 },
-  // A week stays on one line, as in a calendar, also where that makes a day narrower than other targets.
-  weekday: { flex: 1, minWidth: 0, maxWidth: 48, paddingHorizontal: 0 },
+  singleRow: { flexDirection: 'row', justifyContent: 'space-between', gap: 2 },
+  singleRowDay: { flex: 1, maxWidth: 48, paddingHorizontal: 0 },
+  twoRows: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  twoRowsDay: { width: '23%', paddingHorizontal: 0 },
 })
