@@ -1,6 +1,9 @@
 import AxeBuilder from '@axe-core/playwright'
 import { expect, type Page } from '@playwright/test'
 
+import { createTextScaleStyle } from './textScale'
+
+const textScale = Number(process.env.SCREENSHOT_TEXT_SCALE ?? 1)
 const language = process.env.SCREENSHOT_LANGUAGE ?? 'en'
 const colorSchemes = (['light', 'dark'] as const).filter(
   (scheme) => (process.env.SCREENSHOT_THEME ?? scheme) === scheme
@@ -19,16 +22,17 @@ const BROWSER_ONLY_RULES = [
 const RENDER_DELAY_MS = 350
 
 /**
- * Writes screenshots/WIDTH-LANGUAGE/NAME.{light,dark}.png, and fails the test at its end for each accessibility
- * violation. Wait for the screen's content first.
+ * Writes screenshots/WIDTH-LANGUAGE[-SCALEx]/NAME.{light,dark}.png, and fails the test at its end for each
+ * accessibility violation. Wait for the screen's content first.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  const directory = `screenshots/${page.viewportSize()?.width}-${language}`
+  const directory = `screenshots/${page.viewportSize()?.width}-${language}${textScale === 1 ? '' : `-${textScale}x`}`
   await setLanguage(page, language)
   for (const colorScheme of colorSchemes) {
     await page.emulateMedia({ colorScheme })
     await waitForRender(page)
-    await page.screenshot({ path: `${directory}/${name}.${colorScheme}.png` })
+    const style = textScale === 1 ? undefined : await page.evaluate(createTextScaleStyle, textScale)
+    await page.screenshot({ path: `${directory}/${name}.${colorScheme}.png`, style })
     expect.soft(await listViolations(page), `accessibility of ${name} (${colorScheme})`).toEqual([])
   }
   // Chromium can drop a color scheme change that coincides with a render, so it is reset while the screen is idle.

@@ -20,6 +20,8 @@ interface OpenAppOptions {
   isCameraDenied?: boolean
   /** Installs Playwright's clock at this time. It keeps running from there. */
   time?: Date
+  /** The device's locale, such as "es-US". */
+  locale?: string
 }
 
 interface Fixtures {
@@ -50,13 +52,16 @@ export const test = base.extend<Fixtures & TestOptions>({
     await use(backend)
   },
 
-  openApp: async ({ browser, apiUrl }, use) => {
+  openApp: async ({ browser, apiUrl, locale }, use) => {
     const contexts: BrowserContext[] = []
     const uncaughtErrors: Error[] = []
 
     await use(async (options = {}) => {
       const origins = [{ origin: appUrl, localStorage: createStorage(apiUrl, options) }]
-      const context = await browser.newContext({ storageState: { cookies: [], origins } })
+      const context = await browser.newContext({
+        locale: options.locale ?? locale,
+        storageState: { cookies: [], origins },
+      })
       contexts.push(context)
       if (options.time) await context.clock.install({ time: options.time })
       const page = await context.newPage()

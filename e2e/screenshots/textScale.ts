@@ -1,0 +1,31 @@
+/** The part of a React fiber that holds a component's props. React Native Web does not put these two in the DOM. */
+interface Fiber {
+  return: Fiber | null
+  memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null
+}
+
+/**
+ * Runs in the page. Returns CSS that multiplies font sizes and line heights by `textScale`, up to each component's
+ * `maxFontSizeMultiplier`, as a phone's text size setting does. Layouts that read `fontScale` still receive 1.
+ */
+export function createTextScaleStyle(textScale: number): string {
+  function getMaxScale(element: Element): number {
+    let fiber: Fiber | null | undefined = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1]
+    for (; fiber; fiber = fiber.return) {
+      if (fiber.memoizedProps?.allowFontScaling === false) return 1
+      if (fiber.memoizedProps?.maxFontSizeMultiplier) return fiber.memoizedProps.maxFontSizeMultiplier
+    }
+    return 1
+  }
+
+  const elements = document.querySelectorAll<HTMLElement>('[dir], [dir] > span, [dir] > a, input, textarea')
+  return Array.from(elements, (element, index) => {
+    const { fontSize, lineHeight } = getComputedStyle(element)
+    const scale = Math.min(textScale, getMaxScale(element))
+    element.dataset.textIndex = String(index)
+    return `[data-text-index="${index}"] {
+      font-size: calc(${fontSize} * ${scale}) !important;
+      line-height: calc(${lineHeight} * ${scale}) !important;
+    }`
+  }).join('\n')
+}
