@@ -1,5 +1,6 @@
-import { getVisibleText, setAirplaneMode } from './support/device'
+import { getVisibleText, pressDialogButton, setAirplaneMode } from './support/device'
 import {
+  claimSlot,
   createOrganizedGroup,
   createSignUp,
   createWeeklyRule,
@@ -83,4 +84,17 @@ test('the capacity of a series changes for all upcoming dates at once', async ({
   await expect
     .poll(async () => (await listSchedule(admin)).signUps.map((signUp) => signUp.slots[0]?.capacity))
     .toEqual([2, 2, 2])
+})
+
+test('an organizer removes a member’s claim, and the spot reopens', async ({ backend, openApp }) => {
+  const { admin, group, groupId } = await createOrganizedGroup(backend)
+  await claimSlot(await backend.createMember(group, 'Priya Nair'), await createSignUp(admin, groupId), 0)
+  const page = await openApp({ user: admin, groupId })
+
+  await openCard(page, 'Game day snacks')
+  await page.getByRole('button', { name: 'Remove Priya Nair' }).click()
+  await pressDialogButton(page, 'Remove')
+
+  await expect(page.getByRole('button', { name: 'Claim Orange slices' })).toBeVisible()
+  expect((await listSchedule(admin)).signUps).toMatchObject([{ slots: [{ claims: [] }] }])
 })

@@ -114,3 +114,8 @@ export async function setDateField(page: Page, label: string, value: string): Pr
   await page.getByRole('button', { name: new RegExp(`^${label}, `) }).click()
   await pickDateOrTime(page, value)
 }
+
+/** Moves Schedule from today's month to that of `date`, which is in this month or the next. */
+export async function showMonthOf(page: Page, date: string): Promise<void> {
+  if (date.slice(0, 7) !== getLocalDate(0).slice(0, 7)) await page.getByRole('button', { name: 'Next month' }).click()
+}

@@ -91,7 +91,7 @@ function AttendanceTabs({ attendance }: { attendance: Schemas['Attendance'] }) {
                 maxFontSizeMultiplier={compactMaxFontScale}
                 isCentered
               >
-                {t(`answers.${tab}`)}
+                {t(`attendance.tabs.${tab}`)}
               </Text>
             </Touchable>
           )
