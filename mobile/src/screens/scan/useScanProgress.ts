@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
 
 import { getErrorMessage, isRetryableError } from '@/api/errors'
 import { useCreateScan, useScan, type ScanSource } from '@/api/scans'
@@ -27,18 +27,19 @@ export function useScanProgress(
   const creation = useCreateScan(groupId)
   const scanQuery = useScan(creation.data?.scanId)
   const [uploadFraction, setUploadFraction] = useState(0)
-  const abortControllerRef = useRef<AbortController>(undefined)
+  const [abortController, setAbortController] = useState<AbortController>()
   const scan = scanQuery.data
   const isFinished = scan?.status === 'ready' || scan?.failure?.cause === 'unreadable'
 
   function startScan(source: ScanSource) {
-    abortControllerRef.current = new AbortController()
+    const controller = new AbortController()
+    setAbortController(controller)
     setUploadFraction(0)
-    creation.mutate({ source, signal: abortControllerRef.current.signal, onProgress: setUploadFraction })
+    creation.mutate({ source, signal: controller.signal, onProgress: setUploadFraction })
   }
 
   function resetScan() {
-    abortControllerRef.current?.abort()
+    abortController?.abort()
     creation.reset()
   }
 
@@ -49,7 +50,8 @@ export function useScanProgress(
   useEffect(() => {
     if (isFinished) finishScan()
   }, [isFinished])
-  useEffect(() => () => abortControllerRef.current?.abort(), [])
+  // Stops the upload when the screen closes.
+  useEffect(() => () => abortController?.abort(), [abortController])
 
   function getState(): ScanState {
     const source = creation.variables?.source
