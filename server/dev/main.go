@@ -72,7 +72,7 @@ func runServer(options options) error {
 	if err != nil {
 		return err
 	}
-	application.Handler = allowCrossOriginRequests(fakes.addRoutes(application.Handler))
+	application.Handler = fakes.addRoutes(application.Handler)
 	return serveApp(ctx, config, application)
 }
 
@@ -96,5 +96,9 @@ func serveApp(ctx context.Context, config config.Config, application *app.App) e
 		return fmt.Errorf("listen on %s (set LISTEN_ADDRESS to use another port): %w", config.ListenAddress, err)
 	}
 	fmt.Printf("Cubby dev server: %s. Push, SMS and email are fakes that print here.\n", config.PublicURL)
+	if address, isTCP := listener.Addr().(*net.TCPAddr); isTCP && !address.IP.IsLoopback() {
+		fmt.Printf("Phones and other devices on your network can connect and use the test logins. "+
+			"LISTEN_ADDRESS=127.0.0.1:%d allows this machine only.\n", address.Port)
+	}
 	return application.Serve(ctx, listener)
 }

@@ -4,6 +4,7 @@ import (
 	"encoding/json"
 	"log/slog"
 	"net/http"
+	"net/netip"
 	"slices"
 	"time"
 
@@ -27,15 +28,29 @@ func newFakes(logger *slog.Logger) *fakes {
 	return result
 }
 
-// addRoutes serves the /dev routes, and passes every other request to next.
+// addRoutes serves the /dev routes, and passes every other request to next. A phone on the network reaches next and the
+// pushes of its own token. The clock and the recorded sign-in codes are for programs on this machine only.
 func (f *fakes) addRoutes(next http.Handler) http.Handler {
 	mux := http.NewServeMux()
-	mux.Handle("/", next)
-	mux.HandleFunc("POST /dev/clock", f.setClock)
-	mux.HandleFunc("GET /dev/pushes", listCalls(&f.pushes.Recorder, "pushToken", func(call fake.PushCall) string { return call.PushToken }))
-	mux.HandleFunc("GET /dev/sms", listCalls(&f.sms.Recorder, "to", func(call fake.SMSCall) string { return call.To }))
-	mux.HandleFunc("GET /dev/emails", listCalls(&f.emails.Recorder, "to", func(call gateway.Email) string { return call.To }))
+	mux.Handle("/", allowCrossOriginRequests(next))
+	mux.Handle("GET /dev/pushes", allowCrossOriginRequests(
+		listCalls(&f.pushes.Recorder, "pushToken", func(call fake.PushCall) string { return call.PushToken })))
+	mux.Handle("POST /dev/clock", requireLocalClient(f.setClock))
+	mux.Handle("GET /dev/sms", requireLocalClient(listCalls(&f.sms.Recorder, "to", func(call fake.SMSCall) string { return call.To })))
+	mux.Handle("GET /dev/emails", requireLocalClient(listCalls(&f.emails.Recorder, "to", func(call gateway.Email) string { return call.To })))
 	return mux
+}
+
+// requireLocalClient refuses another machine, and a web page, whose cross-origin requests have an Origin header.
+func requireLocalClient(next http.HandlerFunc) http.HandlerFunc {
+	return func(w http.ResponseWriter, r *http.Request) {
+		peer, err := netip.ParseAddrPort(r.RemoteAddr)
+		if err != nil || !peer.Addr().IsLoopback() || r.Header.Get("Origin") != "" {
+			http.Error(w, r.URL.Path+" requires a loopback client and no Origin header", http.StatusForbidden)
+			return
+		}
+		next(w, r)
+	}
 }
 
 // setClock takes {"now": RFC 3339 time} or {"offsetSeconds": number}. An empty object restores the system time.
@@ -58,13 +73,15 @@ func (f *fakes) setClock(w http.ResponseWriter, r *http.Request) {
 	writeJSON(w, map[string]time.Time{"now": f.clock.Now()})
 }
 
-// listCalls responds with {"items": [...]}, oldest first. The optional query parameter filterName selects one recipient.
+// listCalls responds with {"items": [...]}, oldest first: the calls to the recipient in the query parameter filterName.
 func listCalls[Call any](recorder *fake.Recorder[Call], filterName string, getRecipient func(Call) string) http.HandlerFunc {
 	return func(w http.ResponseWriter, r *http.Request) {
-		calls := recorder.ListCalls()
-		if recipient := r.URL.Query().Get(filterName); recipient != "" {
-			calls = slices.DeleteFunc(calls, func(call Call) bool { return getRecipient(call) != recipient })
+		recipient := r.URL.Query().Get(filterName)
+		if recipient == "" {
+			http.Error(w, "query parameter "+filterName+" is required", http.StatusBadRequest)
+			return
 		}
+		calls := slices.DeleteFunc(recorder.ListCalls(), func(call Call) bool { return getRecipient(call) != recipient })
 		writeJSON(w, map[string][]Call{"items": calls})
 	}
 }
