@@ -99,6 +99,7 @@ components:
         - too_many_files
         - too_many_pinned_posts
         - file_too_large
+        - upload_limit_reached
         - image_too_large
         - invalid_image
         - import_too_large

@@ -245,7 +245,7 @@ components:
         end:
           type: string
           format: date-time
-          description: The end of eventDate.
+          description: The end of eventDate, or the end of the linked event if that is later.
         status: {$ref: '#/components/schemas/ScheduleStatus'}
         slots:
           type: array

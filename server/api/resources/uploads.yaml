@@ -4,7 +4,8 @@ paths:
       operationId: createUpload
       tags: [uploads]
       description: Stores a photo or a file, by its detected type. A photo is re-encoded upright and without metadata. An
-        upload that nothing uses is deleted after a day.
+        upload that nothing uses is deleted after a day. After 300 uploads or 500 MB in 24 hours, the caller gets
+        409 upload_limit_reached.
       requestBody:
         required: true
         content:

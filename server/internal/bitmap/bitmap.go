@@ -8,7 +8,7 @@ import (
 	"io"
 
 	"github.com/disintegration/imaging"
-	_ "golang.org/x/image/webp" // Registers the WebP decoder; imaging registers JPEG, PNG and GIF.
+	_ "golang.org/x/image/webp" // Registers the WebP decoder; imaging registers JPEG, PNG, GIF, BMP and TIFF.
 )
 
 // MaxPixelCount is the largest width × height that Decode accepts.

@@ -33,8 +33,15 @@ const (
 )
 
 var (
-	photoContentTypes            = []string{"image/jpeg", "image/png", "image/vnd.mozilla.apng", "image/apng", "image/webp", "image/gif"}
-	unsupportedPhotoContentTypes = []string{"image/heic", "image/heic-sequence", "image/heif", "image/heif-sequence", "image/avif"}
+	photoContentTypes = []string{
+		"image/jpeg", "image/png", "image/vnd.mozilla.apng", "image/apng", "image/webp", "image/gif", "image/bmp",
+	}
+	// unsupportedPhotoContentTypes can hold a location and cannot be re-encoded. TIFF is among them because its decoder
+	// ignores the orientation and reads only the first page, which in a camera's raw file is a preview.
+	unsupportedPhotoContentTypes = []string{
+		"image/heic", "image/heic-sequence", "image/heif", "image/heif-sequence", "image/avif",
+		"image/tiff", "image/jxl", "image/jp2", "image/jpx", "image/jxr",
+	}
 )
 
 // storePhoto re-encodes file as an upright JPEG with a thumbnail. Encoding from pixels drops all metadata.

@@ -148,3 +148,28 @@ func TestCreateUploadRejectsUnusablePhoto(t *testing.T) {
 
 	require.Zero(t, countBlobs(t, user.Server.Bucket))
 }
+
+func encodeImage(t *testing.T, format imaging.Format) []byte {
+	t.Helper()
+	var content bytes.Buffer
+	require.NoError(t, imaging.Encode(&content, imaging.New(40, 20, color.Black), format))
+	return content.Bytes()
+}
+
+func TestCreateUploadConvertsBMP(t *testing.T) {
+	t.Parallel()
+	user := apitest.NewServer(t).CreateUser(t)
+
+	actual := user.CreateUpload(t, "team.bmp", encodeImage(t, imaging.BMP))
+
+	require.Equal(t, image.Pt(40, 20), downloadJPEG(t, user, actual.URL).Bounds().Size())
+}
+
+func TestCreateUploadRejectsTIFF(t *testing.T) {
+	t.Parallel()
+	user := apitest.NewServer(t).CreateUser(t)
+
+	response := user.SendUpload(t, "team.tiff", encodeImage(t, imaging.TIFF))
+
+	apitest.RequireFieldError(t, response, api.ErrorCodeUnsupportedFile, "file")
+}

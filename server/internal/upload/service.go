@@ -21,7 +21,7 @@ import (
 )
 
 var errUnsupportedPhoto = apperror.BadRequest(api.ErrorCodeUnsupportedFile, fileField,
-	"HEIF and AVIF photos must be converted to JPEG, so that their metadata can be removed")
+	"a photo must be JPEG, PNG, WebP, GIF or BMP, so that its metadata can be removed")
 
 // Service implements the uploads resource.
 type Service struct {
@@ -45,6 +45,10 @@ func NewService(store *db.Store, bucket *blob.Bucket, clock clock.Clock) *Servic
 // CreateUpload stores the file part of form. It holds neither a file nor an encoded photo in memory,
 // and leaves no blob behind if it fails.
 func (s *Service) CreateUpload(ctx context.Context, userID uuid.UUID, form *multipart.Reader) (api.Upload, error) {
+	// This check spares the client a transfer that insertUpload would refuse.
+	if err := s.checkDailyLimit(ctx, s.store.Queries, userID); err != nil {
+		return api.Upload{}, err
+	}
 	file, err := openFormFile(form)
 	if err != nil {
 		return api.Upload{}, err
@@ -63,9 +67,25 @@ func (s *Service) storeUpload(ctx context.Context, userID, uploadID uuid.UUID, f
 		return db.Upload{}, err
 	}
 	params.ID, params.CreatedBy, params.CreatedAt = uploadID, userID, s.clock.Now()
-	row, err := s.store.CreateUpload(ctx, params)
+	return db.RunInTxWithResult(ctx, s.store, func(tx *db.Tx) (db.Upload, error) { return s.insertUpload(ctx, tx, params) })
+}
+
+// insertUpload locks the uploader's row, so that concurrent uploads cannot exceed the daily limit together.
+func (s *Service) insertUpload(ctx context.Context, tx *db.Tx, params db.CreateUploadParams) (db.Upload, error) {
+	_, err := tx.LockUser(ctx, params.CreatedBy)
+	if db.IsNotFound(err) {
+		// The account was deleted during the transfer.
+		return db.Upload{}, apperror.ErrUnauthorized
+	}
 	if err != nil {
-		return db.Upload{}, fmt.Errorf("create upload %s: %w", uploadID, err)
+		return db.Upload{}, fmt.Errorf("lock user %s: %w", params.CreatedBy, err)
+	}
+	if err := s.checkDailyLimit(ctx, tx.Queries, params.CreatedBy); err != nil {
+		return db.Upload{}, err
+	}
+	row, err := tx.CreateUpload(ctx, params)
+	if err != nil {
+		return db.Upload{}, fmt.Errorf("create upload %s: %w", params.ID, err)
 	}
 	return row, nil
 }

@@ -3,6 +3,11 @@ INSERT INTO uploads (id, created_by, kind, name, content_type, size_bytes, width
 VALUES (@id, @created_by::uuid, @kind, @name, @content_type, @size_bytes, @width, @height, @created_at)
 RETURNING *;
 
+-- name: GetUploadUsage :one
+SELECT count(*)::integer AS upload_count, coalesce(sum(size_bytes), 0)::bigint AS size_bytes
+FROM uploads
+WHERE created_by = @user_id::uuid AND created_at > @created_after;
+
 -- name: GetInvitePhoto :one
 SELECT u.*
 FROM invites i
