@@ -56,6 +56,11 @@ func (s *Service) saveChanges(ctx context.Context, tx *db.Tx, write writeContext
 	if len(changes) == 0 {
 		return nil
 	}
+	// The claims are read first, because the changes can delete them.
+	claimers, err := tx.ListUninvitedClaimers(ctx, listEventIDs(changes, func(c change) bool { return !c.isAddition() }))
+	if err != nil {
+		return fmt.Errorf("list uninvited claimers of %d events: %w", len(changes), err)
+	}
 	if err := insertAddedEvents(ctx, tx, changes); err != nil {
 		return err
 	}
@@ -71,7 +76,8 @@ func (s *Service) saveChanges(ctx context.Context, tx *db.Tx, write writeContext
 	if err := deleteUninvitedResponses(ctx, tx, changes); err != nil {
 		return err
 	}
-	return s.announceChanges(ctx, tx, write, changes, notification.TopicEventDatesAdded)
+	plans := write.planNotifications(changes, notification.TopicEventDatesAdded)
+	return s.announceChanges(ctx, tx, changes, write.addClaimerNotifications(plans, changes, claimers))
 }
 
 func insertAddedEvents(ctx context.Context, tx *db.Tx, changes []change) error {
@@ -162,14 +168,14 @@ func deleteUninvitedResponses(ctx context.Context, tx *db.Tx, changes []change) 
 	return nil
 }
 
-// announceChanges sends one notification to each affected invitee, and one realtime event.
-func (s *Service) announceChanges(ctx context.Context, tx *db.Tx, write writeContext, changes []change, addedTopic notification.Topic) error {
-	for _, planned := range write.planNotifications(changes, addedTopic) {
+// announceChanges sends the notifications in plans, and one realtime event for changes.
+func (s *Service) announceChanges(ctx context.Context, tx *db.Tx, changes []change, plans []*plannedNotification) error {
+	for _, planned := range plans {
 		if err := s.notifier.Notify(ctx, tx, planned.request); err != nil {
 			return err
 		}
 	}
-	return realtime.Publish(ctx, tx, buildRealtimeChange(write.groupID, changes))
+	return realtime.Publish(ctx, tx, buildRealtimeChange(changes))
 }
 
 func listEventIDs(changes []change, isIncluded func(change) bool) []uuid.UUID {

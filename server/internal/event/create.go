@@ -139,7 +139,7 @@ func (s *Service) saveCreation(ctx context.Context, tx *db.Tx, write writeContex
 	if err := insertAddedEvents(ctx, tx, changes); err != nil {
 		return err
 	}
-	return s.announceChanges(ctx, tx, write, changes, addedTopic)
+	return s.announceChanges(ctx, tx, changes, write.planNotifications(changes, addedTopic))
 }
 
 func loadCreatedEvents(ctx context.Context, tx *db.Tx, userID uuid.UUID, plan creation) (api.EventList, error) {

@@ -1,6 +1,8 @@
 package event
 
 import (
+	"slices"
+
 	"github.com/google/uuid"
 
 	"cubby/server/api"
@@ -34,6 +36,17 @@ type tally struct {
 // summary holds a household's tally for each effect. Households with equal summaries receive the same notification.
 type summary [effectCount]tally
 
+// addEffect counts the effect of the change at changeIndex.
+func (s *summary) addEffect(changeEffect effect, changeIndex int) {
+	if changeEffect == effectNone {
+		return
+	}
+	if s[changeEffect].count == 0 {
+		s[changeEffect].firstIndex = changeIndex
+	}
+	s[changeEffect].count++
+}
+
 // plannedNotification is one notification with the number of households that it reaches.
 type plannedNotification struct {
 	request        notification.Request
@@ -62,6 +75,32 @@ func (w writeContext) planNotifications(changes []change, addedTopic notificatio
 	return plans
 }
 
+// addClaimerNotifications returns plans with a notification for each of claimers whom changes affect and plans omit.
+// It addresses the user and not their household, whose other adult may not see the event.
+func (w writeContext) addClaimerNotifications(
+	plans []*plannedNotification, changes []change, claimers []db.ListUninvitedClaimersRow,
+) []*plannedNotification {
+	for _, claimer := range claimers {
+		var claimerSummary summary
+		for index, c := range changes {
+			if slices.Contains(claimer.EventIds, c.after.ID) {
+				keepsClaim := c.after.DeletedAt == nil && !c.after.IsPrivate
+				claimerSummary.addEffect(w.classifyChange(c, true, keepsClaim), index)
+			}
+		}
+		isRecipient := func(plan *plannedNotification) bool {
+			return slices.Contains(plan.request.RecipientIDs, claimer.UserID)
+		}
+		if claimerSummary == (summary{}) || slices.ContainsFunc(plans, isRecipient) {
+			continue
+		}
+		request := w.buildSummaryRequest(claimerSummary, changes, notification.TopicEventDatesAdded)
+		request.RecipientIDs = []uuid.UUID{claimer.UserID}
+		plans = append(plans, &plannedNotification{request: request})
+	}
+	return plans
+}
+
 // summarizeChanges returns the summary of each household on which changes have an effect.
 func (w writeContext) summarizeChanges(changes []change) map[uuid.UUID]summary {
 	summaries := map[uuid.UUID]summary{}
@@ -73,10 +112,7 @@ func (w writeContext) summarizeChanges(changes []change) map[uuid.UUID]summary {
 				continue
 			}
 			householdSummary := summaries[householdID]
-			if householdSummary[householdEffect].count == 0 {
-				householdSummary[householdEffect].firstIndex = index
-			}
-			householdSummary[householdEffect].count++
+			householdSummary.addEffect(householdEffect, index)
 			summaries[householdID] = householdSummary
 		}
 	}

@@ -13,9 +13,9 @@ import (
 
 // buildRealtimeChange returns the event.changed for changes. RowID names an event whose viewers are the audience.
 // When the audience differs between the events, or before and after the write, the change carries no ids.
-func buildRealtimeChange(groupID uuid.UUID, changes []change) realtime.Change {
-	result := realtime.Change{Type: api.RealtimeEventTypeEventChanged, GroupID: groupID}
+func buildRealtimeChange(changes []change) realtime.Change {
 	first := changes[0].after
+	result := realtime.Change{Type: api.RealtimeEventTypeEventChanged, GroupID: first.GroupID}
 	if slices.ContainsFunc(changes, func(c change) bool { return c.changesInvitees() || !hasSameInvitees(c.after, first) }) {
 		return result
 	}

@@ -3,7 +3,6 @@ package event_test
 import (
 	"net/http"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -87,24 +86,12 @@ func TestSetRsvpWaitsForConcurrentRsvpToTheLastSpot(t *testing.T) {
 	group := apitest.NewGroup(t)
 	member := group.CreateMember(t)
 	event := createEventWithSpots(t, group, 1)
-	tx, err := group.Server.Store.Pool().Begin(t.Context())
-	require.NoError(t, err)
-	_, err = tx.Exec(t.Context(), `WITH locked AS (SELECT id FROM events FOR NO KEY UPDATE)
+	sendRsvp := func() *apitest.Response { return member.Put(t, apitest.EventPath(event, "/rsvp"), goingInput) }
+
+	response := group.Server.SendDuringTransaction(t, sendRsvp, `WITH locked AS (SELECT id FROM events FOR NO KEY UPDATE)
 		INSERT INTO rsvps (event_id, user_id, answer, updated_at) SELECT id, $1, 'going', now() FROM locked`, group.Admin.ID)
-	require.NoError(t, err)
 
-	responses := make(chan *apitest.Response, 1)
-	go func() { responses <- member.Put(t, apitest.EventPath(event, "/rsvp"), goingInput) }()
-	waitForBlockedStatement(t, group.Server)
-	require.NoError(t, tx.Commit(t.Context()))
-
-	apitest.RequireErrorCode(t, <-responses, http.StatusConflict, api.ErrorCodeFull)
-}
-
-func waitForBlockedStatement(t *testing.T, server *apitest.Server) {
-	t.Helper()
-	const query = "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
-	require.Eventually(t, func() bool { return len(apitest.QueryColumn[int](t, server, query)) > 0 }, 20*time.Second, 10*time.Millisecond)
+	apitest.RequireErrorCode(t, response, http.StatusConflict, api.ErrorCodeFull)
 }
 
 func TestRsvpOfInactiveMemberTakesNoSpot(t *testing.T) {

@@ -215,3 +215,61 @@ func TestConcurrentEventSeriesEditSignUpSeriesEditAndClaimsAllSucceed(t *testing
 	require.Equal(t, map[int]int{http.StatusOK: len(requests)}, statusCounts)
 	require.Equal(t, slices.Repeat([]int{3}, 12), apitest.QueryColumn[int](t, group.Server, "SELECT capacity FROM slots"))
 }
+
+func TestSignUpLinkedToMultiDayEventIsOpenUntilTheEventEnds(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	input := apitest.NewEventInput()
+	input.End = new(apitest.NewLocalTime(time.March, 3, 17, 0))
+	_, signUp := createLinkedSignUp(t, group, input)
+	group.Server.Clock.Set(apitest.NewLocalTime(time.March, 3, 10, 0))
+
+	actual := claimSlot(t, group.Admin, signUp)
+
+	require.Equal(t, *input.End, actual.End)
+}
+
+// createUninvitedClaimer returns an event and an admin who is not invited to it but holds a claim on its sign-up.
+func createUninvitedClaimer(t *testing.T, group *apitest.Group) (api.Event, *apitest.Member) {
+	t.Helper()
+	input := apitest.NewEventInput()
+	input.InvitedHouseholdIds = apitest.ListHouseholdIDs(group.CreateMember(t))
+	event, signUp := createLinkedSignUp(t, group, input)
+	claimer := group.CreateAdmin(t)
+	claimSlot(t, claimer, signUp)
+	group.Server.ClearNotifications(t)
+	return event, claimer
+}
+
+func TestUninvitedClaimerIsNotifiedOfCancellation(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	event, claimer := createUninvitedClaimer(t, group)
+
+	group.Admin.CancelEvent(t, event)
+
+	require.Equal(t, []string{"Cancelled: Practice, Tue, Mar 2 at 5:30 PM."}, claimer.ListNotificationTexts(t))
+}
+
+func TestUninvitedClaimerIsNotNotifiedOfThePrivateValues(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	event, claimer := createUninvitedClaimer(t, group)
+
+	group.Admin.UpdateEvent(t, event, api.EventPatch{
+		Location:            new("Clinic"),
+		InvitedHouseholdIds: nullable.NewNullableWithValue(*apitest.ListHouseholdIDs(group.Admin)),
+	})
+
+	require.Equal(t, []string{"Removed from the schedule: Practice, Tue, Mar 2 at 5:30 PM."}, claimer.ListNotificationTexts(t))
+}
+
+func TestClaimerWhoBecomesInvitedIsNotifiedOnce(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	event, claimer := createUninvitedClaimer(t, group)
+
+	group.Admin.UpdateEvent(t, event, api.EventPatch{Location: new("Gym"), InvitedHouseholdIds: nullable.NewNullNullable[[]uuid.UUID]()})
+
+	require.Len(t, claimer.ListNotificationKinds(t), 1)
+}

@@ -51,6 +51,7 @@ func setDate(signUp db.SignUp, date localtime.Date, zone *time.Location) db.Sign
 }
 
 // linkToEvent returns signUp with the first day, start and status of event.
+// It lasts until the end of that day, or until the end of event if that is later.
 func linkToEvent(signUp db.SignUp, event db.Event) (db.SignUp, error) {
 	zone, err := localtime.LoadZone(event.TimeZone)
 	if err != nil {
@@ -58,6 +59,9 @@ func linkToEvent(signUp db.SignUp, event db.Event) (db.SignUp, error) {
 	}
 	signUp = setDate(signUp, localtime.DateOf(event.StartAt.In(zone)), zone)
 	signUp.EventID, signUp.StartAt, signUp.Status = &event.ID, event.StartAt, event.Status
+	if event.EndAt.After(signUp.EndAt) {
+		signUp.EndAt = event.EndAt
+	}
 	return signUp, nil
 }
 
@@ -76,7 +80,7 @@ func isDeletedByUser(signUp db.SignUp) bool {
 	return signUp.DeletedAt != nil && !signUp.IsRemovedByRule
 }
 
-// hasEnded reports whether the local day of signUp is over.
+// hasEnded reports whether the local day of signUp, and its linked event if any, are over.
 func hasEnded(signUp db.SignUp, now time.Time) bool {
 	return !signUp.EndAt.After(now)
 }

@@ -51,3 +51,13 @@ WHERE slot.id = c.slot_id AND s.id = slot.sign_up_id AND s.event_id = ANY (@even
   AND NOT EXISTS (SELECT FROM event_viewers v
                   WHERE v.event_id = s.event_id AND v.user_id = c.user_id
                     AND (v.is_invited OR v.household_id <> ALL (sqlc.narg(previous_household_ids)::uuid[])));
+
+-- name: ListUninvitedClaimers :many
+-- Lists the creators and admins who hold a claim on a sign-up of an event that their household is not invited to.
+SELECT c.user_id, array_agg(v.event_id)::uuid[] AS event_ids
+FROM sign_ups s
+JOIN slots slot ON slot.sign_up_id = s.id
+JOIN claims c ON c.slot_id = slot.id
+JOIN event_viewers v ON v.event_id = s.event_id AND v.user_id = c.user_id
+WHERE s.event_id = ANY (@event_ids::uuid[]) AND NOT v.is_invited
+GROUP BY c.user_id;
