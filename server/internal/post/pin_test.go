@@ -4,6 +4,8 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
+	"github.com/oapi-codegen/nullable"
 	"github.com/stretchr/testify/require"
 
 	"cubby/server/api"
@@ -48,4 +50,43 @@ func TestConcurrentPinsStopAtLimit(t *testing.T) {
 	})
 
 	require.Equal(t, map[int]int{http.StatusCreated: 20, http.StatusConflict: 5}, statusCounts)
+}
+
+func TestMemberCannotUnpin(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	post := group.Admin.CreatePost(t, group, api.PostInput{Text: "Parking", Pinned: new(true)})
+
+	response := sendPin(t, group.CreateMember(t), post, false)
+
+	apitest.RequireErrorCode(t, response, http.StatusForbidden, api.ErrorCodeForbidden)
+}
+
+func unlinkPost(t *testing.T, author *apitest.Member, post api.Post) api.Post {
+	t.Helper()
+	patch := api.PostPatch{EventID: nullable.NewNullNullable[uuid.UUID]()}
+	return apitest.Decode[api.Post](t, author.Patch(t, apitest.FormatPostPath(post, ""), patch))
+}
+
+func TestChangingTheLinkKeepsThePinOfCurrentPost(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	event := group.CreateEvent(t, apitest.NewEventInput())
+	post := group.Admin.CreatePost(t, group, api.PostInput{Text: "Parking", Pinned: new(true), EventID: &event.ID})
+
+	actual := unlinkPost(t, group.Admin, post)
+
+	require.True(t, actual.Pinned)
+}
+
+func TestChangingTheLinkUnpinsExpiredPost(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	event := group.CreateEvent(t, apitest.NewEventInput())
+	post := group.Admin.CreatePost(t, group, api.PostInput{Text: "Parking", Pinned: new(true), EventID: &event.ID})
+	group.Server.Clock.Set(event.End)
+
+	actual := unlinkPost(t, group.Admin, post)
+
+	require.False(t, actual.Pinned)
 }

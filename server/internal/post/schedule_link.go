@@ -40,7 +40,8 @@ func (s *Service) setLink(ctx context.Context, tx *db.Tx, author db.PostViewer, 
 	if err != nil {
 		return err
 	}
-	if err := tx.SetPostLink(ctx, db.SetPostLinkParams{ID: author.PostID, EventID: eventID, SignUpID: signUpID}); err != nil {
+	params := db.SetPostLinkParams{ID: author.PostID, EventID: eventID, SignUpID: signUpID, Now: s.clock.Now()}
+	if err := tx.SetPostLink(ctx, params); err != nil {
 		return fmt.Errorf("set link of post %s: %w", author.PostID, err)
 	}
 	return nil

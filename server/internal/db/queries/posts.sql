@@ -37,7 +37,11 @@ SELECT * FROM post_links WHERE post_id = ANY (@post_ids::uuid[]);
 UPDATE posts SET text = @text, edited_at = @edited_at::timestamptz WHERE id = @id;
 
 -- name: SetPostLink :exec
-UPDATE posts SET event_id = @event_id, sign_up_id = @sign_up_id WHERE id = @id;
+-- An expired post loses its pin, which would otherwise return to the feed without an admin and beyond the pin limit.
+UPDATE posts p
+SET event_id = @event_id, sign_up_id = @sign_up_id,
+    pinned = p.pinned AND NOT EXISTS (SELECT FROM post_links l WHERE l.post_id = p.id AND l.expires_at <= @now::timestamptz)
+WHERE p.id = @id;
 
 -- name: GetLinkTargetEnd :one
 SELECT end_at FROM schedule_entries WHERE id = @id AND is_event = @is_event AND group_id = @group_id AND user_id = @user_id;
