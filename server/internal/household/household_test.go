@@ -1,6 +1,7 @@
 package household_test
 
 import (
+	"net/http"
 	"net/url"
 	"testing"
 
@@ -229,4 +230,19 @@ func TestSuggestionFallsBackToAccount(t *testing.T) {
 
 	require.Equal(t, user.DisplayName, actual.Name)
 	require.Equal(t, &user.Email, actual.Email)
+}
+
+func TestUpdateHouseholdRemovesDeletedChildFromRsvps(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	member := group.CreateMember(t, "Ana", "Leo")
+	children := apitest.Decode[api.Household](t, member.Get(t, group.Path("/household"))).Children
+	event := group.CreateEvent(t, apitest.NewEventInput())
+	rsvp := api.RsvpInput{Answer: api.RsvpAnswerGoing, ChildIds: &[]uuid.UUID{children[0].ID, children[1].ID}}
+	apitest.RequireStatus(t, member.Put(t, apitest.EventPath(event, "/rsvp"), rsvp), http.StatusOK)
+
+	input := api.HouseholdInput{Name: "Reyes", Children: &[]api.ChildInput{{ID: &children[0].ID, Name: "Ana"}}}
+	apitest.RequireStatus(t, member.Put(t, group.Path("/household"), input), http.StatusOK)
+
+	require.Equal(t, &[]uuid.UUID{children[0].ID}, member.GetEvent(t, event).MyRsvp.ChildIds)
 }

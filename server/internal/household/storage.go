@@ -130,5 +130,17 @@ func replaceChildren(
 	if err := tx.CreateChildren(ctx, params); err != nil {
 		return fmt.Errorf("create children of household %s: %w", householdID, err)
 	}
+	deletedIDs := slices.DeleteFunc(previousIDs, func(childID uuid.UUID) bool { return slices.Contains(params.Ids, childID) })
+	return removeChildrenFromRsvps(ctx, tx, householdID, deletedIDs)
+}
+
+// removeChildrenFromRsvps keeps each stored RSVP valid as input, because the app resends its childIds with a new answer.
+func removeChildrenFromRsvps(ctx context.Context, tx *db.Tx, householdID uuid.UUID, childIDs []uuid.UUID) error {
+	if len(childIDs) == 0 {
+		return nil
+	}
+	if err := tx.RemoveChildrenFromRsvps(ctx, db.RemoveChildrenFromRsvpsParams{HouseholdID: householdID, ChildIds: childIDs}); err != nil {
+		return fmt.Errorf("remove %d children from RSVPs of household %s: %w", len(childIDs), householdID, err)
+	}
 	return nil
 }

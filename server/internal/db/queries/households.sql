@@ -78,3 +78,9 @@ SET phone = CASE WHEN h.phone_entered_by = u.id OR h.phone = u.phone THEN NULL E
                       LIMIT 1) END
 FROM users u
 WHERE h.id = @household_id AND u.id = @user_id;
+
+-- name: RemoveChildrenFromRsvps :exec
+UPDATE rsvps r
+SET child_ids = ARRAY(SELECT child_id FROM unnest(r.child_ids) child_id WHERE child_id <> ALL (@child_ids::uuid[]))
+FROM memberships m
+WHERE m.household_id = @household_id::uuid AND r.user_id = m.user_id AND r.child_ids && @child_ids::uuid[];
