@@ -11,6 +11,7 @@ import (
 	"cubby/server/internal/apperror"
 	"cubby/server/internal/db"
 	"cubby/server/internal/normalize"
+	"cubby/server/internal/optional"
 	"cubby/server/internal/realtime"
 )
 
@@ -38,7 +39,17 @@ func (s *Service) LogIn(ctx context.Context, input api.LoginInput) (api.Session,
 	if !s.matchesHash(user.PasswordHash, input.Password) {
 		return api.Session{}, errInvalidCredentials
 	}
-	return s.createSession(ctx, s.store.Queries, user)
+	return db.RunInTxWithResult(ctx, s.store, func(tx *db.Tx) (api.Session, error) {
+		// A password reset that committed during the comparison would not revoke the new session.
+		current, err := tx.LockUser(ctx, user.ID)
+		if err != nil && !db.IsNotFound(err) {
+			return api.Session{}, fmt.Errorf("lock user %s: %w", user.ID, err)
+		}
+		if !optional.Equal(current.PasswordHash, user.PasswordHash) {
+			return api.Session{}, errInvalidCredentials
+		}
+		return s.createSession(ctx, tx.Queries, current)
+	})
 }
 
 // ChangePassword sets the caller's password and revokes their other sessions.

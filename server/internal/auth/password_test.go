@@ -231,3 +231,14 @@ func TestPasswordResetEmailUsesAccountLanguage(t *testing.T) {
 
 	require.Equal(t, "Restablece tu contraseña de Cubby", user.Server.Emails.ListCalls()[0].Subject)
 }
+
+func TestLogInRejectsPasswordThatIsReplacedConcurrently(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	input := api.LoginInput{Email: server.CreateUser(t).Email, Password: apitest.Password}
+	sendLogin := func() *apitest.Response { return server.Post(t, "/auth/login", input) }
+
+	response := server.SendDuringTransaction(t, sendLogin, "UPDATE users SET password_hash = 'replaced'")
+
+	apitest.RequireErrorCode(t, response, http.StatusUnauthorized, api.ErrorCodeInvalidCredentials)
+}
