@@ -1648,7 +1648,7 @@ paths:
     post:
       operationId: createUpload
       tags: [uploads]
-      description: Stores a photo or a file, by its detected type. A photo is re-encoded upright and without metadata. An upload that nothing uses is deleted after a day.
+      description: Stores a photo or a file, by its detected type. A photo is re-encoded upright and without metadata. An upload that nothing uses is deleted after a day. After 300 uploads or 500 MB in 24 hours, the caller gets 409 upload_limit_reached.
       requestBody:
         required: true
         content:
@@ -1764,6 +1764,7 @@ components:
         - too_many_files
         - too_many_pinned_posts
         - file_too_large
+        - upload_limit_reached
         - image_too_large
         - invalid_image
         - import_too_large
@@ -3048,7 +3049,7 @@ components:
         end:
           type: string
           format: date-time
-          description: The end of eventDate.
+          description: The end of eventDate, or the end of the linked event if that is later.
         status: {$ref: '#/components/schemas/ScheduleStatus'}
         slots:
           type: array

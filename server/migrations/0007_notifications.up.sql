@@ -46,6 +46,7 @@ CREATE INDEX ON notifications (comment_id) WHERE comment_id IS NOT NULL;
 CREATE INDEX ON notifications USING brin (created_at);
 
 -- The notifications of active members, with everything that their text needs.
+-- One about a post shows its current text, so it is omitted while the recipient may not see the post or blocks the actor.
 CREATE VIEW notification_contents AS
 SELECT n.id, n.user_id, n.group_id, n.kind, n.topic, n.target_type, n.target_id, n.details, n.delivery_status,
        n.created_at, n.read_at, g.name AS group_name, recipient.language, recipient.time_zone,
@@ -56,7 +57,11 @@ JOIN groups g ON g.id = n.group_id
 JOIN users recipient ON recipient.id = n.user_id
 LEFT JOIN users actor ON actor.id = n.actor_id
 LEFT JOIN posts p ON p.id = n.post_id
-LEFT JOIN comments c ON c.id = n.comment_id;
+LEFT JOIN comments c ON c.id = n.comment_id
+WHERE n.post_id IS NULL
+   OR (SELECT NOT EXISTS (SELECT FROM blocks b WHERE b.user_id = n.user_id AND b.blocked_user_id = n.actor_id)
+       FROM post_viewers v
+       WHERE v.post_id = n.post_id AND v.user_id = n.user_id);
 
 -- One row for each reminder that has come due. The primary key makes concurrent instances create it once.
 CREATE TABLE reminders (

@@ -10,10 +10,13 @@ import (
 	"cubby/server/internal/localtime"
 )
 
+const day = 24 * time.Hour
+
 // describeChange names the previous and new value of everything that an edit changed.
 func (r renderer) describeChange(details Details) string {
 	changes := []string{
-		r.describeTimeChange(details.Previous, details.Current),
+		r.describeStartChange(details.Previous, details.Current),
+		r.describeEndChange(details.Previous, details.Current),
 		r.describeLocationChange(details.Previous, details.Current),
 	}
 	subject := r.Translate("notification.eventChanged", i18n.Values{
@@ -30,19 +33,27 @@ func (r renderer) describeChange(details Details) string {
 	return strings.Join(slices.DeleteFunc(sentences, func(sentence string) bool { return sentence == "" }), " ")
 }
 
-func (r renderer) describeTimeChange(previous, current Occurrence) string {
+func (r renderer) describeStartChange(previous, current Occurrence) string {
 	isTimed := !previous.isAllDay() && !current.isAllDay()
 	switch {
 	case isTimed && !previous.Start.Equal(current.Start):
 		return r.describeInstantChange("notification.startChanged", previous.Start, current.Start)
-	case isTimed && !previous.End.Equal(current.End):
-		return r.describeInstantChange("notification.endChanged", previous.End, current.End)
 	case !previous.Date.Equal(current.Date):
 		return r.describeValues("notification.startChanged", r.formatStart(previous), r.formatStart(current))
-	case !previous.End.Equal(current.End):
-		return r.describeValues("notification.endChanged", r.formatLastDay(previous), r.formatLastDay(current))
 	default:
 		return ""
+	}
+}
+
+// describeEndChange omits an end that only moves with the start.
+func (r renderer) describeEndChange(previous, current Occurrence) string {
+	switch {
+	case previous.End.Equal(current.End) || previous.isAllDay() != current.isAllDay() || previous.getDuration() == current.getDuration():
+		return ""
+	case current.isAllDay():
+		return r.describeValues("notification.endChanged", r.formatLastDay(previous), r.formatLastDay(current))
+	default:
+		return r.describeInstantChange("notification.endChanged", previous.End, current.End)
 	}
 }
 
@@ -55,10 +66,17 @@ func (r renderer) describeInstantChange(messageID string, previous, current time
 	return r.describeValues(messageID, r.formatDateTime(previous), r.formatDateTime(current))
 }
 
-// formatLastDay formats the last day of an all-day occurrence. Rounding absorbs a daylight saving change.
+// formatLastDay formats the last day of an all-day occurrence.
 func (r renderer) formatLastDay(occurrence Occurrence) string {
-	const day = 24 * time.Hour
-	return r.FormatDate(occurrence.Date.Add(occurrence.End.Sub(occurrence.Start).Round(day) - day))
+	return r.FormatDate(occurrence.Date.Add(occurrence.getDuration() - day))
+}
+
+// getDuration returns whole days for an all-day occurrence. Rounding absorbs a daylight saving change.
+func (o Occurrence) getDuration() time.Duration {
+	if o.isAllDay() {
+		return o.End.Sub(o.Start).Round(day)
+	}
+	return o.End.Sub(o.Start)
 }
 
 func (r renderer) describeLocationChange(previous, current Occurrence) string {

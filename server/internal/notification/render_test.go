@@ -61,6 +61,9 @@ func TestChangeNamesPreviousAndNewValues(t *testing.T) {
 		"Game on Sat, Mar 6 changed. Now ends 11:00 AM (was 10:00 AM).": {
 			Previous: saturdayGame, Current: shiftOccurrence(saturdayGame, 0, time.Hour),
 		},
+		"Game on Sat, Mar 6 changed. Now 9:30 AM (was 9:00 AM). Now ends 12:00 PM (was 10:00 AM).": {
+			Previous: saturdayGame, Current: shiftOccurrence(saturdayGame, 30*time.Minute, 2*time.Hour),
+		},
 		"Game on Sat, Mar 6 changed. Now ends Sun, Mar 7 (was Sat, Mar 6).": {
 			Previous: allDay, Current: shiftOccurrence(allDay, 0, 24*time.Hour),
 		},

@@ -1,6 +1,7 @@
 -- name: CreateNotifications :many
 -- Skips the actor, recipients who are not active members, and recipients who turned the category off.
 -- A notification about a post also skips recipients who blocked the actor.
+-- The lock skips a recipient whom a concurrent transaction removes, where the foreign key would fail the caller's write.
 INSERT INTO notifications (user_id, group_id, actor_id, kind, topic, target_type, target_id, post_id, comment_id,
                            details, delivery_status, created_at)
 SELECT m.user_id, m.group_id, sqlc.narg(actor_id)::uuid, @kind::text, @topic::text, @target_type::text,
@@ -18,6 +19,7 @@ WHERE m.group_id = @group_id::uuid
   AND (sqlc.narg(post_id)::uuid IS NULL
        OR NOT EXISTS (SELECT FROM blocks b
                       WHERE b.user_id = m.user_id AND b.blocked_user_id = sqlc.narg(actor_id)::uuid))
+FOR KEY SHARE OF m
 RETURNING id, delivery_status;
 
 -- name: ListNotifications :many
