@@ -44,17 +44,27 @@ export async function unwrapResponse<Data>(request: Promise<ApiResult<Data>>): P
   return data as Data
 }
 
-/** Bounds the wait for a response, because a weak signal can hold a request open for minutes. */
-async function fetchWithTimeout(request: Request): Promise<Response> {
+/**
+ * Bounds the wait for a response and its body, because a weak signal can hold a request open for minutes. An abort is
+ * not enough: on Android, expo/fetch never settles the read of a body whose connection is aborted or lost.
+ */
+function fetchWithTimeout(request: Request): Promise<Response> {
   const controller = new AbortController()
-  const abortRequest = () => controller.abort()
-  request.signal.addEventListener('abort', abortRequest)
-  const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS)
-  try {
-    return await fetch(request, { signal: controller.signal })
-  } finally {
-    clearTimeout(timer)
-  }
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      controller.abort()
+      reject(new Error(`response is incomplete after ${REQUEST_TIMEOUT_MS} ms`))
+    }, REQUEST_TIMEOUT_MS)
+    fetchBufferedResponse(request, controller.signal)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer))
+  })
+}
+
+async function fetchBufferedResponse(request: Request, signal: AbortSignal): Promise<Response> {
+  const response = await fetch(request, { signal })
+  const body = await response.text()
+  return new Response(body || null, { status: response.status, headers: response.headers })
 }
 
 const sessionMiddleware: Middleware = {

@@ -17,7 +17,11 @@ export function configureConnectivity(): void {
     NetInfo.addEventListener((state) => setOnline(state.isConnected !== false && state.isInternetReachable !== false))
   )
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (status) => setFocused(status !== 'background'))
+    const subscription = AppState.addEventListener('change', (status) => {
+      setFocused(status !== 'background')
+      // iOS does not report a network change that happened while the app was suspended.
+      if (status === 'active') void NetInfo.refresh()
+    })
     return () => subscription.remove()
   })
 }
