@@ -16,12 +16,7 @@ export type EventParamList = {
 export function renderEventRoutes(t: RoutesTranslate) {
   return (
     <>
-      <Stack.Screen
-        name="EventDetail"
-        component={EventDetailScreen}
-        getId={({ params }) => params.eventId}
-        options={{ title: t('events:detail.title') }}
-      />
+      <Stack.Screen name="EventDetail" component={EventDetailScreen} options={{ title: t('events:detail.title') }} />
       <Stack.Screen
         name="CalendarLinks"
         component={CalendarLinksScreen}

@@ -32,12 +32,7 @@ export function renderGroupRoutes(t: RoutesTranslate) {
       <Stack.Screen name="GroupPicker" component={GroupPickerScreen} options={{ title: t('groups:picker.title') }} />
       <Stack.Screen name="Invite" component={InviteScreen} options={{ title: t('groups:invite.title') }} />
       <Stack.Screen name="JoinWithCode" component={JoinWithCodeScreen} options={{ title: t('groups:code.title') }} />
-      <Stack.Screen
-        name="JoinConfirm"
-        component={JoinConfirmScreen}
-        getId={({ params }) => params.code}
-        options={{ title: t('groups:join.title') }}
-      />
+      <Stack.Screen name="JoinConfirm" component={JoinConfirmScreen} options={{ title: t('groups:join.title') }} />
       <Stack.Screen
         name="PendingApproval"
         component={PendingApprovalScreen}

@@ -17,12 +17,7 @@ export type PostParamList = {
 export function renderPostRoutes(t: RoutesTranslate) {
   return (
     <>
-      <Stack.Screen
-        name="PostDetail"
-        component={PostDetailScreen}
-        getId={({ params }) => params.postId}
-        options={{ title: t('posts:detail.title') }}
-      />
+      <Stack.Screen name="PostDetail" component={PostDetailScreen} options={{ title: t('posts:detail.title') }} />
       <Stack.Screen
         name="PostComposer"
         component={PostComposerScreen}

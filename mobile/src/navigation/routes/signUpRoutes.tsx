@@ -14,12 +14,7 @@ export type SignUpParamList = {
 export function renderSignUpRoutes(t: RoutesTranslate) {
   return (
     <>
-      <Stack.Screen
-        name="SignUpDetail"
-        component={SignUpDetailScreen}
-        getId={({ params }) => params.signUpId}
-        options={{ title: t('signUps:detail.title') }}
-      />
+      <Stack.Screen name="SignUpDetail" component={SignUpDetailScreen} options={{ title: t('signUps:detail.title') }} />
       <Stack.Group screenOptions={formScreenOptions}>
         <Stack.Screen
           name="SignUpForm"

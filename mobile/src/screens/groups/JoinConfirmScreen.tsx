@@ -30,7 +30,7 @@ export function JoinConfirmScreen({ navigation, route }: RootScreenProps<'JoinCo
     )
   }
   return (
-    <QueryBoundary query={inviteQuery} skeleton={<JoinSkeleton />}>
+    <QueryBoundary key={code} query={inviteQuery} skeleton={<JoinSkeleton />}>
       {(invite) => {
         if (invite.membershipStatus) return <MemberRedirect id={invite.groupId} status={invite.membershipStatus} />
         if (invite.householdName) return <JoinAsAdultForm code={code} invite={invite} />
