@@ -9,8 +9,8 @@ import { Illustration, type IllustrationName } from '@/components/Illustration'
 import { SkeletonCard, SkeletonScreen } from '@/components/Skeleton'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
+import { getMonthStart } from '@/schedule/months'
 
-import { getMonthStart } from './agenda'
 import type { Agenda } from './useAgenda'
 
 /** What stands below the month while the agenda has no rows: the first load, an error, or why it is empty. */

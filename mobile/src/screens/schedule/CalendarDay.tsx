@@ -1,7 +1,6 @@
-import { createContext, use } from 'react'
+import dayjs from 'dayjs'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import type { DateData } from 'react-native-calendars'
 
 import type { Schemas } from '@/api/types'
 import { Text } from '@/components/Text'
@@ -16,25 +15,18 @@ import type { Agenda } from './useAgenda'
 
 const MAX_DOT_COUNT = 3
 
-/** The calendar renders its own days, so they read the agenda from a context. */
-export const AgendaContext = createContext<Agenda | null>(null)
-
-export function CalendarDay({ date: dateData }: { date?: DateData }) {
+export function CalendarDay({ date, agenda }: { date: string; agenda: Agenda }) {
   const { t } = useTranslation('schedule')
   const colors = useColors()
   const styles = useStyles()
-  const agenda = use(AgendaContext)
-  if (!dateData || !agenda) return null
-
-  const date = dateData.dateString
   const items = agenda.itemsByDate.get(date) ?? []
   const isSelected = date === agenda.selectedDate
   const isToday = date === agenda.today
 
-  function getTextColor(today: string): ColorName {
+  function getTextColor(): ColorName {
     if (isSelected) return 'onPrimary'
     if (isToday) return 'primary'
-    return date < today ? 'secondaryText' : 'headingText'
+    return date < agenda.today ? 'secondaryText' : 'headingText'
   }
 
   return (
@@ -50,10 +42,10 @@ export function CalendarDay({ date: dateData }: { date?: DateData }) {
       <View style={[styles.circle, isToday && styles.today, isSelected && styles.selected]}>
         <Text
           variant={date < agenda.today ? 'secondary' : 'button'}
-          color={getTextColor(agenda.today)}
+          color={getTextColor()}
           maxFontSizeMultiplier={compactMaxFontScale}
         >
-          {dateData.day}
+          {dayjs(date).date()}
         </Text>
       </View>
       <View style={styles.dots}>

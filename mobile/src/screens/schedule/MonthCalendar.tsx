@@ -1,7 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Calendar, type CalendarProps } from 'react-native-calendars'
 
 import { Card } from '@/components/Card'
 import { Icon } from '@/components/Icon'
@@ -10,13 +9,11 @@ import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
 import { compactMaxFontScale, minTargetSize, spacing } from '@/constants/layout'
 import { formatMonthYear, formatWeekday } from '@/i18n/format'
-import { getFirstWeekday, listWeekdays } from '@/schedule/weekdays'
+import { getMonthStart, listMonthWeeks } from '@/schedule/months'
+import { listWeekdays } from '@/schedule/weekdays'
 
-import { getMonthStart } from './agenda'
-import { AgendaContext, CalendarDay } from './CalendarDay'
+import { CalendarDay } from './CalendarDay'
 import type { Agenda } from './useAgenda'
-
-const calendarTheme: CalendarProps['theme'] = { calendarBackground: 'transparent', weekVerticalMargin: 0 }
 
 /** The month's grid. Its title collapses the grid, which leaves the agenda the whole screen. */
 export function MonthCalendar({ agenda }: { agenda: Agenda }) {
@@ -55,21 +52,25 @@ export function MonthCalendar({ agenda }: { agenda: Agenda }) {
         />
         <IconButton icon="chevron-right" label={t('nextMonth')} color="primary" onPress={() => agenda.moveMonth(1)} />
       </View>
-      {isExpanded && (
-        <AgendaContext value={agenda}>
-          <View role="radiogroup" aria-label={formatMonthYear(agenda.month)} style={styles.grid}>
-            <Calendar
-              initialDate={agenda.month}
-              firstDay={getFirstWeekday()}
-              theme={calendarTheme}
-              customHeader={WeekdayRow}
-              dayComponent={CalendarDay}
-              hideExtraDays
-            />
-          </View>
-        </AgendaContext>
-      )}
+      {isExpanded && <MonthGrid agenda={agenda} />}
     </Card>
+  )
+}
+
+function MonthGrid({ agenda }: { agenda: Agenda }) {
+  return (
+    <View role="radiogroup" aria-label={formatMonthYear(agenda.month)} style={styles.grid}>
+      <WeekdayRow />
+      {listMonthWeeks(agenda.month).map((week, row) => (
+        <View key={row} style={styles.week}>
+          {week.map((date, column) => (
+            <View key={column} style={styles.cell}>
+              {date && <CalendarDay date={date} agenda={agenda} />}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
   )
 }
 
@@ -77,13 +78,7 @@ function WeekdayRow() {
   return (
     <View aria-hidden style={styles.weekdays}>
       {listWeekdays().map((weekday) => (
-        <Text
-          key={weekday}
-          variant="label"
-          maxFontSizeMultiplier={compactMaxFontScale}
-          isCentered
-          style={styles.weekday}
-        >
+        <Text key={weekday} variant="label" maxFontSizeMultiplier={compactMaxFontScale} isCentered style={styles.cell}>
           {formatWeekday(weekday, 'narrow')}
         </Text>
       ))}
@@ -105,5 +100,6 @@ const styles = StyleSheet.create({
   titleText: { flexShrink: 1 },
   grid: { paddingBottom: spacing.xs },
   weekdays: { flexDirection: 'row', paddingVertical: spacing.xs },
-  weekday: { flex: 1 },
+  week: { flexDirection: 'row' },
+  cell: { flex: 1 },
 })

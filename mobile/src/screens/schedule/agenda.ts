@@ -1,8 +1,6 @@
-import dayjs from 'dayjs'
-
 import type { Schemas } from '@/api/types'
-import { formatIsoDate } from '@/i18n/format'
 import { getEventDates } from '@/schedule/events'
+import { listMonthDates } from '@/schedule/months'
 import { listClaimedSlots } from '@/schedule/signUps'
 
 type ScheduleItem = Schemas['ScheduleItem']
@@ -23,18 +21,6 @@ export type AgendaRow =
   | { kind: 'heading'; key: string; date: string }
   | { kind: 'emptyDay'; key: string }
   | { kind: 'item'; key: string; date: string; item: ScheduleItem }
-
-export function getMonthStart(date: Date | string): string {
-  return formatIsoDate(dayjs(date).startOf('month').toDate())
-}
-
-/** The instants to request for `month`. A day on each side covers the calendar dates of other time zones. */
-export function getMonthRange(month: string): { from: string; to: string } {
-  return {
-    from: dayjs(month).subtract(1, 'day').toISOString(),
-    to: dayjs(month).add(1, 'month').add(1, 'day').toISOString(),
-  }
-}
 
 /** Lists each item under every date of the month that it covers. An item is past after the end of its last date. */
 export function groupItemsByDate(
@@ -79,11 +65,4 @@ function getItemDates({ event, signUp }: ScheduleItem): { firstDate: string; las
   if (event) return getEventDates(event)
   const date = signUp?.eventDate ?? ''
   return { firstDate: date, lastDate: date }
-}
-
-function listMonthDates(month: string): string[] {
-  const firstDay = dayjs(month)
-  return Array.from({ length: firstDay.daysInMonth() }, (_, index) =>
-    formatIsoDate(firstDay.add(index, 'day').toDate())
-  )
 }

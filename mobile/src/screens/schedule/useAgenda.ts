@@ -4,9 +4,10 @@ import { useMemo, useState } from 'react'
 import { useSchedule } from '@/api/schedule'
 import { useCurrentTime } from '@/hooks/useCurrentTime'
 import { formatIsoDate } from '@/i18n/format'
+import { getMonthRange, getMonthStart } from '@/schedule/months'
 import { useUserId } from '@/stores/sessionStore'
 
-import { buildAgendaRows, getMonthRange, getMonthStart, groupItemsByDate } from './agenda'
+import { buildAgendaRows, groupItemsByDate } from './agenda'
 
 export type GroupScope = 'group' | 'all'
 
