@@ -55,7 +55,7 @@ test(
   }
 )
 
-test('a cold start with no network shows the cached feed, schedule, directory and chat', async ({
+test('a cold start with no network shows the feed, schedule, directory and chat that were never opened', async ({
   backend,
   openApp,
 }) => {
@@ -77,18 +77,17 @@ test('a cold start with no network shows the cached feed, schedule, directory an
     ['Directory', 'Nair family'],
     ['Chat', 'Gold jerseys today'],
   ] as const
-  async function expectEveryTab() {
-    for (const [tab, text] of expectedTextByTab) {
-      await openTab(page, tab)
-      await expect(getVisibleText(page, text)).toBeVisible()
-    }
+  for (const queryName of ['feed', 'schedule', 'households', 'messages']) {
+    await expect.poll(() => page.evaluate(() => Object.keys(localStorage).join())).toContain(`["${queryName}"`)
   }
-  await expectEveryTab()
 
   await restartOffline(page, backend.url)
 
   await expect(page.getByText('You’re offline.')).toBeVisible()
-  await expectEveryTab()
+  for (const [tab, text] of expectedTextByTab) {
+    await openTab(page, tab)
+    await expect(getVisibleText(page, text)).toBeVisible()
+  }
 })
 
 test('a pending RSVP survives a restart', async ({ backend, openApp }) => {

@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config'
+import { withGradleProperties } from 'expo/config-plugins'
 
 import englishStrings from './locales/en.json'
 import packageJson from './package.json'
@@ -98,4 +99,9 @@ const config: ExpoConfig = {
   ],
 }
 
-export default config
+// AsyncStorage on Android fails every write past 6 MB by default, and the offline queue shares it with the cache.
+export default withGradleProperties(config, (gradleConfig) => {
+  const key = 'AsyncStorage_db_size_in_MB'
+  const otherItems = gradleConfig.modResults.filter((item) => item.type !== 'property' || item.key !== key)
+  return { ...gradleConfig, modResults: [...otherItems, { type: 'property', key, value: '100' }] }
+})

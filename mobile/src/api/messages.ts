@@ -1,12 +1,11 @@
-import { infiniteQueryOptions, useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
+import { infiniteQueryOptions, useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query'
 import { useEffect } from 'react'
 
 import { dropOlderMessages, invalidateThread, removeMessage } from './chatCache'
 import { api, unwrapResponse } from './client'
 import { cursorPagination, flattenPages } from './pagination'
 import { queryKeys } from './queryKeys'
-import { createThreadsQuery } from './threads'
-import type { Schemas } from './types'
+import { useThreads } from './threads'
 
 const PREFETCHED_THREAD_COUNT = 5
 
@@ -33,12 +32,16 @@ export function useMessages(threadId: string) {
 /** Keeps the thread list of `groupId` and the newest page of its first threads in the cache, for offline reading. */
 export function usePrefetchChat(groupId: string): void {
   const queryClient = useQueryClient()
-  const { data: threadIds, dataUpdatedAt } = useQuery({ ...createThreadsQuery(groupId), select: listFirstThreadIds })
+  const { data: threads, dataUpdatedAt } = useThreads(groupId)
 
   useEffect(() => {
-    // Realtime events keep a cached page current, so only a missing or invalidated page is fetched.
-    threadIds?.forEach((id) => queryClient.prefetchInfiniteQuery({ ...createMessagesQuery(id), staleTime: Infinity }))
-  }, [threadIds, dataUpdatedAt, queryClient])
+    for (const { id, lastMessage } of threads?.slice(0, PREFETCHED_THREAD_COUNT) ?? []) {
+      const query = createMessagesQuery(id)
+      const newestPage = queryClient.getQueryData(query.queryKey)?.pages[0]
+      const isCurrent = newestPage !== undefined && newestPage.items[0]?.id === lastMessage?.id
+      if (!isCurrent) void queryClient.prefetchInfiniteQuery({ ...query, staleTime: 0 })
+    }
+  }, [threads, dataUpdatedAt, queryClient])
 }
 
 export function useDeleteMessage(groupId: string, threadId: string) {
@@ -54,8 +57,4 @@ export function useDeleteMessage(groupId: string, threadId: string) {
       void invalidateThread(queryClient, groupId, threadId)
     },
   })
-}
-
-function listFirstThreadIds(threads: Schemas['Thread'][]): string[] {
-  return threads.slice(0, PREFETCHED_THREAD_COUNT).map((thread) => thread.id)
 }

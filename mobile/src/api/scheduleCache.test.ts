@@ -4,7 +4,7 @@ import { createEventFixture } from '@/testing/scheduleFixtures'
 import { createTestQueryClient } from '@/testing/testQueryClient'
 
 import { queryKeys } from './queryKeys'
-import { replaceListedEvent } from './scheduleCache'
+import { findCachedEvent, replaceListedEvent } from './scheduleCache'
 import type { Schemas } from './types'
 
 type FeedData = InfiniteData<Schemas['Feed']>
@@ -48,5 +48,14 @@ describe('replaceListedEvent', () => {
     replaceListedEvent(queryClient, answeredEvent)
 
     expect(queryClient.getQueryState(feedKey)?.isInvalidated).toBe(true)
+  })
+})
+
+describe('findCachedEvent', () => {
+  it('prefers the list that was fetched last', () => {
+    const { queryClient } = createClientWithFeed()
+    queryClient.setQueryData(queryKeys.schedule('all'), [{ event: answeredEvent }], { updatedAt: Date.now() + 1000 })
+
+    expect(findCachedEvent(queryClient, event.id)).toEqual(answeredEvent)
   })
 })

@@ -25,6 +25,21 @@ export function findCachedSignUp(queryClient: QueryClient, signUpId: string): Sc
   )
 }
 
+/**
+ * Drops the unobserved detail queries of `items`, which were just fetched. A detail screen then starts from the new row,
+ * and not from an older response that it could not refresh offline.
+ */
+export function evictListedDetails(queryClient: QueryClient, items: Omit<Schemas['FeedItem'], 'section'>[]): void {
+  const listedIds = new Set<unknown>(items.map(({ event, signUp, post }) => (event ?? signUp ?? post)?.id))
+  for (const queryKey of [queryKeys.event(), queryKeys.signUp(), queryKeys.post()]) {
+    queryClient.removeQueries({
+      queryKey,
+      fetchStatus: 'idle',
+      predicate: (query) => query.getObserversCount() === 0 && listedIds.has(query.queryKey[1]),
+    })
+  }
+}
+
 /** Replaces `event` in the cached lists. Other rows keep their identity, so they do not render again. */
 export function replaceListedEvent(queryClient: QueryClient, event: Schemas['Event']): void {
   replaceListedResource(queryClient, 'event', event)
@@ -54,17 +69,21 @@ export function invalidateSchedule(queryClient: QueryClient, groupId?: string): 
   )
 }
 
+/** Lists the rows of the cached lists, starting with the list that was fetched last. */
 function listCachedItems(queryClient: QueryClient): ListItem[] {
-  const listData = <Data>(queryKey: QueryKey) =>
-    queryClient.getQueriesData<Data>({ queryKey }).flatMap(([, data]) => (data ? [data] : []))
+  const readLists = <Data>(queryKey: QueryKey, listItems: (data: Data) => ListItem[]) =>
+    queryClient
+      .getQueryCache()
+      .findAll({ queryKey })
+      .map(({ state }) => ({ items: state.data ? listItems(state.data as Data) : [], updatedAt: state.dataUpdatedAt }))
 
   return [
-    ...listData<FeedData>(queryKeys.feed()).flatMap((feed) => feed.pages.flatMap((page) => page.items)),
-    ...listData<ListItem[]>(queryKeys.schedule()).flat(),
-    ...listData<Schemas['SignUp'][]>(queryKeys.eventSignUps())
-      .flat()
-      .map((signUp) => ({ signUp })),
+    ...readLists<FeedData>(queryKeys.feed(), (feed) => feed.pages.flatMap((page) => page.items)),
+    ...readLists<ListItem[]>(queryKeys.schedule(), (items) => items),
+    ...readLists<Schemas['SignUp'][]>(queryKeys.eventSignUps(), (signUps) => signUps.map((signUp) => ({ signUp }))),
   ]
+    .sort((first, second) => second.updatedAt - first.updatedAt)
+    .flatMap((list) => list.items)
 }
 
 function replaceListedResource(queryClient: QueryClient, field: keyof ListItem, resource: Resource): void {

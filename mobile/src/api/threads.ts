@@ -1,4 +1,4 @@
-import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 
 import { findListedThread, invalidateThread, updateThread } from './chatCache'
 import { api, unwrapResponse } from './client'
@@ -9,19 +9,15 @@ import type { Schemas } from './types'
 
 type Thread = Schemas['Thread']
 
-export function createThreadsQuery(groupId: string) {
-  return queryOptions({
+/** The group-wide thread, then the topic threads by latest activity. */
+export function useThreads(groupId: string) {
+  return useQuery({
     queryKey: queryKeys.threads(groupId),
     queryFn: () =>
       fetchAllPages((cursor) =>
         unwrapResponse(api.GET('/groups/{groupId}/threads', { params: { path: { groupId }, query: { cursor } } }))
       ),
   })
-}
-
-/** The group-wide thread, then the topic threads by latest activity. */
-export function useThreads(groupId: string) {
-  return useQuery(createThreadsQuery(groupId))
 }
 
 /** Starts from the thread's row in a cached list, so that it opens at once and offline. */

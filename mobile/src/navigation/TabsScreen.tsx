@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { useActiveGroup, useGroups } from '@/api/groups'
-import { usePrefetchChat } from '@/api/messages'
 import { GroupHeader } from '@/components/GroupHeader'
 import { Icon, type IconName } from '@/components/Icon'
 import { QueryBoundary } from '@/components/QueryBoundary'
@@ -40,7 +39,7 @@ export function TabsScreen() {
     if (isAccessLost && isFocused) resetToGroupPicker()
   }, [isAccessLost, isFocused])
 
-  if (group) return <TabNavigator groupId={group.id} unreadCount={group.unreadCount} />
+  if (group) return <TabNavigator unreadCount={group.unreadCount} />
   return (
     <SafeAreaView style={styles.screen}>
       <QueryBoundary query={groupsQuery}>{() => <SkeletonList />}</QueryBoundary>
@@ -48,13 +47,12 @@ export function TabsScreen() {
   )
 }
 
-function TabNavigator({ groupId, unreadCount }: { groupId: string; unreadCount: number }) {
+function TabNavigator({ unreadCount }: { unreadCount: number }) {
   const { t } = useTranslation('app')
   const screenOptions = useTabScreenOptions()
   const chatBadge = unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount || undefined
   const chatLabel = unreadCount > 0 ? t('tabs.chatUnread', { count: unreadCount }) : t('tabs.chat')
   usePushOffer()
-  usePrefetchChat(groupId)
 
   return (
     <Tab.Navigator

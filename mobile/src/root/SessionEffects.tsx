@@ -8,6 +8,7 @@ import { useIsForeground } from '@/hooks/useIsForeground'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { getLanguage } from '@/i18n'
 import { useOpenPendingInvite } from '@/navigation/inviteLinks'
+import { OfflinePrefetch } from '@/offline/OfflinePrefetch'
 import { startQueueWorker } from '@/offline/queueWorker'
 import { usePushRegistration } from '@/push/usePushPermission'
 import { usePushTapRouting } from '@/push/usePushRouting'
@@ -25,7 +26,7 @@ export function SessionEffects() {
   usePushTapRouting()
   useOpenPendingInvite()
 
-  return null
+  return <OfflinePrefetch />
 }
 
 /** Sends the time zone and language that notifications are written in: at launch, in the foreground and on a change. */
