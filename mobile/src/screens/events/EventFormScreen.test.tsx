@@ -41,6 +41,24 @@ describe('EventFormScreen', () => {
     expect(secondRequest?.body).toEqual(firstRequest?.body)
   })
 
+  it('tells the user when the server kept the values of a save whose response was lost', async () => {
+    fakeApi.dropConnection('post', '/groups/{groupId}/events')
+    const { device } = renderForm()
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Practice')
+    pressSave()
+    await screen.findByText(/^Can’t reach Cubby/)
+    const savedBody = fakeApi.listRequests('post', '/groups/{groupId}/events')[0]?.body as object
+    fakeApi.respond('post', '/groups/{groupId}/events', { items: [createEventFixture(savedBody)] })
+
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Scrimmage')
+    pressSave()
+    await waitUntilClosed()
+
+    expect(device.showAlert).toHaveBeenCalledWith(
+      expect.objectContaining({ title: 'Your latest changes weren’t applied' })
+    )
+  })
+
   it('invites only the user’s household for "Only my family"', async () => {
     fakeApi.respond('post', '/groups/{groupId}/events', { items: [createEventFixture()] })
     renderForm()

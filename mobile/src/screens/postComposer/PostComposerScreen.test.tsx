@@ -38,6 +38,7 @@ async function pickFiles(device: FakeDeviceServices, ...files: LocalFile[]) {
 
 async function submitPost(): Promise<unknown> {
   fakeApi.respond('post', POSTS_PATH, createPostFixture())
+  fakeApi.respond('patch', '/posts/{postId}', createPostFixture())
   await waitFor(() => expect(screen.getByRole('button', { name: 'Post' })).toBeEnabled())
   await pressButton('Post')
   await waitFor(() => expect(getCurrentRoute().name).toBe('Root'))
@@ -132,4 +133,30 @@ it('keeps the other photos when an edit removes one', async () => {
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Root'))
   expect(fakeApi.listRequests('patch', '/posts/{postId}')[0]?.body).toMatchObject({ uploadIds: ['b'] })
+})
+
+describe('after a save without a response', () => {
+  async function retryWithText(text: string): Promise<void> {
+    fakeApi.dropConnection('post', POSTS_PATH)
+    await renderComposer()
+    await userEvent.paste(screen.getByLabelText(TEXT_LABEL), createPostFixture().text)
+    await pressButton('Post')
+    await screen.findByText(/Can’t reach Cubby/)
+    await userEvent.paste(screen.getByLabelText(TEXT_LABEL), text)
+    await submitPost()
+  }
+
+  it('applies an edit to the saved post and creates no second one', async () => {
+    await retryWithText('White jerseys')
+
+    const [firstId, secondId] = fakeApi.listRequests('post', POSTS_PATH).map(({ body }) => (body as { id: string }).id)
+    expect(secondId).toBe(firstId)
+    expect(fakeApi.listRequests('patch', '/posts/{postId}')).toMatchObject([{ body: { text: 'White jerseys' } }])
+  })
+
+  it('does not edit a saved post that has the same content', async () => {
+    await retryWithText(createPostFixture().text)
+
+    expect(fakeApi.listRequests('patch', '/posts/{postId}')).toEqual([])
+  })
 })

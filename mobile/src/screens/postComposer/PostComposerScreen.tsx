@@ -1,14 +1,16 @@
+import { randomUUID } from 'expo-crypto'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useCreatePost, usePost, useUpdatePost } from '@/api/posts'
 import type { Schemas } from '@/api/types'
 import { GroupBoundary } from '@/components/GroupBoundary'
 import { QueryBoundary } from '@/components/QueryBoundary'
-import { useRequestId } from '@/hooks/useRequestId'
+import { useIgnoredEditAlert } from '@/hooks/useIgnoredEditAlert'
 import type { RootScreenProps } from '@/navigation/types'
 
 import { PostForm } from './PostForm'
-import { buildPostInput, buildPostPatch, type PostValues } from './postValues'
+import { buildPostInput, buildPostPatch, hasSameContent, hasSamePollAndPin, type PostValues } from './postValues'
 
 export function PostComposerScreen({ route }: RootScreenProps<'PostComposer'>) {
   const { groupId, postId } = route.params
@@ -22,11 +24,19 @@ export function PostComposerScreen({ route }: RootScreenProps<'PostComposer'>) {
 
 function NewPostForm({ group }: { group: Schemas['Group'] }) {
   const createPost = useCreatePost(group.id)
-  const { getRequestId } = useRequestId()
+  // One id for all attempts, so that a retry after a lost response creates no second post.
+  const [id] = useState(randomUUID)
+  const updatePost = useUpdatePost(id)
+  const showIgnoredEditAlert = useIgnoredEditAlert()
 
-  function savePost(values: PostValues, uploadIds: string[]) {
+  async function savePost(values: PostValues, uploadIds: string[]) {
+    const isRetry = !createPost.isIdle
     const input = buildPostInput(values, uploadIds)
-    return createPost.mutateAsync({ ...input, id: getRequestId(input) })
+    const post = await createPost.mutateAsync({ ...input, id })
+    if (!isRetry) return
+    // The response is the post of an earlier attempt if that one reached the server.
+    if (!hasSameContent(post, input)) await updatePost.mutateAsync(buildPostPatch(values, uploadIds, post))
+    if (!hasSamePollAndPin(post, input)) await showIgnoredEditAlert()
   }
 
   return <PostForm group={group} onSave={savePost} />

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -8,7 +9,6 @@ import { useDiscardConfirmation } from '@/components/form/useDiscardConfirmation
 import { Notice } from '@/components/Notice'
 import { Text } from '@/components/Text'
 import { useIsOnline } from '@/hooks/useIsOnline'
-import { useRequestId } from '@/hooks/useRequestId'
 
 /** Keeps the text until the server has saved the comment. */
 export function CommentComposer({ postId, onSent }: { postId: string; onSent: () => void }) {
@@ -16,13 +16,14 @@ export function CommentComposer({ postId, onSent }: { postId: string; onSent: ()
   const isOnline = useIsOnline()
   const [draft, setDraft] = useState('')
   const createComment = useCreateComment(postId)
-  const { getRequestId, resetRequestId } = useRequestId()
+  // One id for all attempts, so that a retry after a lost response creates no second comment.
+  const [id, setId] = useState(randomUUID)
   useDiscardConfirmation(draft.trim() !== '')
 
   function handleSuccess() {
     // Text that was typed during the request remains.
     setDraft((current) => (current.startsWith(draft) ? current.slice(draft.length) : current))
-    resetRequestId()
+    setId(randomUUID())
     onSent()
   }
 
@@ -31,7 +32,7 @@ export function CommentComposer({ postId, onSent }: { postId: string; onSent: ()
       label={t('comments.placeholder')}
       value={draft}
       onChangeText={setDraft}
-      onSend={(text) => createComment.mutate({ id: getRequestId(text), text }, { onSuccess: handleSuccess })}
+      onSend={(text) => createComment.mutate({ id, text }, { onSuccess: handleSuccess })}
       isSending={createComment.isPending}
     >
       {createComment.isError && (

@@ -9,6 +9,8 @@ import { useCreateSignUp } from '@/api/signUps'
 import { Card } from '@/components/Card'
 import { FormScreen } from '@/components/form/FormScreen'
 import { TextField } from '@/components/form/TextField'
+import { useIgnoredEditAlert } from '@/hooks/useIgnoredEditAlert'
+import { hasIgnoredSignUpEdit } from '@/schedule/ignoredEdits'
 import { showSnackbar } from '@/stores/snackbarStore'
 
 import { SignUpDateFields } from './SignUpDateFields'
@@ -32,6 +34,7 @@ export function NewSignUpForm({ groupId, eventId, date }: NewSignUpFormProps) {
   const { t } = useTranslation(['signUps', 'common'])
   const navigation = useNavigation()
   const createSignUp = useCreateSignUp(groupId)
+  const showIgnoredEditAlert = useIgnoredEditAlert()
   // One id for all attempts, so that a retry after a lost response creates no second sign-up.
   const [id] = useState(randomUUID)
   const form = useForm<SignUpFormValues>({
@@ -40,9 +43,12 @@ export function NewSignUpForm({ groupId, eventId, date }: NewSignUpFormProps) {
   })
 
   async function saveSignUp(values: SignUpFormValues) {
-    const { items } = await createSignUp.mutateAsync({ ...buildSignUpInput(values), id })
+    const isRetry = createSignUp.isError
+    const input = { ...buildSignUpInput(values), id }
+    const { items } = await createSignUp.mutateAsync(input)
     navigation.goBack()
     showSnackbar({ message: t('form.added', { count: items.length }) })
+    if (isRetry && hasIgnoredSignUpEdit(input, items)) await showIgnoredEditAlert()
   }
 
   return (
