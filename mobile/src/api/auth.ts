@@ -1,5 +1,4 @@
-import { getLocales } from 'expo-localization'
-
+import { getDeviceRegion } from '@/device/region'
 import { getDeviceTimeZone } from '@/device/timeZone'
 import { getLanguage } from '@/i18n'
 import { startSession } from '@/stores/sessionStore'
@@ -45,10 +44,4 @@ function applySession({ token, user }: Schemas['Session']): void {
 
 function getDeviceSettings() {
   return { timeZone: getDeviceTimeZone(), language: getLanguage() }
-}
-
-/** Returns the device's country. A region such as "419" (Latin America) is not one. */
-function getDeviceRegion(): string | undefined {
-  const { regionCode } = getLocales()[0]
-  return regionCode?.length === 2 ? regionCode : undefined
 }

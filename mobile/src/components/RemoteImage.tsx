@@ -17,6 +17,7 @@ export function RemoteImage({ url, alt = '', ...props }: RemoteImageProps) {
       source={source}
       accessibilityLabel={alt}
       recyclingKey={url}
+      cachePolicy="memory-disk"
       contentFit="cover"
       transition={animationDurationMs}
       {...props}

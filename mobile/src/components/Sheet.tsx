@@ -1,4 +1,5 @@
-import { useEffect, type ReactNode } from 'react'
+import { NavigationContext } from '@react-navigation/native'
+import { use, useEffect, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler'
@@ -22,11 +23,14 @@ interface SheetProps {
   children: ReactNode
   /** Stays visible below the scrolling content. */
   footer?: ReactNode
+  /** Set it when `children` is a virtualized list, which does its own scrolling. */
+  hasList?: boolean
 }
 
 /** A bottom sheet. It closes on its button, the backdrop, a downward drag of its header and Android's back button. */
 export function Sheet({ isVisible, ...props }: SheetProps) {
   const styles = useStyles()
+  const insets = useSafeAreaInsets()
 
   return (
     <Modal
@@ -40,7 +44,7 @@ export function Sheet({ isVisible, ...props }: SheetProps) {
     >
       <GestureHandlerRootView style={styles.backdrop}>
         <Pressable accessible={false} tabIndex={-1} onPress={props.onClose} style={StyleSheet.absoluteFill} />
-        <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.container}>
           <SheetPanel {...props} />
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
@@ -48,16 +52,20 @@ export function Sheet({ isVisible, ...props }: SheetProps) {
   )
 }
 
-function SheetPanel({ title, onClose, children, footer }: Omit<SheetProps, 'isVisible'>) {
+function SheetPanel({ title, onClose, children, footer, hasList }: Omit<SheetProps, 'isVisible'>) {
   const { t } = useTranslation()
   const styles = useStyles()
   const insets = useSafeAreaInsets()
+  const navigation = use(NavigationContext)
   const offset = useSharedValue(ENTER_OFFSET)
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }))
 
   useEffect(() => {
     offset.set(withTiming(0, { duration: animationDurationMs }))
   }, [offset])
+
+  // A modal stays above a screen that a push or a link opens.
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose])
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
@@ -80,9 +88,13 @@ function SheetPanel({ title, onClose, children, footer }: Omit<SheetProps, 'isVi
           </View>
         </View>
       </GestureDetector>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      {hasList ? (
+        <View style={[styles.content, styles.list]}>{children}</View>
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      )}
       {footer && <View style={styles.footer}>{footer}</View>}
     </Animated.View>
   )
@@ -108,5 +120,6 @@ const useStyles = createStyles((colors) => ({
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: screenMargin, padding: spacing.xs },
   title: { flex: 1 },
   content: { gap: spacing.xs, paddingHorizontal: screenMargin, paddingVertical: spacing.xs },
+  list: { flexShrink: 1 },
   footer: { gap: spacing.sm, paddingHorizontal: screenMargin, paddingTop: spacing.md },
 }))

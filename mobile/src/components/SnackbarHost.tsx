@@ -1,6 +1,7 @@
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, View } from 'react-native'
+import { AccessibilityInfo } from 'react-native'
+import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { minTargetSize, radii, screenMargin, spacing } from '@/constants/layout'
@@ -36,7 +37,11 @@ export function SnackbarHost() {
 
   if (!snackbar) return null
   return (
-    <View role="status" style={[styles.snackbar, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView
+      role="status"
+      offset={{ opened: insets.bottom }}
+      style={[styles.snackbar, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
       <Text variant="secondary" color="inverseText" style={styles.message}>
         {snackbar.message}
       </Text>
@@ -47,7 +52,7 @@ export function SnackbarHost() {
           </Text>
         </Touchable>
       )}
-    </View>
+    </KeyboardStickyView>
   )
 }
 

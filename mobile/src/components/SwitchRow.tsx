@@ -1,6 +1,7 @@
-import { Switch } from 'react-native'
+import { Pressable, StyleSheet, Switch, View } from 'react-native'
 
 import { fixedColors } from '@/constants/colors'
+import { spacing } from '@/constants/layout'
 import { useColors } from '@/hooks/useTheme'
 
 import { ListRow, type ListRowProps } from './ListRow'
@@ -11,20 +12,38 @@ export interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' 
   onValueChange: (value: boolean) => void
 }
 
+/** A press on the label toggles the switch too. Assistive technology sees the switch as the only control. */
 export function SwitchRow({ value, isDisabled, onValueChange, ...props }: SwitchRowProps) {
   const colors = useColors()
-  const control = (
-    <Switch
-      aria-label={props.title}
-      value={value}
-      disabled={isDisabled}
-      onValueChange={onValueChange}
-      hitSlop={12}
-      trackColor={{ false: colors.switchTrack, true: colors.primary }}
-      ios_backgroundColor={colors.switchTrack}
-      thumbColor={fixedColors.white}
-    />
-  )
 
-  return <ListRow trailing={control} {...props} />
+  return (
+    <View style={styles.row}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => !isDisabled && onValueChange(!value)}
+        style={styles.label}
+      >
+        <ListRow {...props} />
+      </Pressable>
+      <Switch
+        aria-label={props.title}
+        value={value}
+        disabled={isDisabled}
+        onValueChange={onValueChange}
+        hitSlop={spacing.md}
+        trackColor={{ false: colors.switchTrack, true: colors.primary }}
+        ios_backgroundColor={colors.switchTrack}
+        thumbColor={fixedColors.white}
+        style={styles.switch}
+      />
+    </View>
+  )
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  label: { flex: 1 },
+  // The Switch of iOS defaults to "flex-start", which overrides the row's alignment.
+  switch: { alignSelf: 'center' },
+})

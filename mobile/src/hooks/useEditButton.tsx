@@ -10,7 +10,8 @@ export function useEditButton(canEdit: boolean, onEdit: () => void): void {
   const navigation = useNavigation()
 
   useLayoutEffect(() => {
-    navigation.setOptions({ headerRight: () => canEdit && <HeaderButton label={t('edit')} onPress={onEdit} /> })
+    if (!canEdit) return
+    navigation.setOptions({ headerRight: () => <HeaderButton label={t('edit')} onPress={onEdit} /> })
     return () => navigation.setOptions({ headerRight: undefined })
   }, [canEdit, navigation, onEdit, t])
 }

@@ -1,7 +1,7 @@
-import { getLocales } from 'expo-localization'
 import { z } from 'zod'
 
 import type { Schemas } from '@/api/types'
+import { getDeviceRegion } from '@/device/region'
 import { i18n } from '@/i18n'
 import { formatPhone } from '@/i18n/phone'
 
@@ -50,6 +50,6 @@ export function createHouseholdInput({
     children: children.filter((child) => child.name !== '').map((child) => ({ id: child.childId, name: child.name })),
     phone: phone || undefined,
     email: email || undefined,
-    region: getLocales()[0].regionCode ?? undefined,
+    region: getDeviceRegion(),
   }
 }

@@ -5,7 +5,7 @@ import { i18n } from '@/i18n'
 
 import type { PermissionStatus, PushService } from '../DeviceServices'
 
-/** Must equal `defaultChannel` in app.config.ts. */
+/** Must equal `defaultChannel` in app.config.ts and the server's `androidChannelID`. */
 const CHANNEL_ID = 'default'
 
 function getPermissionStatus({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): PermissionStatus {

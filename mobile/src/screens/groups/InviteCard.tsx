@@ -1,7 +1,6 @@
 import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import QRCode from 'react-native-qrcode-svg'
 import type Svg from 'react-native-svg'
 
 import { Button } from '@/components/Button'
@@ -9,13 +8,13 @@ import { Card } from '@/components/Card'
 import { Icon } from '@/components/Icon'
 import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
-import { fixedColors } from '@/constants/colors'
 import { radii, spacing } from '@/constants/layout'
 import { useDeviceServices } from '@/device/DeviceServicesContext'
 import { createStyles } from '@/hooks/useTheme'
 import { showSnackbar } from '@/stores/snackbarStore'
 
 import { formatInviteCode } from './inviteCode'
+import { InviteQrCode } from './InviteQrCode'
 
 interface InviteCardProps {
   title: string
@@ -54,16 +53,7 @@ export function InviteCard({ title, code, url }: InviteCardProps) {
         </Text>
       </View>
       <View accessible role="img" aria-label={t('invite.qrCode')} style={styles.qrCode}>
-        <QRCode
-          value={url}
-          size={208}
-          quietZone={20}
-          color={fixedColors.ink}
-          backgroundColor={fixedColors.white}
-          getRef={(svg: Svg | null) => {
-            qrCodeRef.current = svg
-          }}
-        />
+        <InviteQrCode ref={qrCodeRef} url={url} />
       </View>
       <Touchable
         aria-label={t('invite.copyCode', { code })}

@@ -56,6 +56,7 @@ function MemberList({ group }: { group: Schemas['Group'] }) {
             ListFooterComponent={<ExitGroupButton group={group} />}
             ListFooterComponentStyle={styles.footer}
             maintainVisibleContentPosition={{ disabled: true }}
+            keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={contentPadding}
           />

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { FlatList } from 'react-native'
 
 import { getErrorMessage } from '@/api/errors'
 import { useMembers, useSetMemberRole } from '@/api/members'
@@ -10,8 +10,12 @@ import { ChoiceRow } from '@/components/ChoiceRow'
 import { Notice } from '@/components/Notice'
 import { PersonAvatar } from '@/components/PersonAvatar'
 import { QueryBoundary } from '@/components/QueryBoundary'
+import { SearchField } from '@/components/SearchField'
 import { Sheet } from '@/components/Sheet'
 import { Text } from '@/components/Text'
+import { createSearchMatcher } from '@/i18n/search'
+
+const MIN_SEARCHABLE_COUNT = 8
 
 interface PromoteAdminSheetProps {
   group: Schemas['Group']
@@ -27,6 +31,10 @@ export function PromoteAdminSheet({ group, isVisible, onClose, onPromoted }: Pro
   const membersQuery = useMembers(group.id)
   const setMemberRole = useSetMemberRole(group.id)
   const [selectedUserId, setSelectedUserId] = useState<string>()
+  const [search, setSearch] = useState('')
+  const isMatch = createSearchMatcher(search)
+  const candidates = (membersQuery.data ?? []).filter(({ status, role }) => status === 'active' && role === 'member')
+  const matches = candidates.filter(({ user, householdName }) => isMatch(`${user.displayName} ${householdName}`))
 
   function promoteMember() {
     if (selectedUserId)
@@ -47,24 +55,37 @@ export function PromoteAdminSheet({ group, isVisible, onClose, onPromoted }: Pro
   )
 
   return (
-    <Sheet title={t('lastAdmin.title')} isVisible={isVisible} onClose={onClose} footer={footer}>
+    <Sheet
+      title={t('lastAdmin.title')}
+      isVisible={isVisible}
+      onClose={onClose}
+      footer={footer}
+      hasList={membersQuery.data !== undefined}
+    >
       <Text variant="secondary">{t('lastAdmin.message', { name: group.name })}</Text>
+      {candidates.length >= MIN_SEARCHABLE_COUNT && (
+        <SearchField label={t('lastAdmin.search')} value={search} onChangeText={setSearch} />
+      )}
       <QueryBoundary query={membersQuery}>
-        {(members) => (
-          <View role="radiogroup" aria-label={t('lastAdmin.title')}>
-            {members
-              .filter((member) => member.status === 'active' && member.role === 'member')
-              .map(({ user, householdName }) => (
-                <ChoiceRow
-                  key={user.id}
-                  leading={<PersonAvatar person={user} />}
-                  title={user.displayName}
-                  subtitle={householdName}
-                  isSelected={user.id === selectedUserId}
-                  onPress={() => setSelectedUserId(user.id)}
-                />
-              ))}
-          </View>
+        {() => (
+          <FlatList
+            role="radiogroup"
+            aria-label={t('lastAdmin.title')}
+            data={matches}
+            keyExtractor={({ user }) => user.id}
+            renderItem={({ item: { user, householdName } }) => (
+              <ChoiceRow
+                leading={<PersonAvatar person={user} />}
+                title={user.displayName}
+                subtitle={householdName}
+                isSelected={user.id === selectedUserId}
+                onPress={() => setSelectedUserId(user.id)}
+              />
+            )}
+            ListEmptyComponent={<Text variant="secondary">{t('lastAdmin.noMatch')}</Text>}
+            windowSize={5}
+            keyboardShouldPersistTaps="handled"
+          />
         )}
       </QueryBoundary>
     </Sheet>
