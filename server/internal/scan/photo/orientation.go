@@ -15,9 +15,9 @@ const (
 	minWordCount     = 3
 )
 
-// RecognizeWords returns the words of source in its most legible orientation. A phone held flat
+// recognizeWords returns the words of source in its most legible orientation. A phone held flat
 // above a page often records the wrong one.
-func RecognizeWords(ctx context.Context, source *image.Gray) ([]ocr.Word, error) {
+func recognizeWords(ctx context.Context, source *image.Gray) ([]ocr.Word, error) {
 	page := prepare.Straighten(source)
 	upright := segment.Find(page)
 	best, err := ocr.Recognize(ctx, upright)

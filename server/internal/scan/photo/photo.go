@@ -42,7 +42,7 @@ func (Reader) Read(ctx context.Context, content []byte, options schedule.Options
 	if err != nil {
 		return nil, fmt.Errorf("%w: %w", schedule.ErrMalformed, err)
 	}
-	words, err := RecognizeWords(ctx, prepare.Normalize(decoded))
+	words, err := recognizeWords(ctx, prepare.Normalize(decoded))
 	if err != nil {
 		return nil, err
 	}

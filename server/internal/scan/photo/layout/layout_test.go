@@ -127,6 +127,7 @@ func TestAnalyzeCorrectsMisreadDigits(t *testing.T) {
 		"1O:3O am":      "10:30 am",
 		"11:30am-ipm":   "11:30am-1pm",
 		"June 21°, 1pm": "June 21th, 1pm",
+		"Thu 3725":      "Thu 3/25",
 		"I am Sam":      "I am Sam",
 		"May is here":   "May is here",
 	} {

@@ -52,6 +52,8 @@ var rewrites = []struct {
 	{regexp.MustCompile(`(?i)(day)\. (` + monthName + `|\d)`), "$1, $2"},
 	{regexp.MustCompile(`(\d ?[ap])[-,]m\b`), "$1.m"},
 	{regexp.MustCompile(`^(\d+) ?(vs?\.?) ?(\d+)$`), "$1 $2 $3"},
+	// A slash becomes a 7.
+	{regexp.MustCompile(`\b(Sun|Mon|Tue|Wed|Thu|Fri|Sat) (1[0-2]|[1-9])7([1-9]|[12]\d|3[01])( |$)`), "$1 $2/$3$4"},
 	// A superscript ordinal suffix becomes a symbol.
 	{regexp.MustCompile(`(` + monthName + `\.? \d\d?)[°%"”™*®'’]+[a-z]?`), "${1}th"},
 	{regexp.MustCompile(`(\d ?[ap])(?:rn|rm|n)\b`), "${1}m"},
