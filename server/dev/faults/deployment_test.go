@@ -65,8 +65,11 @@ func createDeployment(t *testing.T, environment ...string) *deployment {
 	postgres, err := stack.StartPostgres(t.Context())
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, postgres.Close()) })
-	databaseURL, err := postgres.CreateDatabase(t.Context(), "cubby")
+	// As in production, the role owns its database and is no superuser.
+	_, err = postgres.RunProgram(t.Context(), "psql", postgres.GetURL("postgres"),
+		"--command=CREATE ROLE cubby LOGIN", "--command=CREATE DATABASE cubby OWNER cubby")
 	require.NoError(t, err)
+	databaseURL := postgres.GetURL("cubby") + "&user=cubby"
 	blobDirectory := t.TempDir()
 	defaults := []string{"DATABASE_URL=" + databaseURL, "BLOB_URL=file://" + blobDirectory + "?no_tmp_dir=true", "LOG_LEVEL=error"}
 	return &deployment{
