@@ -1,7 +1,7 @@
 import { unwrapResponse } from '../support/backend'
 import { goBack, openTab } from '../support/device'
-import { inviteAllFamilies, scanFlyerPhoto } from '../support/scan'
-import { openCard, openCreateForm } from '../support/schedule'
+import { formatPrintedDate, inviteAllFamilies, scanFlyerPhoto } from '../support/scan'
+import { getLocalDate, openCard, openCreateForm, showMonthOf } from '../support/schedule'
 import { test } from '../support/test'
 import { captureScreen } from './captureScreen'
 import { captureText } from './captureText'
@@ -13,10 +13,9 @@ test('main screens of the sample group', async ({ backend, openApp }) => {
   await captureText(page, 'Pinned', 'overview-home')
 
   await openTab(page, 'Schedule')
-  await page
-    .getByRole('radio', { name: /^Saturday.* items$/ })
-    .nth(1)
-    .click()
+  const daysToSaturday = 7 - ((new Date(getLocalDate(0)).getUTCDay() + 1) % 7)
+  await showMonthOf(page, getLocalDate(daysToSaturday))
+  await page.getByRole('radio', { name: `${formatPrintedDate(daysToSaturday)},` }).click()
   await captureScreen(page, 'overview-schedule')
   await openCard(page, 'Game day snacks')
   await captureText(page, 'Orange slices', 'overview-sign-up')
