@@ -127,6 +127,19 @@ func TestDirectoryShowsEachFieldByItsOwnToggle(t *testing.T) {
 	require.Len(t, actual.Children, 2)
 }
 
+func TestDirectoryHidesUnsharedPhoneBesideSharedEmail(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	input := createFullInput()
+	input.ShareEmail = new(true)
+	group.Join(t, group.Server.CreateUser(t), input)
+
+	actual := searchHouseholds(t, group.Admin, group, "Muñoz")[0]
+
+	require.Nil(t, actual.Phone)
+	require.Equal(t, new("munoz@example.com"), actual.Email)
+}
+
 func TestDirectorySortsIgnoringCaseAndAccents(t *testing.T) {
 	t.Parallel()
 	group := apitest.NewGroup(t)

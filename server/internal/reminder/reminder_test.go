@@ -103,6 +103,17 @@ func TestReminderSkipsInviteeWhoDeclined(t *testing.T) {
 	assert.Empty(t, listReminderBodies(t, group.Admin))
 }
 
+func TestReminderReachesInviteeWhoAnsweredMaybe(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	eventPath := createGame(t, group, api.EventInput{Start: gameStart})
+	apitest.Decode[api.Event](t, group.Admin.Put(t, eventPath+"/rsvp", api.RsvpInput{Answer: api.RsvpAnswerMaybe}))
+
+	runRemindersAt(t, group.Server, defaultFireAt)
+
+	assert.Equal(t, []string{gameReminder}, listReminderBodies(t, group.Admin))
+}
+
 func TestReminderReachesInviteesOnly(t *testing.T) {
 	t.Parallel()
 	group := apitest.NewGroup(t)
