@@ -25,7 +25,12 @@ type change struct {
 }
 
 // newEdit returns the change from before to after, which records the previous time and location where they differ.
+// An event that stops being private has no previous values, because its new viewers could not see them.
 func newEdit(before, after db.Event) change {
+	if before.IsPrivate && !after.IsPrivate {
+		after.PreviousStartAt, after.PreviousEndAt, after.PreviousLocation = nil, nil, nil
+		return change{before: &before, after: after}
+	}
 	if !hasSameTime(before, after) {
 		after.PreviousStartAt, after.PreviousEndAt = &before.StartAt, &before.EndAt
 	}

@@ -285,3 +285,15 @@ func TestAllDayEventMovedToAShortDayStillLastsOneDay(t *testing.T) {
 
 	require.Equal(t, new(apitest.NewDate(time.March, 14)), actual.EndDate)
 }
+
+func TestEventThatStopsBeingPrivateShowsNoPreviousValues(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	input := apitest.NewEventInput()
+	input.InvitedHouseholdIds = apitest.ListHouseholdIDs(group.Admin)
+	event := group.CreateEvent(t, input)
+
+	group.Admin.UpdateEvent(t, event, api.EventPatch{Location: new("Gym"), InvitedHouseholdIds: nullable.NewNullNullable[[]uuid.UUID]()})
+
+	require.Nil(t, group.CreateMember(t).GetEvent(t, event).PreviousLocation)
+}
