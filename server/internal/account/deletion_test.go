@@ -85,7 +85,7 @@ func TestDeleteMeWithContentDeletesOwnContentOnly(t *testing.T) {
 	group.CreateContent(t, group.Admin)
 
 	deleteAccount(t, member, "?deleteContent=true")
-	group.Server.RunJob(t, upload.CleanupArgs{})
+	group.Server.RunJob(t, upload.DeleteExpiredArgs{})
 
 	for _, tableName := range []string{"posts", "comments", "messages", "uploads"} {
 		require.Equal(t, 1, group.Server.CountRows(t, tableName), tableName)

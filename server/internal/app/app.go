@@ -114,7 +114,7 @@ func buildServices(config config.Config, dependencies Dependencies, notifier *no
 func buildHub(dependencies Dependencies, services httpapi.Services) *realtime.Hub {
 	hub := realtime.NewHub(dependencies.Store, dependencies.Logger)
 	hub.RegisterLoader(services.Notification.LoadCreatedDelivery, api.RealtimeEventTypeNotificationCreated)
-	hub.RegisterLoader(services.Post.LoadChange, api.RealtimeEventTypePostChanged)
+	hub.RegisterLoader(services.Post.LoadDelivery, api.RealtimeEventTypePostChanged)
 	hub.RegisterLoader(services.Chat.LoadMessageChange, api.RealtimeEventTypeChatMessage)
 	hub.RegisterLoader(services.Event.LoadEventDelivery, api.RealtimeEventTypeEventChanged)
 	hub.RegisterLoader(services.Event.LoadRsvpDelivery, api.RealtimeEventTypeRsvpChanged)

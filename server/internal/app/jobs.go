@@ -31,7 +31,7 @@ func buildJobConfig(dependencies Dependencies, services httpapi.Services) *river
 	workers := river.NewWorkers()
 	river.AddWorker(workers, river.WorkFunc(services.Auth.SendCode))
 	river.AddWorker(workers, river.WorkFunc(services.Auth.DeleteExpired))
-	river.AddWorker(workers, river.WorkFunc(services.Upload.DeleteExpiredUploads))
+	river.AddWorker(workers, river.WorkFunc(services.Upload.DeleteExpired))
 	river.AddWorker(workers, river.WorkFunc(services.Scan.ReadScan))
 	river.AddWorker(workers, river.WorkFunc(services.Scan.DeleteExpired))
 	river.AddWorker(workers, river.WorkFunc(services.Safety.SendReportEmail))
@@ -52,7 +52,7 @@ func buildJobConfig(dependencies Dependencies, services httpapi.Services) *river
 			newPeriodicJob(time.Hour, notification.DeleteExpiredArgs{}),
 			newPeriodicJob(reminderInterval, reminder.CreateDueArgs{}),
 			newPeriodicJob(time.Hour, scan.DeleteExpiredArgs{}),
-			newPeriodicJob(time.Hour, upload.CleanupArgs{}),
+			newPeriodicJob(time.Hour, upload.DeleteExpiredArgs{}),
 		},
 		Logger:                      dependencies.Logger,
 		RescueStuckJobsAfter:        jobRescueDelay,

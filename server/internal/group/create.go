@@ -68,7 +68,7 @@ func insertGroup(ctx context.Context, tx *db.Tx, params db.CreateGroupParams) er
 // requireReplay returns apperror.ErrIDConflict unless the same user created the existing group params.ID.
 func requireReplay(ctx context.Context, tx *db.Tx, params db.CreateGroupParams) error {
 	existing, err := membership.LockGroup(ctx, tx, params.ID)
-	if err == nil && optional.Or(existing.CreatedBy, uuid.Nil) != params.CreatedBy {
+	if err == nil && !optional.Is(existing.CreatedBy, params.CreatedBy) {
 		return apperror.ErrIDConflict
 	}
 	return err

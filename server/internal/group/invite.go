@@ -61,10 +61,7 @@ func (s *Service) GetInvite(ctx context.Context, userID uuid.UUID, code string) 
 // unused, it extends and returns that one, so that a link that was already sent keeps working.
 func (s *Service) CreateHouseholdInvite(ctx context.Context, userID, groupID uuid.UUID) (api.HouseholdInvite, error) {
 	return db.RunInTxWithResult(ctx, s.store, func(tx *db.Tx) (api.HouseholdInvite, error) {
-		if _, err := membership.LockGroup(ctx, tx, groupID); err != nil {
-			return api.HouseholdInvite{}, err
-		}
-		member, err := membership.RequireActive(ctx, tx.Queries, userID, groupID)
+		member, err := membership.LockGroupAsMember(ctx, tx, userID, groupID)
 		if err != nil {
 			return api.HouseholdInvite{}, err
 		}

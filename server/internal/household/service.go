@@ -43,10 +43,7 @@ func (s *Service) UpdateOwnHousehold(
 ) (api.Household, error) {
 	return db.RunInTxWithResult(ctx, s.store, func(tx *db.Tx) (api.Household, error) {
 		// The group lock keeps a concurrent removal from deleting the household, which the save would then restore.
-		if _, err := membership.LockGroup(ctx, tx, groupID); err != nil {
-			return api.Household{}, err
-		}
-		member, err := membership.RequireActive(ctx, tx.Queries, userID, groupID)
+		member, err := membership.LockGroupAsMember(ctx, tx, userID, groupID)
 		if err != nil {
 			return api.Household{}, err
 		}

@@ -61,6 +61,11 @@ func Resolve(date Date, timeOfDay TimeOfDay, zone *time.Location) time.Time {
 	return withEarlierOffset.In(zone)
 }
 
+// ResolveMidnight returns the first instant of date in zone.
+func ResolveMidnight(date Date, zone *time.Location) time.Time {
+	return Resolve(date, TimeOfDay{}, zone)
+}
+
 func getOffset(instant time.Time, zone *time.Location) time.Duration {
 	_, seconds := instant.In(zone).Zone()
 	return time.Duration(seconds) * time.Second

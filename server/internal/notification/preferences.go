@@ -8,15 +8,15 @@ import (
 	"github.com/google/uuid"
 
 	"cubby/server/api"
-	"cubby/server/internal/apperror"
 	"cubby/server/internal/db"
+	"cubby/server/internal/membership"
 )
 
 // GetPreferences returns userID's toggles for groupID.
 func (s *Service) GetPreferences(ctx context.Context, userID, groupID uuid.UUID) (api.NotificationPreferences, error) {
 	disabled, err := s.store.GetDisabledCategories(ctx, db.GetDisabledCategoriesParams{GroupID: groupID, UserID: userID})
 	if db.IsNotFound(err) {
-		return api.NotificationPreferences{}, apperror.NotFound("group")
+		return api.NotificationPreferences{}, membership.ErrGroupNotFound
 	}
 	if err != nil {
 		return api.NotificationPreferences{}, fmt.Errorf("get notification preferences of user %s: %w", userID, err)
@@ -43,7 +43,7 @@ func (s *Service) SetPreferences(ctx context.Context, userID, groupID uuid.UUID,
 		return fmt.Errorf("set notification preferences of user %s: %w", userID, err)
 	}
 	if rowCount == 0 {
-		return apperror.NotFound("group")
+		return membership.ErrGroupNotFound
 	}
 	return nil
 }

@@ -15,9 +15,9 @@ func publishChange(ctx context.Context, tx *db.Tx, groupID, postID uuid.UUID) er
 	return realtime.Publish(ctx, tx, realtime.Change{Type: api.RealtimeEventTypePostChanged, GroupID: groupID, ResourceID: postID})
 }
 
-// LoadChange is the realtime.Loader of post.changed. A post with no viewer has been deleted, so the whole room
+// LoadDelivery is the realtime.Loader of post.changed. A post with no viewer has been deleted, so the whole room
 // receives its id, which discloses nothing.
-func (s *Service) LoadChange(ctx context.Context, change realtime.Change) (realtime.Delivery, error) {
+func (s *Service) LoadDelivery(ctx context.Context, change realtime.Change) (realtime.Delivery, error) {
 	viewerIDs, err := s.store.ListPostViewerIDs(ctx, change.ResourceID)
 	if err != nil {
 		return realtime.Delivery{}, fmt.Errorf("list viewers of post %s: %w", change.ResourceID, err)

@@ -137,7 +137,7 @@ func TestCleanupDeletesOnlyScanAndPhotoOlderThanOneDay(t *testing.T) {
 	group.Server.Clock.Advance(23 * time.Hour)
 
 	group.Server.RunJob(t, scan.DeleteExpiredArgs{})
-	group.Server.RunJob(t, upload.CleanupArgs{})
+	group.Server.RunJob(t, upload.DeleteExpiredArgs{})
 
 	require.Equal(t, []uuid.UUID{recent.ID}, apitest.QueryColumn[uuid.UUID](t, group.Server, "SELECT id FROM scans"))
 	require.Zero(t, group.Server.CountRows(t, "uploads"))

@@ -15,16 +15,16 @@ const (
 	cleanupBatchSize     = 100
 )
 
-// CleanupArgs are the arguments of the periodic job that deletes expired uploads.
-type CleanupArgs struct{}
+// DeleteExpiredArgs are the arguments of the periodic job that deletes expired uploads.
+type DeleteExpiredArgs struct{}
 
 // Kind implements river.JobArgs.
-func (CleanupArgs) Kind() string {
-	return "upload_cleanup"
+func (DeleteExpiredArgs) Kind() string {
+	return "delete_expired_uploads"
 }
 
-// DeleteExpiredUploads deletes, with their blobs, the uploads that nothing uses and that are older than a day.
-func (s *Service) DeleteExpiredUploads(ctx context.Context, _ *river.Job[CleanupArgs]) error {
+// DeleteExpired deletes, with their blobs, the uploads that nothing uses and that are older than a day.
+func (s *Service) DeleteExpired(ctx context.Context, _ *river.Job[DeleteExpiredArgs]) error {
 	for {
 		lockedCount, err := db.RunInTxWithResult(ctx, s.store, func(tx *db.Tx) (int, error) {
 			return s.deleteExpiredBatch(ctx, tx)

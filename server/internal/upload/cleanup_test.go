@@ -18,7 +18,7 @@ func TestCleanupDeletesUnusedUploadAfterADay(t *testing.T) {
 	server.CreateUser(t).UploadPhoto(t)
 	server.Clock.Advance(25 * time.Hour)
 
-	server.RunJob(t, upload.CleanupArgs{})
+	server.RunJob(t, upload.DeleteExpiredArgs{})
 
 	require.Zero(t, server.CountRows(t, "uploads"))
 	require.Zero(t, countBlobs(t, server.Bucket))
@@ -30,7 +30,7 @@ func TestCleanupKeepsUnusedUploadForADay(t *testing.T) {
 	photo := user.UploadPhoto(t)
 	user.Server.Clock.Advance(23 * time.Hour)
 
-	user.Server.RunJob(t, upload.CleanupArgs{})
+	user.Server.RunJob(t, upload.DeleteExpiredArgs{})
 
 	requireDownloadStatus(t, user, photo, http.StatusOK)
 }
@@ -45,7 +45,7 @@ func TestCleanupKeepsUploadsThatAreInUse(t *testing.T) {
 	apitest.RequireStatus(t, group.Admin.Post(t, "/scans", scanInput), http.StatusCreated)
 	group.Server.Clock.Advance(25 * time.Hour)
 
-	group.Server.RunJob(t, upload.CleanupArgs{})
+	group.Server.RunJob(t, upload.DeleteExpiredArgs{})
 
 	for _, used := range []api.Upload{groupPhoto, postedPhoto, profilePhoto, scannedFile} {
 		apitest.RequireStatus(t, group.Admin.Get(t, used.URL), http.StatusOK)
@@ -59,7 +59,7 @@ func TestCleanupDeletesUploadsOfDeletedAccountAtOnce(t *testing.T) {
 	createPostedPhoto(t, group, member)
 	apitest.RequireStatus(t, member.Delete(t, "/me?deleteContent=true"), http.StatusNoContent)
 
-	group.Server.RunJob(t, upload.CleanupArgs{})
+	group.Server.RunJob(t, upload.DeleteExpiredArgs{})
 
 	require.Zero(t, countBlobs(t, group.Server.Bucket))
 }
@@ -72,7 +72,7 @@ func TestCleanupDeletesMoreThanOneBatch(t *testing.T) {
 	}
 	user.Server.Clock.Advance(25 * time.Hour)
 
-	user.Server.RunJob(t, upload.CleanupArgs{})
+	user.Server.RunJob(t, upload.DeleteExpiredArgs{})
 
 	require.Zero(t, user.Server.CountRows(t, "uploads"))
 }
