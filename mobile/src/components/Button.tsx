@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native'
 
 import type { ColorName } from '@/constants/colors'
-import { minTargetSize, radii, spacing } from '@/constants/layout'
+import { defaultMaxFontScale, minTargetSize, radii, spacing } from '@/constants/layout'
 import { useColors } from '@/hooks/useTheme'
 
 import { Icon, type IconName } from './Icon'
@@ -19,6 +19,7 @@ interface ButtonProps extends Omit<TouchableProps, 'children' | 'disabled'> {
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean
   isDisabled?: boolean
+  maxFontScale?: number
 }
 
 interface ButtonColors {
@@ -47,6 +48,7 @@ export function Button({
   icon,
   isLoading = false,
   isDisabled = false,
+  maxFontScale = defaultMaxFontScale,
   style,
   ...props
 }: ButtonProps) {
@@ -72,6 +74,7 @@ export function Button({
         variant="button"
         color={foreground}
         isCentered
+        maxFontSizeMultiplier={maxFontScale}
         style={[styles.label, size === 'large' && styles.largeLabel]}
       >
         {label}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 
-import { minTargetSize, radii, spacing } from '@/constants/layout'
+import { defaultMaxFontScale, minTargetSize, radii, spacing } from '@/constants/layout'
 import { createStyles } from '@/hooks/useTheme'
 
 import { Icon, type IconName } from './Icon'
@@ -23,7 +23,7 @@ export function Chip({
   role = 'radio',
   icon,
   trailing,
-  maxFontScale = 2,
+  maxFontScale = defaultMaxFontScale,
   style,
   ...props
 }: ChipProps) {
@@ -56,6 +56,7 @@ const useStyles = createStyles((colors) => ({
     maxWidth: '100%',
     minHeight: minTargetSize,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.outline,

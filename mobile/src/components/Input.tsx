@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react'
 import { TextInput, View, type TextInputProps } from 'react-native'
 
-import { radii, spacing } from '@/constants/layout'
+import { defaultMaxFontScale, radii, spacing } from '@/constants/layout'
 import { typography } from '@/constants/typography'
 import { createStyles, useColors } from '@/hooks/useTheme'
 
@@ -22,7 +22,7 @@ export function Input({ hasError, leading, trailing, style, onFocus, onBlur, ...
     <View style={[styles.box, isFocused && styles.focused, hasError && styles.invalid]}>
       {leading && <View style={styles.leading}>{leading}</View>}
       <TextInput
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={defaultMaxFontScale}
         placeholderTextColor={colors.secondaryText}
         cursorColor={colors.primary}
         onFocus={(event) => {

@@ -5,7 +5,8 @@ import type { ColorName, Tone } from '@/constants/colors'
 import { spacing } from '@/constants/layout'
 
 import { DateTile } from './DateTile'
-import { Icon, type IconName } from './Icon'
+import { FirstLineIcon } from './FirstLineIcon'
+import type { IconName } from './Icon'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
@@ -68,7 +69,7 @@ export function CardLine({ text, icon, color }: CardLineProps) {
   if (!text) return null
   return (
     <View style={styles.line}>
-      {icon && <Icon name={icon} size={14} color={color} style={styles.lineIcon} />}
+      {icon && <FirstLineIcon name={icon} color={color} textVariant="secondary" />}
       <Text variant="secondary" color={color} numberOfLines={2} style={styles.text}>
         {text}
       </Text>
@@ -83,5 +84,4 @@ const styles = StyleSheet.create({
   title: { flexGrow: 1, flexShrink: 1 },
   cancelled: { textDecorationLine: 'line-through' },
   line: { flexDirection: 'row', gap: spacing.xs },
-  lineIcon: { marginTop: 3 },
 })

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { screenMargin, spacing } from '@/constants/layout'
+import { compactMaxFontScale, screenMargin, spacing } from '@/constants/layout'
 import { createStyles } from '@/hooks/useTheme'
 
 import { Text } from './Text'
@@ -21,7 +21,7 @@ export function ScreenFooter({ note, children }: ScreenFooterProps) {
   return (
     <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
       {!!note && (
-        <Text variant="caption" aria-live="polite" isCentered>
+        <Text variant="caption" aria-live="polite" isCentered maxFontSizeMultiplier={compactMaxFontScale}>
           {note}
         </Text>
       )}

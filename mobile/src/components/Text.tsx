@@ -1,6 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native'
 
 import type { ColorName } from '@/constants/colors'
+import { defaultMaxFontScale, titleMaxFontScale } from '@/constants/layout'
 import { typography, type TextVariant } from '@/constants/typography'
 import { useColors } from '@/hooks/useTheme'
 
@@ -27,10 +28,11 @@ const defaultColors: Record<TextVariant, ColorName> = {
 
 export function Text({ variant = 'body', color = defaultColors[variant], isCentered, style, ...props }: TextProps) {
   const colors = useColors()
+  const isTitle = variant === 'display' || variant === 'title'
 
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={isTitle ? titleMaxFontScale : defaultMaxFontScale}
       style={[variantStyles[variant], { color: colors[color] }, isCentered && styles.centered, style]}
       {...props}
     />

@@ -9,6 +9,11 @@ export const minTargetSize = 44
 /** Bottom padding that lets the last row of a list scroll clear of the floating button. */
 export const floatingButtonClearance = 96
 
+export const defaultMaxFontScale = 2
+
+/** Font scale limit for titles, which are large already and would break inside words. */
+export const titleMaxFontScale = 1.5
+
 /** Font scale limit for text in a container of fixed size, such as a header, a tile or a badge. */
 export const compactMaxFontScale = 1.3
 

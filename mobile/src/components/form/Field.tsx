@@ -5,7 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 
 import { spacing } from '@/constants/layout'
 
-import { Icon } from '../Icon'
+import { FirstLineIcon } from '../FirstLineIcon'
 import { Text } from '../Text'
 
 /** Binds a field to the form value at `name`, whose type is `Value`. */
@@ -45,7 +45,7 @@ export function FieldError({ message }: { message?: string }) {
   if (!message) return null
   return (
     <View role="alert" aria-live="polite" style={styles.error}>
-      <Icon name="alert-circle" size={15} color="error" style={styles.errorIcon} />
+      <FirstLineIcon name="alert-circle" color="error" textVariant="captionStrong" />
       <Text variant="captionStrong" color="error" style={styles.errorText}>
         {message}
       </Text>
@@ -56,6 +56,5 @@ export function FieldError({ message }: { message?: string }) {
 const styles = StyleSheet.create({
   field: { gap: 6 },
   error: { flexDirection: 'row', gap: spacing.xs },
-  errorIcon: { marginTop: 2 },
   errorText: { flex: 1 },
 })

@@ -48,7 +48,7 @@ export function ThreadCard({ thread, group }: { thread: Schemas['Thread']; group
       )}
       <View style={styles.text}>
         <View style={styles.line}>
-          <Text variant="cardTitle" numberOfLines={1} style={styles.text}>
+          <Text variant="cardTitle" numberOfLines={2} style={styles.text}>
             {title}
           </Text>
           <Text variant="caption" maxFontSizeMultiplier={compactMaxFontScale}>

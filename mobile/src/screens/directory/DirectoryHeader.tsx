@@ -33,16 +33,18 @@ export function DirectoryHeader({ group, householdCount }: DirectoryHeaderProps)
       {group.role === 'admin' && <ReportsNotice groupId={group.id} style={styles.notice} />}
       <View style={styles.row}>
         <SectionLabel style={styles.count}>{t('common:householdCount', { count: householdCount })}</SectionLabel>
-        {group.role === 'admin' && (
-          <Button
-            label={t('inviteShort')}
-            icon="user-plus"
-            variant="text"
-            size="compact"
-            onPress={() => navigation.navigate('Invite', { groupId: group.id })}
-          />
-        )}
-        <Button label={t('members:title')} icon="users" variant="text" size="compact" onPress={openMembers} />
+        <View style={styles.row}>
+          {group.role === 'admin' && (
+            <Button
+              label={t('inviteShort')}
+              icon="user-plus"
+              variant="text"
+              size="compact"
+              onPress={() => navigation.navigate('Invite', { groupId: group.id })}
+            />
+          )}
+          <Button label={t('members:title')} icon="users" variant="text" size="compact" onPress={openMembers} />
+        </View>
       </View>
     </View>
   )
@@ -50,6 +52,6 @@ export function DirectoryHeader({ group, householdCount }: DirectoryHeaderProps)
 
 const styles = StyleSheet.create({
   notice: { marginTop: spacing.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', maxWidth: '100%' },
   count: { flexGrow: 1, marginTop: 0 },
 })

@@ -6,7 +6,8 @@ import { Avatar } from '@/components/Avatar'
 import { Badge } from '@/components/Badge'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
-import { Icon, type IconName } from '@/components/Icon'
+import { FirstLineIcon } from '@/components/FirstLineIcon'
+import type { IconName } from '@/components/Icon'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
 import { useDeviceServices } from '@/device/DeviceServicesContext'
@@ -56,7 +57,7 @@ function DetailLine({ icon, text }: { icon: IconName; text?: string }) {
   if (!text) return null
   return (
     <View style={styles.detailLine}>
-      <Icon name={icon} size={14} style={styles.detailIcon} />
+      <FirstLineIcon name={icon} textVariant="secondary" />
       <Text variant="secondary" selectable style={styles.shrinking}>
         {text}
       </Text>
@@ -103,7 +104,6 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, marginBottom: 2 },
   shrinking: { flexShrink: 1, maxWidth: '100%' },
   detailLine: { flexDirection: 'row', gap: 6 },
-  detailIcon: { marginTop: 3 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { minWidth: '31.5%' },
 })

@@ -77,9 +77,7 @@ function UserCard({ user }: { user: Schemas['User'] }) {
         <Text variant="heading" role="heading">
           {user.displayName}
         </Text>
-        <Text variant="secondary" numberOfLines={1}>
-          {user.email ?? formatPhone(user.phone ?? '')}
-        </Text>
+        <Text variant="secondary">{user.email ?? formatPhone(user.phone ?? '')}</Text>
       </View>
       <IconButton
         icon="edit-2"

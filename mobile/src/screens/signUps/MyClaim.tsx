@@ -8,6 +8,7 @@ import { PersonAvatar } from '@/components/PersonAvatar'
 import { Button } from '@/components/Button'
 import { TextPromptSheet } from '@/components/form/TextPromptSheet'
 import { ListRow } from '@/components/ListRow'
+import { compactMaxFontScale } from '@/constants/layout'
 import { i18n } from '@/i18n'
 import { countDaysFromToday, formatMonthDay, formatWeekday } from '@/i18n/format'
 import { isOpen } from '@/schedule/events'
@@ -43,6 +44,7 @@ export function MyClaim({ signUp, slot, claim }: MyClaimProps) {
               label={t('slot.release')}
               aria-label={t('slot.releaseLabel', { label: slot.label })}
               variant="tonal"
+              maxFontScale={compactMaxFontScale}
               onPress={claim.releaseSlot}
             />
           )

@@ -26,7 +26,8 @@ export function SignUpSummary({ signUp }: { signUp: Schemas['SignUp'] }) {
           <Text variant="heading" role="heading">
             {signUp.title}
           </Text>
-          <Text variant="secondary">{[formatOpenSpots(signUp.slots), repeatText].filter(Boolean).join(' · ')}</Text>
+          <Text variant="secondary">{formatOpenSpots(signUp.slots)}</Text>
+          {repeatText && <Text variant="secondary">{repeatText}</Text>}
         </View>
       </View>
       <ProgressBar label={t('detail.progress')} progress={1 - openCount / totalCount} />

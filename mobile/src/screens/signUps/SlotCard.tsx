@@ -9,7 +9,7 @@ import { Icon } from '@/components/Icon'
 import { ListRow } from '@/components/ListRow'
 import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
-import { radii, spacing } from '@/constants/layout'
+import { compactMaxFontScale, radii, spacing } from '@/constants/layout'
 import { createStyles } from '@/hooks/useTheme'
 import { isOpen } from '@/schedule/events'
 
@@ -67,7 +67,14 @@ export function SlotCard({ signUp, slot }: SlotCardProps) {
               <Icon name="plus" size={18} />
             </View>
           }
-          trailing={<Button label={t('slot.claim')} aria-label={claimLabel} onPress={() => claim.claimSlot()} />}
+          trailing={
+            <Button
+              label={t('slot.claim')}
+              aria-label={claimLabel}
+              maxFontScale={compactMaxFontScale}
+              onPress={() => claim.claimSlot()}
+            />
+          }
         />
       )}
     </Card>

@@ -1,0 +1,27 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import type { ColorName } from '@/constants/colors'
+import { defaultMaxFontScale } from '@/constants/layout'
+import { typography, type TextVariant } from '@/constants/typography'
+
+import { Icon, type IconName } from './Icon'
+
+interface FirstLineIconProps {
+  name: IconName
+  color?: ColorName
+  /** The variant of the text beside the icon. */
+  textVariant: TextVariant
+}
+
+/** A small icon that is centered on the first line of the text beside it, at any text size. */
+export function FirstLineIcon({ name, color, textVariant }: FirstLineIconProps) {
+  const fontScale = Math.min(useWindowDimensions().fontScale, defaultMaxFontScale)
+
+  return (
+    <View style={[styles.line, { height: typography[textVariant].lineHeight * fontScale }]}>
+      <Icon name={name} size={14} color={color} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({ line: { justifyContent: 'center' } })
