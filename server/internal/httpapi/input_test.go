@@ -56,10 +56,16 @@ func createInputFixture(t *testing.T, server *apitest.Server, foreign *inputFixt
 	author := group.CreateMember(t, "Maya")
 	group.Admin.Put(t, group.MemberPath(author)+"/role", api.RoleInput{Role: api.RoleAdmin})
 	fixture := createAccessFixture(t, group, author)
+	// The report of the access fixture is about the author, who therefore cannot resolve it.
+	report := api.ReportInput{
+		ID: new(uuid.New()), TargetType: api.ReportTargetTypeMember, TargetID: group.Admin.ID, Reason: api.ReportReasonSpam,
+	}
+	require.Less(t, author.Post(t, group.Path("/reports"), report).Status, http.StatusMultipleChoices)
 	selectID := func(query string) string {
 		return apitest.QueryColumn[uuid.UUID](t, server, fixture.ids.Replace(query))[0].String()
 	}
 	pairs := []string{
+		"{reportId}", report.ID.String(),
 		"{email}", author.Email,
 		"{password}", apitest.Password,
 		"{memberId}", group.Admin.ID.String(),
