@@ -17,8 +17,8 @@ import (
 func TestRemindersOfKilledInstanceAreSentByAnother(t *testing.T) {
 	t.Parallel()
 	const defaultLeadTime, fireDelay = time.Hour, 5 * time.Second
-	gateway := startBlockedPushGateway(t)
-	deployment := createDeployment(t, gateway.GetEnvironment()...)
+	blockedGateway, gateway := startBlockedPushGateway(t), startPushGateway(t)
+	deployment := createDeployment(t, blockedGateway.GetEnvironment()...)
 	killed := deployment.startInstance(t)
 	group := killed.createGroup(t)
 	members := group.CreateMembers(t, 5)
@@ -28,11 +28,10 @@ func TestRemindersOfKilledInstanceAreSentByAnother(t *testing.T) {
 	}
 	expectedTokens := registerDevices(t, members...)
 	event := createEvent(t, group, defaultLeadTime+fireDelay)
-	waitUntil(t, waitTimeout, func() bool { return gateway.blockedPushCount.Load() > 0 })
+	blockedGateway.waitForRequest(t)
 
 	killed.process.Kill()
-	gateway.unblock()
-	survivor := deployment.startInstance(t)
+	survivor := deployment.startInstance(t, gateway.GetEnvironment()...)
 
 	waitUntil(t, notification.MaxReminderDelay, func() bool { return len(gateway.listTokens(event.Title)) >= len(members) })
 	t.Logf("reminders arrived %s after they were due", time.Since(event.Start.Add(-defaultLeadTime)).Round(time.Second))

@@ -8,6 +8,7 @@ import (
 	"fmt"
 	"net/http"
 	"os"
+	"slices"
 	"testing"
 	"time"
 
@@ -80,10 +81,11 @@ func createDeployment(t *testing.T, environment ...string) *deployment {
 	}
 }
 
-// startInstance starts a process that ends with the test. A failed test prints the process's log.
-func (d *deployment) startInstance(t *testing.T) *instance {
+// startInstance starts a process that ends with the test. overrides replace entries of d's environment.
+// A failed test prints the process's log.
+func (d *deployment) startInstance(t *testing.T, overrides ...string) *instance {
 	t.Helper()
-	process, err := stack.StartServer(t.Context(), binaryPath, d.environment...)
+	process, err := stack.StartServer(t.Context(), binaryPath, slices.Concat(d.environment, overrides)...)
 	require.NoError(t, err)
 	t.Cleanup(func() {
 		process.Kill()

@@ -51,8 +51,7 @@ func TestObjectStoreThatRefusesWritesFailsUploadsOnly(t *testing.T) {
 	user := deployment.startInstance(t).CreateUser(t)
 	content := []byte("Roster")
 	earlierUpload := user.CreateUpload(t, "roster.txt", content)
-	deployment.environment = append(deployment.environment, store.getEnvironment(readOnlyAccessKey)...)
-	user = user.OnServer(deployment.startInstance(t).Server)
+	user = user.OnServer(deployment.startInstance(t, store.getEnvironment(readOnlyAccessKey)...).Server)
 
 	response := user.SendUpload(t, "schedule.txt", []byte("Schedule"))
 

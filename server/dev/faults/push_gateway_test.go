@@ -4,7 +4,6 @@ package faults
 
 import (
 	"net/http"
-	"slices"
 	"strings"
 	"sync"
 	"sync/atomic"
@@ -15,45 +14,45 @@ import (
 	"cubby/server/dev/stack"
 )
 
-// pushGateway records pushes. While it is blocked, it neither responds to a push nor records it.
+// pushGateway accepts and records every push.
 type pushGateway struct {
 	stack.PushGateway
-	blockedPushCount atomic.Int64
-	unblocked        chan struct{}
-	// unblock makes the gateway record the pushes that arrive from then on. Repeating the call has no effect.
-	unblock func()
-
 	mutex  sync.Mutex
 	pushes []stack.GatewayPush
 }
 
-func startBlockedPushGateway(t *testing.T) *pushGateway {
-	t.Helper()
-	gateway := &pushGateway{unblocked: make(chan struct{})}
-	gateway.unblock = sync.OnceFunc(func() { close(gateway.unblocked) })
-	gateway.PushGateway = stack.StartPushGateway(gateway.receivePush)
-	t.Cleanup(gateway.Close)
-	t.Cleanup(gateway.unblock)
-	return gateway
+// blockedPushGateway responds to no request until the test ends.
+type blockedPushGateway struct {
+	stack.PushGateway
+	requestCount atomic.Int64
 }
 
 func startPushGateway(t *testing.T) *pushGateway {
 	t.Helper()
-	gateway := startBlockedPushGateway(t)
-	gateway.unblock()
+	gateway := &pushGateway{}
+	gateway.PushGateway = stack.StartPushGateway(func(push stack.GatewayPush) {
+		gateway.mutex.Lock()
+		defer gateway.mutex.Unlock()
+		gateway.pushes = append(gateway.pushes, push)
+	})
+	t.Cleanup(gateway.Close)
 	return gateway
 }
 
-func (g *pushGateway) receivePush(push stack.GatewayPush) {
-	select {
-	case <-g.unblocked:
-		g.mutex.Lock()
-		defer g.mutex.Unlock()
-		g.pushes = append(g.pushes, push)
-	default:
-		g.blockedPushCount.Add(1)
-		<-g.unblocked
-	}
+func startBlockedPushGateway(t *testing.T) *blockedPushGateway {
+	t.Helper()
+	gateway := &blockedPushGateway{}
+	gateway.PushGateway = stack.StartPushGateway(func(stack.GatewayPush) {
+		gateway.requestCount.Add(1)
+		<-t.Context().Done()
+	})
+	t.Cleanup(gateway.Close)
+	return gateway
+}
+
+func (g *blockedPushGateway) waitForRequest(t *testing.T) {
+	t.Helper()
+	waitUntil(t, waitTimeout, func() bool { return g.requestCount.Load() > 0 })
 }
 
 // listTokens returns the token of each recorded push whose message contains text.
@@ -63,7 +62,7 @@ func (g *pushGateway) listTokens(text string) []string {
 	var tokens []string
 	for _, push := range g.pushes {
 		if strings.Contains(push.Message, text) {
-			tokens = slices.Concat(tokens, push.Tokens)
+			tokens = append(tokens, push.Tokens...)
 		}
 	}
 	return tokens

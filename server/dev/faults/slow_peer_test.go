@@ -25,7 +25,7 @@ func TestUnresponsiveGatewayDelaysNoRequest(t *testing.T) {
 	thread := group.Admin.GetGroupWideThread(t, group)
 	registerDevices(t, group.CreateMembers(t, 3)...)
 	group.Admin.CreatePost(t, group, api.PostInput{Text: "Welcome"})
-	waitUntil(t, waitTimeout, func() bool { return gateway.blockedPushCount.Load() > 0 })
+	gateway.waitForRequest(t)
 
 	var slowest time.Duration
 	for range postCount {
@@ -35,7 +35,7 @@ func TestUnresponsiveGatewayDelaysNoRequest(t *testing.T) {
 		slowest = max(slowest, time.Since(startTime))
 	}
 
-	t.Logf("slowest post and message: %s, with %d pushes unanswered", slowest, gateway.blockedPushCount.Load())
+	t.Logf("slowest post and message: %s, with %d gateway requests unanswered", slowest, gateway.requestCount.Load())
 	require.Less(t, slowest, maxLatency)
 }
 
