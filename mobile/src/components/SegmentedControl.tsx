@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 
-import { minTargetSize, radii, spacing } from '@/constants/layout'
+import { compactMaxFontScale, minTargetSize, radii, spacing } from '@/constants/layout'
 import { createStyles } from '@/hooks/useTheme'
 
 import { Text } from './Text'
@@ -35,7 +35,12 @@ export function SegmentedControl<Value extends string | number>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="button" color={isSelected ? 'primary' : 'bodyText'} isCentered>
+              <Text
+                variant="button"
+                color={isSelected ? 'primary' : 'bodyText'}
+                isCentered
+                maxFontSizeMultiplier={compactMaxFontScale}
+              >
                 {option.label}
               </Text>
             </View>
