@@ -122,6 +122,6 @@ function getYearFormat(value: DateInput): 'numeric' | undefined {
   return dayjs(value).isSame(dayjs(), 'year') ? undefined : 'numeric'
 }
 
-function capitalize(text: string): string {
+export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1)
 }

@@ -39,7 +39,7 @@ export function MemberRow({ member, actions, isFirst, isLast }: MemberRowProps) 
             </Text>
             {member.role === 'admin' && <Badge label={t('common:organizer')} />}
           </View>
-          <Text variant="secondary">{member.householdName}</Text>
+          {member.householdName !== member.user.displayName && <Text variant="secondary">{member.householdName}</Text>}
         </View>
         {actions.length > 0 && (
           <IconButton

@@ -72,12 +72,14 @@ function UserCard({ user }: { user: Schemas['User'] }) {
 
   return (
     <Card style={styles.userCard}>
-      <Avatar id={user.id} name={user.displayName} photoUrl={user.photoUrl} size={60} />
+      <Avatar id={user.id} name={user.displayName} photoUrl={user.photoUrl} size={52} />
       <View style={styles.userText}>
         <Text variant="heading" role="heading">
           {user.displayName}
         </Text>
-        <Text variant="secondary">{user.email ?? formatPhone(user.phone ?? '')}</Text>
+        <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle">
+          {user.email ?? formatPhone(user.phone ?? '')}
+        </Text>
       </View>
       <IconButton
         icon="edit-2"

@@ -11,6 +11,7 @@ import { PersonAvatar } from '@/components/PersonAvatar'
 import { QueryBoundary } from '@/components/QueryBoundary'
 import { ScrollScreen } from '@/components/Screen'
 import { SkeletonList } from '@/components/Skeleton'
+import { compactMaxFontScale } from '@/constants/layout'
 import { useConfirmBlock } from '@/hooks/useConfirmBlock'
 import { useRefreshControl } from '@/hooks/useRefreshControl'
 
@@ -54,6 +55,7 @@ function BlockedMemberRow({ person }: { person: Schemas['Person'] }) {
           label={t('unblock.confirm')}
           aria-label={t('unblock.action', { name: person.displayName })}
           variant="tonal"
+          maxFontScale={compactMaxFontScale}
           onPress={() => confirmBlock('unblock', person)}
         />
       }

@@ -9,7 +9,7 @@ import { IconButton } from '@/components/IconButton'
 import { Notice } from '@/components/Notice'
 import { CardLine, ScheduleCardHeader } from '@/components/ScheduleCardHeader'
 import { spacing } from '@/constants/layout'
-import { formatIsoDate, formatShortDate, formatWeekday } from '@/i18n/format'
+import { capitalize, formatIsoDate, formatShortDate, formatWeekday } from '@/i18n/format'
 import { eventTones, formatEventTime, getEventDates } from '@/schedule/events'
 import { getTimeRange, type EventFormValues, type Invitees } from '@/schedule/eventValues'
 import { countDates, hasInvitees, type ReviewItem } from '@/schedule/reviewItems'
@@ -84,7 +84,7 @@ function formatItemTime(values: EventFormValues): string {
   const { firstDate, lastDate } = getEventDates(event)
   if (firstDate !== lastDate) return formatEventTime(event)
   const day = start.isSame(dayjs(), 'year') ? formatWeekday(start.day()) : formatShortDate(firstDate)
-  return `${day}, ${formatEventTime(event)}`
+  return `${capitalize(day)}, ${formatEventTime(event)}`
 }
 
 const styles = StyleSheet.create({
