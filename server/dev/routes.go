@@ -34,7 +34,7 @@ func (f *fakes) addRoutes(next http.Handler) http.Handler {
 	mux := http.NewServeMux()
 	mux.Handle("/", allowCrossOriginRequests(next))
 	mux.Handle("GET /dev/pushes", allowCrossOriginRequests(
-		listCalls(&f.pushes.Recorder, "pushToken", func(call fake.PushCall) string { return call.PushToken })))
+		listCalls(&f.pushes.Recorder, "pushToken", func(call gateway.AddressedPush) string { return call.PushToken })))
 	mux.Handle("POST /dev/clock", requireLocalClient(f.setClock))
 	mux.Handle("GET /dev/sms", requireLocalClient(listCalls(&f.sms.Recorder, "to", func(call fake.SMSCall) string { return call.To })))
 	mux.Handle("GET /dev/emails", requireLocalClient(listCalls(&f.emails.Recorder, "to", func(call gateway.Email) string { return call.To })))

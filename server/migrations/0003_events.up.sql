@@ -89,7 +89,7 @@ CREATE TABLE rsvps (
     updated_at timestamptz NOT NULL,
     PRIMARY KEY (event_id, user_id)
 );
-CREATE INDEX ON rsvps (user_id);
+CREATE INDEX ON rsvps (user_id, event_id);
 
 -- The visibility rule of events and event series. The planner inlines it.
 CREATE FUNCTION is_event_visible(

@@ -55,18 +55,18 @@ func (r *Recorder[Call]) record(ctx context.Context, call Call) error {
 	return nil
 }
 
-// PushCall is a recorded push.
-type PushCall struct {
-	PushToken string `json:"pushToken"`
-	gateway.Push
+// PushSender is a gateway.PushSender that records each push as a call.
+type PushSender struct {
+	Recorder[gateway.AddressedPush]
 }
 
-// PushSender is a gateway.PushSender that records its calls.
-type PushSender struct{ Recorder[PushCall] }
-
 // Send implements gateway.PushSender.
-func (s *PushSender) Send(ctx context.Context, pushToken string, push gateway.Push) error {
-	return s.record(ctx, PushCall{PushToken: pushToken, Push: push})
+func (s *PushSender) Send(ctx context.Context, pushes []gateway.AddressedPush) []error {
+	results := make([]error, len(pushes))
+	for index, push := range pushes {
+		results[index] = s.record(ctx, push)
+	}
+	return results
 }
 
 // SMSCall is a recorded text message.

@@ -15,7 +15,9 @@ import (
 
 const (
 	defaultWorkerCount = 8
-	pushWorkerCount    = 8
+	// A queue starts at most its worker count of jobs for each fetch, and every chat message is a push job.
+	pushWorkerCount   = 32
+	pushFetchCooldown = 10 * time.Millisecond
 	// scanWorkerCount is low because each photo occupies a processor core.
 	scanWorkerCount = 2
 
@@ -43,7 +45,7 @@ func buildJobConfig(dependencies Dependencies, services httpapi.Services) *river
 		Workers: workers,
 		Queues: map[string]river.QueueConfig{
 			river.QueueDefault:     {MaxWorkers: defaultWorkerCount},
-			notification.PushQueue: {MaxWorkers: pushWorkerCount},
+			notification.PushQueue: {MaxWorkers: pushWorkerCount, FetchCooldown: pushFetchCooldown},
 			scan.Queue:             {MaxWorkers: scanWorkerCount},
 			reminder.Queue:         {MaxWorkers: 1},
 		},

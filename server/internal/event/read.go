@@ -2,12 +2,12 @@ package event
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/runtime/types"
+	"github.com/segmentio/encoding/json"
 
 	"cubby/server/api"
 	"cubby/server/internal/apperror"

@@ -11,6 +11,7 @@ import (
 	"cubby/server/internal/apperror"
 	"cubby/server/internal/db"
 	"cubby/server/internal/optional"
+	"cubby/server/internal/realtime"
 )
 
 // rsvpRefusals maps the refusal codes of the UpsertRsvp query to errors.
@@ -22,19 +23,40 @@ var rsvpRefusals = map[api.ErrorCode]error{
 	api.ErrorCodeFull:           apperror.Conflict(api.ErrorCodeFull, "the going count has reached spots"),
 }
 
-// SetRsvp sets userID's RSVP to eventID and returns the event, in two round trips. It returns full for a new "going"
-// when the going count has reached the event's spots; a user who is already going keeps their spot.
+// SetRsvp sets userID's RSVP to eventID and returns the event. It returns full for a new "going" when the going count
+// has reached the event's spots; a user who is already going keeps their spot.
 func (s *Service) SetRsvp(ctx context.Context, userID, eventID uuid.UUID, input api.RsvpInput) (api.Event, error) {
-	refusalCode, err := s.store.SetRsvp(ctx, db.UpsertRsvpParams{
+	params := db.UpsertRsvpParams{
 		EventID: eventID, UserID: userID, Answer: string(input.Answer), ChildIds: optional.Or(input.ChildIds, nil), Now: s.clock.Now(),
+	}
+	return db.RunInTxWithResult(ctx, s.store, func(tx *db.Tx) (event api.Event, err error) {
+		err = tx.RunPipeline(ctx,
+			func(queries *db.Queries) error {
+				return queries.LockEventForRsvp(ctx, db.LockEventForRsvpParams{EventID: eventID, UserID: userID})
+			},
+			func(queries *db.Queries) error { return upsertRsvp(ctx, queries, params) },
+			func(queries *db.Queries) (err error) {
+				event, err = loadEvent(ctx, queries, userID, eventID)
+				return err
+			},
+		)
+		if err != nil {
+			return api.Event{}, err
+		}
+		change := realtime.Change{Type: api.RealtimeEventTypeRsvpChanged, GroupID: event.GroupID, ResourceID: eventID, RowID: userID}
+		return event, realtime.Publish(ctx, tx, change)
 	})
+}
+
+func upsertRsvp(ctx context.Context, queries *db.Queries, params db.UpsertRsvpParams) error {
+	refusalCode, err := queries.UpsertRsvp(ctx, params)
 	switch {
 	case db.IsNotFound(err):
-		return api.Event{}, errEventNotFound
+		return errEventNotFound
 	case err != nil:
-		return api.Event{}, fmt.Errorf("set RSVP to event %s: %w", eventID, err)
+		return fmt.Errorf("set RSVP to event %s: %w", params.EventID, err)
 	case refusalCode != "":
-		return api.Event{}, rsvpRefusals[api.ErrorCode(refusalCode)]
+		return rsvpRefusals[api.ErrorCode(refusalCode)]
 	}
-	return s.GetEvent(ctx, userID, eventID)
+	return nil
 }

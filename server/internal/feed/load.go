@@ -36,15 +36,23 @@ func loadItems(ctx context.Context, queries *db.Queries, userID uuid.UUID, entri
 }
 
 func loadItemsByKey(ctx context.Context, queries *db.Queries, userID uuid.UUID, idsByKind map[entryKind][]uuid.UUID) (map[itemKey]api.FeedItem, error) {
-	posts, err := post.LoadPosts(ctx, queries, userID, idsByKind[kindPost])
-	if err != nil {
-		return nil, err
-	}
-	events, err := event.LoadEvents(ctx, queries, userID, idsByKind[kindEvent])
-	if err != nil {
-		return nil, err
-	}
-	signUps, err := signup.LoadSignUps(ctx, queries, userID, idsByKind[kindSignUp])
+	var posts []api.Post
+	var events []api.Event
+	var signUps []api.SignUp
+	err := queries.RunPipeline(ctx,
+		func(queries *db.Queries) (err error) {
+			posts, err = post.LoadPosts(ctx, queries, userID, idsByKind[kindPost])
+			return err
+		},
+		func(queries *db.Queries) (err error) {
+			events, err = event.LoadEvents(ctx, queries, userID, idsByKind[kindEvent])
+			return err
+		},
+		func(queries *db.Queries) (err error) {
+			signUps, err = signup.LoadSignUps(ctx, queries, userID, idsByKind[kindSignUp])
+			return err
+		},
+	)
 	if err != nil {
 		return nil, err
 	}

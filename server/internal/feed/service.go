@@ -24,8 +24,8 @@ func NewService(store *db.Store, clock clock.Clock) *Service {
 	return &Service{store: store, clock: clock}
 }
 
-// GetFeed returns a page of groupID's feed as userID sees it. The number of statements does not depend on the
-// number of items: it selects the ids first, then loads each kind of item in a batch.
+// GetFeed returns a page of groupID's feed as userID sees it. It takes two round trips whatever the number of items:
+// one selects the ids, and one loads the items.
 func (s *Service) GetFeed(ctx context.Context, userID, groupID uuid.UUID, encodedCursor *string) (api.Feed, error) {
 	page, err := s.selectPage(ctx, userID, groupID, encodedCursor)
 	if err != nil {
@@ -49,22 +49,30 @@ func (s *Service) selectPage(ctx context.Context, userID, groupID uuid.UUID, enc
 	if err != nil {
 		return page{}, err
 	}
-	undatedPosts, err := s.store.ListUndatedPosts(ctx, db.ListUndatedPostsParams{
-		GroupID: groupID, UserID: userID, CursorTime: cursor.Time, CursorID: cursor.ID, RowLimit: pageSize + 1,
-	})
-	if err != nil {
-		return page{}, fmt.Errorf("list undated posts of group %s: %w", groupID, err)
+	var undatedPosts []db.ListUndatedPostsRow
+	listUndatedPosts := func(queries *db.Queries) (err error) {
+		undatedPosts, err = queries.ListUndatedPosts(ctx, db.ListUndatedPostsParams{
+			GroupID: groupID, UserID: userID, CursorTime: cursor.Time, CursorID: cursor.ID, RowLimit: pageSize + 1,
+		})
+		return err
 	}
 	if encodedCursor != nil {
+		if err := listUndatedPosts(s.store.Queries); err != nil {
+			return page{}, fmt.Errorf("list undated posts of group %s: %w", groupID, err)
+		}
 		return buildLaterPage(undatedPosts), nil
 	}
 
 	now := s.clock.Now()
-	currentEntries, err := s.store.ListCurrentFeedEntries(ctx, db.ListCurrentFeedEntriesParams{
-		GroupID: groupID, UserID: userID, Now: now, RowLimit: maxCurrentEntryCount,
+	var currentEntries []db.ListCurrentFeedEntriesRow
+	err = s.store.RunPipeline(ctx, listUndatedPosts, func(queries *db.Queries) (err error) {
+		currentEntries, err = queries.ListCurrentFeedEntries(ctx, db.ListCurrentFeedEntriesParams{
+			GroupID: groupID, UserID: userID, Now: now, RowLimit: maxCurrentEntryCount,
+		})
+		return err
 	})
 	if err != nil {
-		return page{}, fmt.Errorf("list pinned and upcoming entries of group %s: %w", groupID, err)
+		return page{}, fmt.Errorf("list first page of group %s: %w", groupID, err)
 	}
 	return buildFirstPage(currentEntries, undatedPosts, now), nil
 }

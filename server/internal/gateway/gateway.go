@@ -19,9 +19,16 @@ type Push struct {
 	Data     api.PushData       `json:"data"`
 }
 
+// AddressedPush is a Push with the token of its device.
+type AddressedPush struct {
+	PushToken string `json:"pushToken"`
+	Push
+}
+
 // PushSender delivers push notifications. Implementations are safe for concurrent use.
 type PushSender interface {
-	Send(ctx context.Context, pushToken string, push Push) error
+	// Send returns one result for each of pushes, in order: nil, ErrUnregisteredToken or another failure.
+	Send(ctx context.Context, pushes []AddressedPush) []error
 }
 
 // SMSSender delivers text messages to E.164 phone numbers.

@@ -2,10 +2,13 @@ package gateway
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"net/url"
+	"slices"
+	"strconv"
 	"strings"
+
+	"github.com/segmentio/encoding/json"
 
 	"cubby/server/api"
 )
@@ -13,6 +16,8 @@ import (
 const (
 	gorushPlatformIOS     = 1
 	gorushPlatformAndroid = 2
+	// maxGorushBatchSize is the default of gorush's core.max_notification.
+	maxGorushBatchSize = 100
 )
 
 // GorushSender is a PushSender for a gorush server. gorush reports failures only when it runs with core.sync on.
@@ -31,53 +36,94 @@ type gorushRequest struct {
 }
 
 type gorushNotification struct {
+	// ID is the notification's index in its request. It identifies a failure, whose token gorush masks.
 	ID         string         `json:"notif_id"`
 	Tokens     []string       `json:"tokens"`
 	Platform   int            `json:"platform"`
 	Title      string         `json:"title"`
 	Message    string         `json:"message"`
 	Priority   string         `json:"priority"`
-	Data       map[string]any `json:"data"`
+	Data       gorushData     `json:"data"`
 	Topic      string         `json:"topic,omitempty"`
 	CollapseID string         `json:"collapse_id,omitempty"`
 	Sound      string         `json:"sound,omitempty"`
-	Android    map[string]any `json:"android,omitempty"`
+	Android    *gorushAndroid `json:"android,omitempty"`
+}
+
+// gorushData nests the push's data under "body", the key that expo-notifications reads.
+type gorushData struct {
+	Body any `json:"body"`
+}
+
+type gorushAndroid struct {
+	Priority     string `json:"priority"`
+	Notification struct {
+		Tag string `json:"tag"`
+	} `json:"notification"`
 }
 
 type gorushResponse struct {
 	Counts int `json:"counts"`
 	Logs   []struct {
+		ID    string `json:"notif_id"`
 		Error string `json:"error"`
 	} `json:"logs"`
 }
 
-// Send delivers push to pushToken. It returns ErrUnregisteredToken when the platform rejects the token.
-func (s *GorushSender) Send(ctx context.Context, pushToken string, push Push) error {
-	notification, err := s.buildNotification(pushToken, push)
-	if err != nil {
-		return err
+// Send implements PushSender. Each request holds one platform, because gorush reports a disabled platform only
+// by leaving its notifications out of the count.
+func (s *GorushSender) Send(ctx context.Context, pushes []AddressedPush) []error {
+	results := make([]error, len(pushes))
+	batchesByPlatform := map[api.DevicePlatform][]batchEntry{}
+	for index, push := range pushes {
+		batchesByPlatform[push.Platform] = append(batchesByPlatform[push.Platform], batchEntry{push: push, result: &results[index]})
 	}
-	body, err := s.endpoint.postJSON(ctx, gorushRequest{Notifications: []gorushNotification{notification}})
-	if err != nil {
-		return fmt.Errorf("send push: %w", err)
+	for _, entries := range batchesByPlatform {
+		for batch := range slices.Chunk(entries, maxGorushBatchSize) {
+			if err := s.sendBatch(ctx, batch); err != nil {
+				for _, entry := range batch {
+					*entry.result = err
+				}
+			}
+		}
 	}
-	return checkGorushResponse(body, push.Platform)
+	return results
 }
 
-// buildNotification nests the data under "body", the key that expo-notifications reads. The notification id is
-// also the iOS collapse id and the Android tag, so a repeated delivery replaces the first.
-func (s *GorushSender) buildNotification(pushToken string, push Push) (gorushNotification, error) {
-	id := push.Data.NotificationID.String()
+// batchEntry is a push and its element of Send's results.
+type batchEntry struct {
+	push   AddressedPush
+	result *error
+}
+
+// sendBatch returns an error if the whole request failed. Otherwise it sets the result of each push that failed.
+func (s *GorushSender) sendBatch(ctx context.Context, batch []batchEntry) (err error) {
+	notifications := make([]gorushNotification, len(batch))
+	for index, entry := range batch {
+		if notifications[index], err = s.buildNotification(strconv.Itoa(index), entry.push); err != nil {
+			return err
+		}
+	}
+	body, err := s.endpoint.postJSON(ctx, gorushRequest{Notifications: notifications})
+	if err != nil {
+		return fmt.Errorf("send %d pushes: %w", len(batch), err)
+	}
+	return readGorushResponse(body, batch)
+}
+
+// buildNotification uses the notification id as the iOS collapse id and the Android tag,
+// so a repeated delivery replaces the first.
+func (s *GorushSender) buildNotification(id string, push AddressedPush) (gorushNotification, error) {
 	notification := gorushNotification{
-		ID: id, Tokens: []string{pushToken}, Title: push.Title, Message: push.Body, Priority: "high",
+		ID: id, Tokens: []string{push.PushToken}, Title: push.Title, Message: push.Body, Priority: "high",
 	}
 	if push.Platform == api.DevicePlatformIos {
 		notification.Platform = gorushPlatformIOS
 		// Topic is the bundle id on iOS only. On Android it would broadcast.
 		notification.Topic = s.iosBundleID
-		notification.CollapseID = id
+		notification.CollapseID = push.Data.NotificationID.String()
 		notification.Sound = "default"
-		notification.Data = map[string]any{"body": push.Data}
+		notification.Data.Body = push.Data
 		return notification, nil
 	}
 
@@ -87,27 +133,37 @@ func (s *GorushSender) buildNotification(pushToken string, push Push) (gorushNot
 		return gorushNotification{}, fmt.Errorf("encode push data: %w", err)
 	}
 	notification.Platform = gorushPlatformAndroid
-	notification.Data = map[string]any{"body": string(encodedData)}
-	notification.Android = map[string]any{"priority": "high", "notification": map[string]any{"tag": id}}
+	notification.Data.Body = string(encodedData)
+	notification.Android = &gorushAndroid{Priority: "high"}
+	notification.Android.Notification.Tag = push.Data.NotificationID.String()
 	return notification, nil
 }
 
-// checkGorushResponse finds the failures that gorush reports inside a 200 response.
-func checkGorushResponse(body []byte, platform api.DevicePlatform) error {
+// readGorushResponse finds the failures that gorush reports inside a 200 response.
+func readGorushResponse(body []byte, batch []batchEntry) error {
 	var response gorushResponse
 	if err := json.Unmarshal(body, &response); err != nil {
 		return fmt.Errorf("decode gorush response: %w", err)
 	}
 	if response.Counts == 0 {
-		return fmt.Errorf("gorush dropped the push: platform %s is not enabled", platform)
+		return fmt.Errorf("gorush dropped the pushes: platform %s is not enabled", batch[0].push.Platform)
 	}
 	for _, entry := range response.Logs {
-		if strings.Contains(entry.Error, "Unregistered") || strings.Contains(entry.Error, "entity was not found") {
-			return ErrUnregisteredToken
+		if entry.Error == "" {
+			continue
 		}
-		if entry.Error != "" {
-			return fmt.Errorf("gorush failed to deliver the push: %s", entry.Error)
+		index, err := strconv.Atoi(entry.ID)
+		if err != nil || index < 0 || index >= len(batch) {
+			return fmt.Errorf("gorush reported a failure for unknown notif_id %q: %s", entry.ID, entry.Error)
 		}
+		*batch[index].result = convertGorushError(entry.Error)
 	}
 	return nil
+}
+
+func convertGorushError(reason string) error {
+	if strings.Contains(reason, "Unregistered") || strings.Contains(reason, "entity was not found") {
+		return ErrUnregisteredToken
+	}
+	return fmt.Errorf("gorush failed to deliver the push: %s", reason)
 }

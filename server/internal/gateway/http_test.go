@@ -1,11 +1,13 @@
 package gateway_test
 
 import (
+	"bytes"
 	"encoding/json"
 	"io"
 	"net/http"
 	"net/http/httptest"
 	"net/url"
+	"slices"
 	"testing"
 
 	"github.com/google/uuid"
@@ -25,7 +27,7 @@ type recordedRequest struct {
 
 func startHTTPGateway(t *testing.T, status int, responseBody string) (*url.URL, <-chan recordedRequest) {
 	t.Helper()
-	requests := make(chan recordedRequest, 1)
+	requests := make(chan recordedRequest, 10)
 	server := httptest.NewServer(http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		body, err := io.ReadAll(r.Body)
 		assert.NoError(t, err)
@@ -41,12 +43,18 @@ func startHTTPGateway(t *testing.T, status int, responseBody string) (*url.URL, 
 	return baseURL, requests
 }
 
-func createPush(platform api.DevicePlatform) gateway.Push {
+func createPush(platform api.DevicePlatform) gateway.AddressedPush {
 	data := api.PushData{
 		NotificationID: uuid.New(), GroupID: uuid.New(), TargetID: uuid.New(),
 		Kind: api.NotificationKindReminder, TargetType: api.TargetTypeEvent,
 	}
-	return gateway.Push{Platform: platform, Title: "U10 Hornets", Body: "Practice starts soon", Data: data}
+	push := gateway.Push{Platform: platform, Title: "U10 Hornets", Body: "Practice starts soon", Data: data}
+	return gateway.AddressedPush{PushToken: "token-1", Push: push}
+}
+
+func sendPushes(t *testing.T, baseURL *url.URL, pushes ...gateway.AddressedPush) []error {
+	t.Helper()
+	return gateway.NewGorushSender(baseURL, "app.cubby").Send(t.Context(), pushes)
 }
 
 func encodeJSON(t *testing.T, value any) string {
@@ -61,13 +69,13 @@ func TestGorushSendsIOSPushWithBundleIDAndNestedData(t *testing.T) {
 	baseURL, requests := startHTTPGateway(t, http.StatusOK, gorushSuccess)
 	push := createPush(api.DevicePlatformIos)
 
-	err := gateway.NewGorushSender(baseURL, "app.cubby").Send(t.Context(), "token-1", push)
+	err := sendPushes(t, baseURL, push)[0]
 
 	require.NoError(t, err)
 	request := <-requests
 	assert.Equal(t, "/api/push", request.URL.Path)
 	assert.JSONEq(t, encodeJSON(t, map[string]any{"notifications": []any{map[string]any{
-		"notif_id": push.Data.NotificationID, "collapse_id": push.Data.NotificationID, "tokens": []string{"token-1"},
+		"notif_id": "0", "collapse_id": push.Data.NotificationID, "tokens": []string{"token-1"},
 		"platform": 1, "topic": "app.cubby", "title": push.Title, "message": push.Body, "priority": "high",
 		"sound": "default", "data": map[string]any{"body": push.Data},
 	}}}), string(request.body))
@@ -78,11 +86,11 @@ func TestGorushSendsAndroidPushWithoutTopic(t *testing.T) {
 	baseURL, requests := startHTTPGateway(t, http.StatusOK, gorushSuccess)
 	push := createPush(api.DevicePlatformAndroid)
 
-	err := gateway.NewGorushSender(baseURL, "app.cubby").Send(t.Context(), "token-1", push)
+	err := sendPushes(t, baseURL, push)[0]
 
 	require.NoError(t, err)
 	assert.JSONEq(t, encodeJSON(t, map[string]any{"notifications": []any{map[string]any{
-		"notif_id": push.Data.NotificationID, "tokens": []string{"token-1"}, "platform": 2, "title": push.Title,
+		"notif_id": "0", "tokens": []string{"token-1"}, "platform": 2, "title": push.Title,
 		"message": push.Body, "priority": "high", "data": map[string]any{"body": encodeJSON(t, push.Data)},
 		"android": map[string]any{"priority": "high", "notification": map[string]any{"tag": push.Data.NotificationID}},
 	}}}), string((<-requests).body))
@@ -91,9 +99,9 @@ func TestGorushSendsAndroidPushWithoutTopic(t *testing.T) {
 func TestGorushReportsUnregisteredToken(t *testing.T) {
 	t.Parallel()
 	for _, reason := range []string{"Unregistered", "Requested entity was not found."} {
-		baseURL, _ := startHTTPGateway(t, http.StatusOK, `{"counts":1,"logs":[{"error":"`+reason+`"}]}`)
+		baseURL, _ := startHTTPGateway(t, http.StatusOK, `{"counts":1,"logs":[{"notif_id":"0","error":"`+reason+`"}]}`)
 
-		err := gateway.NewGorushSender(baseURL, "app.cubby").Send(t.Context(), "token-1", createPush(api.DevicePlatformIos))
+		err := sendPushes(t, baseURL, createPush(api.DevicePlatformIos))[0]
 
 		assert.ErrorIs(t, err, gateway.ErrUnregisteredToken, reason)
 	}
@@ -102,16 +110,40 @@ func TestGorushReportsUnregisteredToken(t *testing.T) {
 func TestGorushReportsFailureInsideSuccessfulResponse(t *testing.T) {
 	t.Parallel()
 	expectedErrorByResponse := map[string]string{
-		`{"counts":1,"logs":[{"error":"TooManyRequests"}],"success":"ok"}`: "TooManyRequests",
-		`{"counts":0,"logs":[],"success":"ok"}`:                            "platform ios is not enabled",
+		`{"counts":1,"logs":[{"notif_id":"0","error":"TooManyRequests"}],"success":"ok"}`: "TooManyRequests",
+		`{"counts":0,"logs":[],"success":"ok"}`:                                           "platform ios is not enabled",
 	}
 	for response, expectedError := range expectedErrorByResponse {
 		baseURL, _ := startHTTPGateway(t, http.StatusOK, response)
 
-		err := gateway.NewGorushSender(baseURL, "app.cubby").Send(t.Context(), "token-1", createPush(api.DevicePlatformIos))
+		err := sendPushes(t, baseURL, createPush(api.DevicePlatformIos))[0]
 
 		assert.ErrorContains(t, err, expectedError)
 	}
+}
+
+func TestGorushReportsFailureForItsPushOnly(t *testing.T) {
+	t.Parallel()
+	baseURL, _ := startHTTPGateway(t, http.StatusOK, `{"counts":3,"logs":[{"notif_id":"1","error":"Unregistered"}]}`)
+	push := createPush(api.DevicePlatformIos)
+
+	results := sendPushes(t, baseURL, push, push, push)
+
+	assert.Equal(t, []error{nil, gateway.ErrUnregisteredToken, nil}, results)
+}
+
+func TestGorushSendsUpTo100PushesOfOnePlatformInARequest(t *testing.T) {
+	t.Parallel()
+	baseURL, requests := startHTTPGateway(t, http.StatusOK, gorushSuccess)
+	iosPushes := slices.Repeat([]gateway.AddressedPush{createPush(api.DevicePlatformIos)}, 102)
+
+	sendPushes(t, baseURL, append(iosPushes, createPush(api.DevicePlatformAndroid))...)
+
+	var batchSizes []int
+	for len(requests) > 0 {
+		batchSizes = append(batchSizes, bytes.Count((<-requests).body, []byte(`"notif_id"`)))
+	}
+	assert.ElementsMatch(t, []int{100, 2, 1}, batchSizes)
 }
 
 func TestSMSSenderPostsAuthenticatedMessage(t *testing.T) {

@@ -65,7 +65,11 @@ func (w *PushWorker) loadMessageDeliveries(ctx context.Context, messageID uuid.U
 		return nil, fmt.Errorf("list pushes of message %s: %w", messageID, err)
 	}
 	deliveries := make([]delivery, len(rows))
+	bodyByLanguage := map[string]string{}
 	for index, row := range rows {
+		if bodyByLanguage[row.Language] == "" {
+			bodyByLanguage[row.Language] = renderMessageBody(row)
+		}
 		data := api.PushData{
 			NotificationID: messageID, GroupID: row.GroupID, Kind: api.NotificationKindMessage,
 			TargetType: api.TargetTypeThread, TargetID: row.ThreadID,
@@ -73,7 +77,7 @@ func (w *PushWorker) loadMessageDeliveries(ctx context.Context, messageID uuid.U
 		deliveries[index] = delivery{
 			deviceID:  row.DeviceID,
 			pushToken: row.PushToken,
-			push:      gateway.Push{Platform: api.DevicePlatform(row.Platform), Title: row.GroupName, Body: renderMessageBody(row), Data: data},
+			push:      gateway.Push{Platform: api.DevicePlatform(row.Platform), Title: row.GroupName, Body: bodyByLanguage[row.Language], Data: data},
 			retryArgs: pushArgs{MessageID: &messageID, DeviceID: &row.DeviceID},
 		}
 	}

@@ -9,7 +9,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/riverqueue/river"
-	"golang.org/x/sync/errgroup"
 
 	"cubby/server/internal/clock"
 	"cubby/server/internal/db"
@@ -22,10 +21,9 @@ const PushQueue = "push"
 const (
 	statusPending = "pending"
 
-	retryCount         = 3
-	retryInterval      = 30 * time.Second
-	maxConcurrentSends = 16
-	pushJobTimeout     = 2 * time.Minute
+	retryCount     = 3
+	retryInterval  = 30 * time.Second
+	pushJobTimeout = 2 * time.Minute
 )
 
 // pushArgs names the notifications or the chat message to push. Without DeviceID, the job sends to all devices and
@@ -102,19 +100,13 @@ type sendResult struct {
 }
 
 func (w *PushWorker) sendAll(ctx context.Context, deliveries []delivery) sendResult {
-	sendErrors := make([]error, len(deliveries))
-	var group errgroup.Group
-	group.SetLimit(maxConcurrentSends)
+	pushes := make([]gateway.AddressedPush, len(deliveries))
 	for index, delivery := range deliveries {
-		group.Go(func() error {
-			sendErrors[index] = w.sender.Send(ctx, delivery.pushToken, delivery.push)
-			return nil
-		})
+		pushes[index] = gateway.AddressedPush{PushToken: delivery.pushToken, Push: delivery.push}
 	}
-	_ = group.Wait() // The goroutines report through sendErrors.
 
 	var result sendResult
-	for index, err := range sendErrors {
+	for index, err := range w.sender.Send(ctx, pushes) {
 		switch {
 		case err == nil:
 			result.sent = append(result.sent, deliveries[index])

@@ -25,11 +25,15 @@ type tokenRejectingSender struct {
 	rejectedToken string
 }
 
-func (s tokenRejectingSender) Send(ctx context.Context, pushToken string, push gateway.Push) error {
-	if pushToken == s.rejectedToken {
-		return errGatewayUnavailable
+func (s tokenRejectingSender) Send(ctx context.Context, pushes []gateway.AddressedPush) []error {
+	results := make([]error, len(pushes))
+	for index, push := range pushes {
+		results[index] = errGatewayUnavailable
+		if push.PushToken != s.rejectedToken {
+			results[index] = s.PushSender.Send(ctx, []gateway.AddressedPush{push})[0]
+		}
 	}
-	return s.PushSender.Send(ctx, pushToken, push)
+	return results
 }
 
 func createMemberWithDevice(t *testing.T, group *apitest.Group) *apitest.Member {

@@ -3,12 +3,11 @@ package post
 import (
 	"context"
 	"fmt"
-	"maps"
 	"net/url"
-	"slices"
 	"strings"
 
 	"github.com/google/uuid"
+	"github.com/segmentio/encoding/json"
 
 	"cubby/server/api"
 	"cubby/server/internal/apperror"
@@ -89,34 +88,47 @@ func parseLinkHost(linkURL string) string {
 	return parsed.Hostname()
 }
 
-func loadAttachments(ctx context.Context, queries *db.Queries, posts postIndex) error {
-	rows, err := queries.ListAttachments(ctx, slices.Collect(maps.Keys(posts)))
-	if err != nil {
-		return fmt.Errorf("list attachments: %w", err)
+// attachmentRow is an element of the attachments column of ListPostDetails. A link has no upload columns.
+type attachmentRow struct {
+	ID          uuid.UUID  `json:"id"`
+	LinkURL     *string    `json:"link_url"`
+	UploadID    *uuid.UUID `json:"upload_id"`
+	Kind        string     `json:"kind"`
+	Name        string     `json:"name"`
+	ContentType *string    `json:"content_type"`
+	SizeBytes   int        `json:"size_bytes"`
+	Width       *int       `json:"width"`
+	Height      *int       `json:"height"`
+}
+
+func decodeAttachments(encoded []byte, post *api.Post) error {
+	var rows []attachmentRow
+	if err := json.Unmarshal(encoded, &rows); err != nil {
+		return err
 	}
-	for _, row := range rows {
-		post := posts[row.PostID]
-		post.Attachments = append(post.Attachments, convertAttachment(row))
+	post.Attachments = make([]api.Attachment, len(rows))
+	for index, row := range rows {
+		post.Attachments[index] = convertAttachment(row)
 	}
 	return nil
 }
 
-func convertAttachment(row db.ListAttachmentsRow) api.Attachment {
+func convertAttachment(row attachmentRow) api.Attachment {
 	if row.LinkURL != nil {
 		return api.Attachment{ID: row.ID, Kind: api.AttachmentKindLink, URL: *row.LinkURL, Name: parseLinkHost(*row.LinkURL)}
 	}
 	attachment := api.Attachment{
 		ID:          row.ID,
-		Kind:        api.AttachmentKind(*row.Kind),
+		Kind:        api.AttachmentKind(row.Kind),
 		UploadID:    row.UploadID,
 		URL:         *api.FormatUploadURL(row.UploadID),
-		Name:        *row.Name,
-		SizeBytes:   *row.SizeBytes,
+		Name:        row.Name,
+		SizeBytes:   row.SizeBytes,
 		ContentType: row.ContentType,
 		Width:       row.Width,
 		Height:      row.Height,
 	}
-	if upload.IsPhoto(*row.Kind) {
+	if upload.IsPhoto(row.Kind) {
 		attachment.ThumbnailURL = api.FormatThumbnailURL(row.UploadID)
 	}
 	return attachment

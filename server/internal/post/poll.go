@@ -3,19 +3,16 @@ package post
 import (
 	"context"
 	"fmt"
-	"maps"
 	"slices"
 
 	"github.com/google/uuid"
+	"github.com/segmentio/encoding/json"
 
 	"cubby/server/api"
 	"cubby/server/internal/apperror"
 	"cubby/server/internal/db"
 	"cubby/server/internal/normalize"
 )
-
-// pollIndex maps poll ids to the polls that are being loaded.
-type pollIndex map[uuid.UUID]*api.Poll
 
 // SetPollVote replaces userID's votes in the poll of postID with optionIDs.
 func (s *Service) SetPollVote(ctx context.Context, userID, postID uuid.UUID, optionIDs []uuid.UUID) (api.Post, error) {
@@ -75,17 +72,9 @@ func createPoll(ctx context.Context, tx *db.Tx, postID uuid.UUID, input *api.Pol
 	return nil
 }
 
-func loadPollOptions(ctx context.Context, queries *db.Queries, userID uuid.UUID, polls pollIndex) error {
-	if len(polls) == 0 {
+func decodePoll(encoded []byte, post *api.Post) error {
+	if encoded == nil {
 		return nil
 	}
-	rows, err := queries.ListPollOptions(ctx, db.ListPollOptionsParams{PollIds: slices.Collect(maps.Keys(polls)), UserID: userID})
-	if err != nil {
-		return fmt.Errorf("list poll options: %w", err)
-	}
-	for _, row := range rows {
-		poll := polls[row.PollID]
-		poll.Options = append(poll.Options, api.PollOption{ID: row.ID, Label: row.Label, VoteCount: row.VoteCount, IsSelected: row.IsSelected})
-	}
-	return nil
+	return json.Unmarshal(encoded, &post.Poll)
 }

@@ -3,11 +3,11 @@ package post
 import (
 	"context"
 	"fmt"
-	"maps"
-	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/runtime/types"
+	"github.com/segmentio/encoding/json"
 
 	"cubby/server/api"
 	"cubby/server/internal/apperror"
@@ -62,28 +62,28 @@ func (s *Service) validateLinkTarget(ctx context.Context, tx *db.Tx, author db.P
 	return nil
 }
 
-func loadLinks(ctx context.Context, queries *db.Queries, posts postIndex) error {
-	if len(posts) == 0 {
-		return nil
-	}
-	rows, err := queries.ListPostLinks(ctx, slices.Collect(maps.Keys(posts)))
-	if err != nil {
-		return fmt.Errorf("list post links: %w", err)
-	}
-	for _, row := range rows {
-		post := posts[row.PostID]
-		post.ExpiresAt = &row.ExpiresAt
-		if row.DeletedAt == nil {
-			post.Link = convertLink(row)
-		}
-	}
-	return nil
+// linkRow is the link column of ListPostDetails, a row of post_links.
+type linkRow struct {
+	EventID   *uuid.UUID  `json:"event_id"`
+	SignUpID  *uuid.UUID  `json:"sign_up_id"`
+	Title     string      `json:"title"`
+	StartAt   time.Time   `json:"start_at"`
+	Date      *types.Date `json:"date"`
+	DeletedAt *time.Time  `json:"deleted_at"`
+	ExpiresAt time.Time   `json:"expires_at"`
 }
 
-func convertLink(row db.PostLink) *api.PostLink {
-	link := api.PostLink{EventID: row.EventID, SignUpID: row.SignUpID, Title: row.Title, Start: row.StartAt}
-	if row.Date != nil {
-		link.Date = &types.Date{Time: *row.Date}
+func decodeLink(encoded []byte, post *api.Post) error {
+	if encoded == nil {
+		return nil
 	}
-	return &link
+	var row linkRow
+	if err := json.Unmarshal(encoded, &row); err != nil {
+		return err
+	}
+	post.ExpiresAt = &row.ExpiresAt
+	if row.DeletedAt == nil {
+		post.Link = &api.PostLink{EventID: row.EventID, SignUpID: row.SignUpID, Title: row.Title, Start: row.StartAt, Date: row.Date}
+	}
+	return nil
 }

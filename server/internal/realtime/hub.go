@@ -97,8 +97,8 @@ func (h *Hub) disconnectClient(c *client, status websocket.StatusCode) {
 	c.close(status)
 }
 
-// dispatch handles one NOTIFY payload. Payloads arrive in commit order and are handled one at a time,
-// so a removed member has left the room before any later change is sent.
+// dispatch handles one NOTIFY payload. Payloads are handled one at a time, and an access change precedes those of all
+// later commits, so a removed member has left the room before any later change is sent.
 func (h *Hub) dispatch(ctx context.Context, payload string) error {
 	var message envelope
 	if err := json.Unmarshal([]byte(payload), &message); err != nil {

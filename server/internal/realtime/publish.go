@@ -33,26 +33,32 @@ type envelope struct {
 }
 
 // Publish sends change to the group's room if tx commits.
-func Publish(ctx context.Context, tx *db.Tx, change Change) error {
-	return publishEnvelope(ctx, tx, envelope{Change: &change})
+func Publish(_ context.Context, tx *db.Tx, change Change) error {
+	payload, err := json.Marshal(envelope{Change: &change})
+	if err != nil {
+		return fmt.Errorf("encode realtime change: %w", err)
+	}
+	tx.NotifyAfterCommit(channelName, payload)
+	return nil
 }
 
 // PublishMembershipChange moves userID's clients into or out of groupID's room if tx commits,
 // then sends group.changed to the room and to userID.
 func PublishMembershipChange(ctx context.Context, tx *db.Tx, userID, groupID uuid.UUID) error {
 	change := Change{Type: api.RealtimeEventTypeGroupChanged, GroupID: groupID}
-	return publishEnvelope(ctx, tx, envelope{Change: &change, UserID: userID})
+	return publishAccessChange(ctx, tx, envelope{Change: &change, UserID: userID})
 }
 
 // PublishSessionRevocation closes the clients of userID's deleted sessions if tx commits.
 func PublishSessionRevocation(ctx context.Context, tx *db.Tx, userID uuid.UUID) error {
-	return publishEnvelope(ctx, tx, envelope{UserID: userID})
+	return publishAccessChange(ctx, tx, envelope{UserID: userID})
 }
 
-func publishEnvelope(ctx context.Context, tx *db.Tx, message envelope) error {
+// publishAccessChange notifies inside tx, so that no change that commits later can overtake a revocation.
+func publishAccessChange(ctx context.Context, tx *db.Tx, message envelope) error {
 	payload, err := json.Marshal(message)
 	if err != nil {
-		return fmt.Errorf("encode realtime change: %w", err)
+		return fmt.Errorf("encode access change: %w", err)
 	}
 	return tx.Notify(ctx, channelName, payload)
 }

@@ -2,11 +2,11 @@ package signup
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/runtime/types"
+	"github.com/segmentio/encoding/json"
 
 	"cubby/server/api"
 	"cubby/server/internal/db"
@@ -27,10 +27,10 @@ type slotRow struct {
 }
 
 type claimRow struct {
-	UserID        uuid.UUID  `json:"userId"`
-	DisplayName   string     `json:"displayName"`
-	PhotoUploadID *uuid.UUID `json:"photoUploadId"`
-	HouseholdName string     `json:"householdName"`
+	UserID        uuid.UUID  `json:"user_id"`
+	DisplayName   string     `json:"display_name"`
+	PhotoUploadID *uuid.UUID `json:"photo_upload_id"`
+	HouseholdName string     `json:"household_name"`
 	Note          string     `json:"note"`
 }
 

@@ -13,25 +13,45 @@ SELECT id FROM posts WHERE id = @id FOR NO KEY UPDATE;
 SELECT user_id FROM post_viewers WHERE post_id = @post_id;
 
 -- name: ListPostDetails :many
+-- LIMIT 1 makes the planner look each post up by id instead of reading all posts of the user's groups.
 SELECT v.post_id, v.group_id, v.role, v.text, v.pinned, v.created_at, v.edited_at,
        v.author_id, author.display_name AS author_name, author.photo_upload_id AS author_photo_upload_id,
-       polls.id AS poll_id, polls.multi AS poll_multi,
-       (CASE WHEN polls.id IS NULL THEN 0
-             ELSE (SELECT count(DISTINCT votes.user_id) FROM poll_votes votes WHERE votes.poll_id = polls.id)
-        END)::integer AS voter_count,
        (SELECT count(*)
         FROM comments c
         WHERE c.post_id = v.post_id
           AND NOT EXISTS (SELECT FROM blocks b WHERE b.user_id = @user_id AND b.blocked_user_id = c.author_id)
        )::integer AS comment_count,
-       (v.event_id IS NOT NULL OR v.sign_up_id IS NOT NULL)::boolean AS is_linked
-FROM post_viewers v
-LEFT JOIN users author ON author.id = v.author_id
-LEFT JOIN polls ON polls.post_id = v.post_id
-WHERE v.post_id = ANY (@post_ids::uuid[]) AND v.user_id = @user_id;
-
--- name: ListPostLinks :many
-SELECT * FROM post_links WHERE post_id = ANY (@post_ids::uuid[]);
+       to_json(ARRAY(
+           SELECT attachment
+           FROM (SELECT a.id, a.link_url, a.upload_id, u.kind, u.name, u.content_type, u.size_bytes, u.width, u.height
+                 FROM attachments a
+                 LEFT JOIN uploads u ON u.id = a.upload_id
+                 WHERE a.post_id = v.post_id
+                 ORDER BY a.upload_id IS NULL, a.position) attachment
+       ))::json AS attachments,
+       -- In the form of the API's Poll.
+       (SELECT to_json(poll)
+        FROM (SELECT p.id, p.multi,
+                     (SELECT count(DISTINCT votes.user_id) FROM poll_votes votes WHERE votes.poll_id = p.id) AS "voterCount",
+                     ARRAY(SELECT option
+                           FROM (SELECT o.id, o.label, votes.*
+                                 FROM poll_options o
+                                 CROSS JOIN LATERAL (
+                                     SELECT count(*) AS "voteCount", coalesce(bool_or(pv.user_id = @user_id), false) AS "isSelected"
+                                     FROM poll_votes pv
+                                     WHERE pv.poll_id = o.poll_id AND pv.option_id = o.id
+                                 ) votes
+                                 WHERE o.poll_id = p.id
+                                 ORDER BY o.position) option) AS options
+              FROM polls p
+              WHERE p.post_id = v.post_id) poll
+       )::json AS poll,
+       (CASE WHEN v.event_id IS NOT NULL OR v.sign_up_id IS NOT NULL
+             THEN (SELECT to_json(l) FROM post_links l WHERE l.post_id = v.post_id)
+        END)::json AS link
+FROM unnest(@post_ids::uuid[]) AS requested (id)
+CROSS JOIN LATERAL (SELECT * FROM post_viewers pv WHERE pv.post_id = requested.id AND pv.user_id = @user_id LIMIT 1) v
+LEFT JOIN users author ON author.id = v.author_id;
 
 -- name: SetPostText :exec
 UPDATE posts SET text = @text, edited_at = @edited_at::timestamptz WHERE id = @id;
@@ -58,13 +78,6 @@ WHERE p.group_id = @group_id AND p.pinned
 
 -- name: DeletePost :exec
 DELETE FROM posts WHERE id = @id AND group_id = @group_id;
-
--- name: ListAttachments :many
-SELECT a.id, a.post_id, a.link_url, a.upload_id, u.kind, u.name, u.content_type, u.size_bytes, u.width, u.height
-FROM attachments a
-LEFT JOIN uploads u ON u.id = a.upload_id
-WHERE a.post_id = ANY (@post_ids::uuid[])
-ORDER BY a.upload_id IS NULL, a.position;
 
 -- name: ReplaceUploadAttachments :exec
 WITH deleted AS (DELETE FROM attachments WHERE post_id = @post_id AND upload_id IS NOT NULL)

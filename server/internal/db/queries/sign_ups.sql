@@ -1,26 +1,28 @@
 -- name: ListSignUpDetails :many
 -- The rule of a linked series is that of the event series which it follows.
+-- LIMIT 1 makes the planner look each sign-up up by id instead of reading all sign-ups of the user's groups.
 SELECT sqlc.embed(s), v.role, e.title AS event_title, rule.weekdays, rule.until_date,
-       (SELECT json_agg(json_build_object(
-                   'id', slot.id, 'key', slot.key, 'label', slot.label, 'capacity', slot.capacity,
-                   'claims', (SELECT json_agg(json_build_object(
-                                         'userId', u.id, 'displayName', u.display_name,
-                                         'photoUploadId', u.photo_upload_id, 'householdName', h.name, 'note', c.note)
-                                     ORDER BY c.created_at, c.user_id)
-                              FROM claims c
-                              JOIN users u ON u.id = c.user_id
-                              JOIN active_memberships m ON m.group_id = s.group_id AND m.user_id = c.user_id
-                              JOIN households h ON h.id = m.household_id
-                              WHERE c.slot_id = slot.id))
-               ORDER BY slot.position)
-        FROM slots slot
-        WHERE slot.sign_up_id = s.id)::json AS slots
+       to_json(ARRAY(
+           SELECT slot
+           FROM (SELECT slots.id, slots.key, slots.label, slots.capacity,
+                        ARRAY(SELECT claim
+                              FROM (SELECT c.user_id, u.display_name, u.photo_upload_id, h.name AS household_name, c.note
+                                    FROM claims c
+                                    JOIN users u ON u.id = c.user_id
+                                    JOIN active_memberships m ON m.group_id = s.group_id AND m.user_id = c.user_id
+                                    JOIN households h ON h.id = m.household_id
+                                    WHERE c.slot_id = slots.id
+                                    ORDER BY c.created_at, c.user_id) claim) AS claims
+                 FROM slots
+                 WHERE slots.sign_up_id = s.id
+                 ORDER BY slots.position) slot
+       ))::json AS slots
 FROM sign_ups s
-JOIN sign_up_viewers v ON v.sign_up_id = s.id
+CROSS JOIN LATERAL (SELECT sv.role FROM sign_up_viewers sv WHERE sv.sign_up_id = s.id AND sv.user_id = @user_id LIMIT 1) v
 LEFT JOIN events e ON e.id = s.event_id
 LEFT JOIN series own_series ON own_series.id = s.series_id
 LEFT JOIN series rule ON rule.id = coalesce(own_series.event_series_id, own_series.id)
-WHERE s.id = ANY (@ids::uuid[]) AND v.user_id = @user_id AND s.deleted_at IS NULL
+WHERE s.id = ANY (@ids::uuid[]) AND s.deleted_at IS NULL
 ORDER BY s.start_at, s.id;
 
 -- name: ListSignUpIDsOfEvent :many
