@@ -67,7 +67,7 @@ type App struct {
 func New(config config.Config, dependencies Dependencies) (*App, error) {
 	notifier := notification.NewNotifier(dependencies.Clock, dependencies.PushSender != nil)
 	services := buildServices(config, dependencies, notifier)
-	hub := buildHub(dependencies, services)
+	hub := buildHub(dependencies)
 	handler, err := httpapi.NewHandler(httpapi.Options{
 		Config:       config,
 		ServerConfig: buildServerConfig(config, dependencies),
@@ -111,14 +111,14 @@ func buildServices(config config.Config, dependencies Dependencies, notifier *no
 	return services
 }
 
-func buildHub(dependencies Dependencies, services httpapi.Services) *realtime.Hub {
+func buildHub(dependencies Dependencies) *realtime.Hub {
 	hub := realtime.NewHub(dependencies.Store, dependencies.Logger)
-	hub.RegisterLoader(services.Notification.LoadCreatedDelivery, api.RealtimeEventTypeNotificationCreated)
-	hub.RegisterLoader(services.Post.LoadDelivery, api.RealtimeEventTypePostChanged)
-	hub.RegisterLoader(services.Chat.LoadMessageChange, api.RealtimeEventTypeChatMessage)
-	hub.RegisterLoader(services.Event.LoadEventDelivery, api.RealtimeEventTypeEventChanged)
-	hub.RegisterLoader(services.Event.LoadRsvpDelivery, api.RealtimeEventTypeRsvpChanged)
-	hub.RegisterLoader(services.SignUp.LoadDelivery,
+	hub.RegisterLoader(notification.LoadCreatedDelivery, api.RealtimeEventTypeNotificationCreated)
+	hub.RegisterLoader(post.LoadDelivery, api.RealtimeEventTypePostChanged)
+	hub.RegisterLoader(chat.LoadMessageChange, api.RealtimeEventTypeChatMessage)
+	hub.RegisterLoader(event.LoadEventDelivery, api.RealtimeEventTypeEventChanged)
+	hub.RegisterLoader(event.LoadRsvpDelivery, api.RealtimeEventTypeRsvpChanged)
+	hub.RegisterLoader(signup.LoadDelivery,
 		api.RealtimeEventTypeSignupChanged, api.RealtimeEventTypeSlotClaimed, api.RealtimeEventTypeSlotReleased)
 	return hub
 }

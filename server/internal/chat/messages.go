@@ -141,8 +141,8 @@ func RemoveMessage(ctx context.Context, tx *db.Tx, groupID, messageID uuid.UUID,
 }
 
 // LoadMessageChange is the realtime.Loader of chat.message. Members who have blocked the author do not receive it.
-func (s *Service) LoadMessageChange(ctx context.Context, change realtime.Change) (realtime.Delivery, error) {
-	row, err := s.store.GetMessageDelivery(ctx, change.RowID)
+func LoadMessageChange(ctx context.Context, queries *db.Queries, change realtime.Change) (realtime.Delivery, error) {
+	row, err := queries.GetMessageDelivery(ctx, change.RowID)
 	if err != nil {
 		return realtime.Delivery{}, fmt.Errorf("get message %s: %w", change.RowID, err)
 	}

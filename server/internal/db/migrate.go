@@ -44,7 +44,7 @@ func (s *Store) Connect(ctx context.Context) (*pgx.Conn, error) {
 	if err != nil {
 		return nil, fmt.Errorf("connect to database: %w", err)
 	}
-	return conn, nil
+	return conn, registerTypes(ctx, conn)
 }
 
 // RunSchemaMigration runs step, such as Up or Down, on the embedded migrations.

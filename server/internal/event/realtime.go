@@ -27,16 +27,16 @@ func buildRealtimeChange(changes []change) realtime.Change {
 }
 
 // LoadEventDelivery is the realtime.Loader of event.changed. A change without ids goes to the whole group.
-func (s *Service) LoadEventDelivery(ctx context.Context, change realtime.Change) (realtime.Delivery, error) {
+func LoadEventDelivery(ctx context.Context, queries *db.Queries, change realtime.Change) (realtime.Delivery, error) {
 	if change.RowID == uuid.Nil {
 		return realtime.Delivery{Audience: realtime.AllMembers}, nil
 	}
-	userIDs, err := s.store.ListEventViewerIDs(ctx, change.RowID)
+	userIDs, err := queries.ListEventViewerIDs(ctx, change.RowID)
 	return realtime.Delivery{Audience: realtime.OnlyUsers(userIDs)}, err
 }
 
 // LoadRsvpDelivery is the realtime.Loader of rsvp.changed, whose RowID is the user who replied.
-func (s *Service) LoadRsvpDelivery(ctx context.Context, change realtime.Change) (realtime.Delivery, error) {
-	userIDs, err := s.store.ListRsvpObserverIDs(ctx, db.ListRsvpObserverIDsParams{EventID: change.ResourceID, UserID: change.RowID})
+func LoadRsvpDelivery(ctx context.Context, queries *db.Queries, change realtime.Change) (realtime.Delivery, error) {
+	userIDs, err := queries.ListRsvpObserverIDs(ctx, db.ListRsvpObserverIDsParams{EventID: change.ResourceID, UserID: change.RowID})
 	return realtime.Delivery{Audience: realtime.OnlyUsers(userIDs)}, err
 }

@@ -83,8 +83,8 @@ func (s *Service) RegisterDevice(ctx context.Context, userID, sessionID uuid.UUI
 }
 
 // LoadCreatedDelivery is the realtime.Loader of notification.created. It reaches the notified users only.
-func (s *Service) LoadCreatedDelivery(ctx context.Context, change realtime.Change) (realtime.Delivery, error) {
-	userIDs, err := s.store.ListUnreadNotificationUserIDs(ctx, change.RowID)
+func LoadCreatedDelivery(ctx context.Context, queries *db.Queries, change realtime.Change) (realtime.Delivery, error) {
+	userIDs, err := queries.ListUnreadNotificationUserIDs(ctx, change.RowID)
 	if err != nil {
 		return realtime.Delivery{}, fmt.Errorf("list users notified of %s: %w", change.RowID, err)
 	}

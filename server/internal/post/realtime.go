@@ -17,8 +17,8 @@ func publishChange(ctx context.Context, tx *db.Tx, groupID, postID uuid.UUID) er
 
 // LoadDelivery is the realtime.Loader of post.changed. A post with no viewer has been deleted, so the whole room
 // receives its id, which discloses nothing.
-func (s *Service) LoadDelivery(ctx context.Context, change realtime.Change) (realtime.Delivery, error) {
-	viewerIDs, err := s.store.ListPostViewerIDs(ctx, change.ResourceID)
+func LoadDelivery(ctx context.Context, queries *db.Queries, change realtime.Change) (realtime.Delivery, error) {
+	viewerIDs, err := queries.ListPostViewerIDs(ctx, change.ResourceID)
 	if err != nil {
 		return realtime.Delivery{}, fmt.Errorf("list viewers of post %s: %w", change.ResourceID, err)
 	}

@@ -48,7 +48,7 @@ func (h *Hub) RegisterLoader(loader Loader, eventTypes ...api.RealtimeEventType)
 	}
 }
 
-// ServeClient upgrades an authenticated request and blocks until the connection closes. The client joins its rooms
+// ServeClient upgrades an authenticated request and serves it in the background. The client joins its rooms
 // before the upgrade, so it receives every change that commits after its connection opens.
 func (h *Hub) ServeClient(w http.ResponseWriter, r *http.Request, userID, sessionID uuid.UUID) {
 	ctx := r.Context()
@@ -59,17 +59,23 @@ func (h *Hub) ServeClient(w http.ResponseWriter, r *http.Request, userID, sessio
 	}
 	c := newClient(userID, sessionID)
 	h.rooms.addClient(c)
-	defer h.rooms.removeClient(c)
 	h.authorizeClient(ctx, c)
 
-	// The origin is irrelevant: the request is authenticated by a token, which a browser never adds by itself.
-	conn, err := websocket.Accept(w, r, &websocket.AcceptOptions{OriginPatterns: []string{"*"}})
+	conn, err := upgradeConnection(w, r)
 	if err != nil {
-		// Accept has written the error response.
+		h.rooms.removeClient(c)
 		return
 	}
+	// Returning releases the request and the handler's stack, which are larger than the rest of a client.
+	go h.runClient(c, conn)
+}
+
+// runClient blocks until conn closes. Run closes it on shutdown.
+func (h *Hub) runClient(c *client, conn *websocket.Conn) {
+	defer h.rooms.removeClient(c)
 	defer conn.CloseNow()
-	err = c.writeFrames(conn.CloseRead(ctx), conn)
+	ctx := conn.CloseRead(context.Background())
+	err := c.writeFrames(ctx, conn)
 	h.logger.DebugContext(ctx, "websocket closed", "error", err)
 }
 
@@ -99,7 +105,7 @@ func (h *Hub) disconnectClient(c *client, status websocket.StatusCode) {
 
 // dispatch handles one NOTIFY payload. Payloads are handled one at a time, and an access change precedes those of all
 // later commits, so a removed member has left the room before any later change is sent.
-func (h *Hub) dispatch(ctx context.Context, payload string) error {
+func (h *Hub) dispatch(ctx context.Context, queries *db.Queries, payload string) error {
 	var message envelope
 	if err := json.Unmarshal([]byte(payload), &message); err != nil {
 		return fmt.Errorf("decode realtime change: %w", err)
@@ -120,7 +126,7 @@ func (h *Hub) dispatch(ctx context.Context, payload string) error {
 	if len(clients) == 0 {
 		return nil
 	}
-	err := h.sendChange(ctx, *message.Change, clients)
+	err := h.sendChange(ctx, queries, *message.Change, clients)
 	if err != nil {
 		for _, c := range clients {
 			c.send(resyncFrame)
@@ -129,8 +135,8 @@ func (h *Hub) dispatch(ctx context.Context, payload string) error {
 	return err
 }
 
-func (h *Hub) sendChange(ctx context.Context, change Change, clients []*client) error {
-	delivery, err := h.loadDelivery(ctx, change)
+func (h *Hub) sendChange(ctx context.Context, queries *db.Queries, change Change, clients []*client) error {
+	delivery, err := h.loadDelivery(ctx, queries, change)
 	if err != nil || delivery.Audience == nil {
 		return err
 	}
@@ -151,14 +157,14 @@ func (h *Hub) sendChange(ctx context.Context, change Change, clients []*client) 
 	return nil
 }
 
-func (h *Hub) loadDelivery(ctx context.Context, change Change) (Delivery, error) {
+func (h *Hub) loadDelivery(ctx context.Context, queries *db.Queries, change Change) (Delivery, error) {
 	loader, hasLoader := h.loaders[change.Type]
 	if !hasLoader {
 		return Delivery{Audience: AllMembers}, nil
 	}
 	ctx, cancel := context.WithTimeout(ctx, queryTimeout)
 	defer cancel()
-	delivery, err := loader(ctx, change)
+	delivery, err := loader(ctx, queries, change)
 	if db.IsNotFound(err) {
 		return Delivery{}, nil
 	}

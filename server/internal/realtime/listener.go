@@ -8,6 +8,8 @@ import (
 
 	"github.com/coder/websocket"
 	"github.com/jackc/pgx/v5"
+
+	"cubby/server/internal/db"
 )
 
 const (
@@ -76,7 +78,7 @@ func (h *Hub) receiveNotification(ctx context.Context, conn *pgx.Conn) error {
 	if err != nil {
 		return fmt.Errorf("wait for notification: %w", err)
 	}
-	if err := h.dispatch(ctx, notification.Payload); err != nil && ctx.Err() == nil {
+	if err := h.dispatch(ctx, db.New(conn), notification.Payload); err != nil && ctx.Err() == nil {
 		h.logger.ErrorContext(ctx, "realtime change was not delivered", "error", err)
 	}
 	return nil

@@ -7,12 +7,14 @@ import (
 	"github.com/google/uuid"
 
 	"cubby/server/api"
+	"cubby/server/internal/db"
 )
 
 // Loader returns the recipients and payload of a committed change. It runs once on each instance that has a client in
 // the group's room, and delays later changes while it runs. A type without a Loader goes to the whole room.
 // A change whose Loader returns pgx.ErrNoRows is dropped.
-type Loader func(ctx context.Context, change Change) (Delivery, error)
+// queries run on the listener's own connection, so that delivery does not wait for a busy pool.
+type Loader func(ctx context.Context, queries *db.Queries, change Change) (Delivery, error)
 
 // Delivery is a Loader's result. The zero value reaches nobody.
 type Delivery struct {

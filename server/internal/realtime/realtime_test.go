@@ -28,7 +28,7 @@ func publishTestChange(t *testing.T, group *apitest.Group) api.RealtimeEvent {
 }
 
 func registerLoader(group *apitest.Group, delivery realtime.Delivery, err error) {
-	group.Server.App.Hub.RegisterLoader(func(context.Context, realtime.Change) (realtime.Delivery, error) {
+	group.Server.App.Hub.RegisterLoader(func(context.Context, *db.Queries, realtime.Change) (realtime.Delivery, error) {
 		return delivery, err
 	}, testEventType)
 }

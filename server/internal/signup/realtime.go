@@ -27,10 +27,10 @@ func publishGroupChange(ctx context.Context, tx *db.Tx, groupID uuid.UUID) error
 
 // LoadDelivery is the realtime.Loader of signup.changed, slot.claimed and slot.released.
 // A change without an id goes to the whole group.
-func (s *Service) LoadDelivery(ctx context.Context, change realtime.Change) (realtime.Delivery, error) {
+func LoadDelivery(ctx context.Context, queries *db.Queries, change realtime.Change) (realtime.Delivery, error) {
 	if change.ResourceID == uuid.Nil {
 		return realtime.Delivery{Audience: realtime.AllMembers}, nil
 	}
-	viewerIDs, err := s.store.ListSignUpViewerIDs(ctx, change.ResourceID)
+	viewerIDs, err := queries.ListSignUpViewerIDs(ctx, change.ResourceID)
 	return realtime.Delivery{Audience: realtime.OnlyUsers(viewerIDs)}, err
 }
