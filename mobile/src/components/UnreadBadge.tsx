@@ -7,6 +7,10 @@ import { Text } from './Text'
 
 const MAX_DISPLAYED_COUNT = 99
 
+export function formatUnreadCount(count: number): string {
+  return count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count)
+}
+
 interface UnreadBadgeProps {
   /** Without a count the badge is a dot. */
   count?: number
@@ -21,7 +25,7 @@ export function UnreadBadge({ count, style }: UnreadBadgeProps) {
   return (
     <View aria-hidden style={[styles.badge, style]}>
       <Text variant="badge" color="onHighlight" isCentered maxFontSizeMultiplier={compactMaxFontScale}>
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+        {formatUnreadCount(count)}
       </Text>
     </View>
   )

@@ -9,6 +9,7 @@ import { GroupHeader } from '@/components/GroupHeader'
 import { Icon, type IconName } from '@/components/Icon'
 import { QueryBoundary } from '@/components/QueryBoundary'
 import { SkeletonList } from '@/components/Skeleton'
+import { formatUnreadCount } from '@/components/UnreadBadge'
 import { createStyles } from '@/hooks/useTheme'
 import { renderScreenLayout } from '@/offline/ScreenLayout'
 import { usePushOffer } from '@/push/usePushPermission'
@@ -21,8 +22,6 @@ import { ScheduleScreen } from '@/screens/schedule/ScheduleScreen'
 import { resetToGroupPicker } from './navigationRef'
 import { useTabScreenOptions } from './navigationTheme'
 import type { TabParamList } from './types'
-
-const MAX_BADGE_COUNT = 99
 
 const Tab = createBottomTabNavigator<TabParamList>()
 
@@ -50,7 +49,7 @@ export function TabsScreen() {
 function TabNavigator({ unreadCount }: { unreadCount: number }) {
   const { t } = useTranslation('app')
   const screenOptions = useTabScreenOptions()
-  const chatBadge = unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount || undefined
+  const chatBadge = unreadCount > 0 ? formatUnreadCount(unreadCount) : undefined
   const chatLabel = unreadCount > 0 ? t('tabs.chatUnread', { count: unreadCount }) : t('tabs.chat')
   usePushOffer()
 

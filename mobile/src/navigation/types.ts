@@ -1,5 +1,4 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
-import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native'
+import type { NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 
 import type { i18n } from '@/i18n'
@@ -34,11 +33,6 @@ export type RootParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefi
   ScanParamList
 
 export type RootScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<RootParamList, Name>
-
-export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
-  BottomTabScreenProps<TabParamList, Name>,
-  RootScreenProps<'Tabs'>
->
 
 /** The `t` of the routes files. Keys name their namespace, as in "events:title". */
 export type RoutesTranslate = typeof i18n.t

@@ -97,7 +97,7 @@ function combineDateAndTime(date: Date, time: Date): Dayjs {
 }
 
 /** Returns the length of `values` on the wall clock, which a daylight saving change does not affect. */
-export function getDurationMin(values: EventTimeValues): number {
+function getDurationMin(values: EventTimeValues): number {
   const getMinuteOfDay = (time: Date) => time.getHours() * MINUTES_PER_HOUR + time.getMinutes()
   const dayCount = dayjs(values.endDate).startOf('day').diff(dayjs(values.startDate).startOf('day'), 'day')
   if (values.isAllDay) return (dayCount + 1) * MINUTES_PER_DAY

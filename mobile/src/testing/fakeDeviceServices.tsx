@@ -1,5 +1,3 @@
-import type { FunctionComponent } from 'react'
-
 import type { DateTimePickerProps, DeviceServices, PushService } from '@/device/DeviceServices'
 
 export type FakeDeviceServices = jest.MockedObjectDeep<DeviceServices>
@@ -45,11 +43,4 @@ export function chooseSheetAction(device: FakeDeviceServices, label: string): vo
   const action = device.showActionSheet.mock.lastCall?.[0].actions.find((candidate) => candidate.label === label)
   if (!action) throw new Error(`latest action sheet has no action ${JSON.stringify(label)}`)
   action.onPress()
-}
-
-/** Confirms `value` in the open date or time picker. Call it inside `act`. */
-export function confirmPickedDate(device: FakeDeviceServices, value: Date): void {
-  const props = jest.mocked(device.DateTimePicker as FunctionComponent<DateTimePickerProps>).mock.lastCall?.[0]
-  if (!props) throw new Error('DateTimePicker has not been rendered')
-  props.onConfirm(value)
 }

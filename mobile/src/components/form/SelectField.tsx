@@ -1,22 +1,14 @@
 import { useState } from 'react'
 import { useController, type FieldPath, type FieldPathValue, type FieldValues } from 'react-hook-form'
-import { View } from 'react-native'
 
-import { ChoiceRow } from '../ChoiceRow'
-import { Sheet } from '../Sheet'
+import { ChoiceSheet, type Choice } from '../ChoiceSheet'
 import type { ControlledProps, FieldLayoutProps } from './Field'
 import { PickerField } from './PickerField'
-
-export interface SelectOption<Value> {
-  value: Value
-  label: string
-  description?: string
-}
 
 interface SelectFieldProps<Values extends FieldValues, Name extends FieldPath<Values>> extends FieldLayoutProps {
   control: ControlledProps<Values, unknown>['control']
   name: Name
-  options: readonly SelectOption<FieldPathValue<Values, Name>>[]
+  options: readonly Choice<FieldPathValue<Values, Name>>[]
   placeholder?: string
 }
 
@@ -30,11 +22,6 @@ export function SelectField<Values extends FieldValues, Name extends FieldPath<V
   const [isOpen, setIsOpen] = useState(false)
   const selectedOption = options.find((option) => option.value === field.value)
 
-  function handleSelect(value: FieldPathValue<Values, Name>) {
-    setIsOpen(false)
-    field.onChange(value)
-  }
-
   return (
     <>
       <PickerField
@@ -43,19 +30,14 @@ export function SelectField<Values extends FieldValues, Name extends FieldPath<V
         onPress={() => setIsOpen(true)}
         {...props}
       />
-      <Sheet title={props.label} isVisible={isOpen} onClose={() => setIsOpen(false)}>
-        <View role="radiogroup" aria-label={props.label}>
-          {options.map((option) => (
-            <ChoiceRow
-              key={String(option.value)}
-              title={option.label}
-              subtitle={option.description}
-              isSelected={option === selectedOption}
-              onPress={() => handleSelect(option.value)}
-            />
-          ))}
-        </View>
-      </Sheet>
+      <ChoiceSheet
+        title={props.label}
+        isVisible={isOpen}
+        options={options}
+        value={field.value}
+        onChange={field.onChange}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   )
 }

@@ -18,5 +18,4 @@ export const postHandlers: RealtimeHandlers = {
   },
   'event.changed': invalidatePosts,
   'signup.changed': invalidatePosts,
-  'group.changed': ({ groupId }, queryClient) => invalidateQueryKeys(queryClient, queryKeys.reports(groupId)),
 }

@@ -3,7 +3,7 @@ import { z } from 'zod'
 import { createRequiredTextSchema } from '@/components/form/schemas'
 import { i18n } from '@/i18n'
 
-export const CODE_LENGTH = 6
+const CODE_LENGTH = 6
 
 const MIN_PASSWORD_LENGTH = 8
 const MAX_PASSWORD_BYTES = 72

@@ -13,6 +13,7 @@ import { Sheet } from '@/components/Sheet'
 import { SkeletonList } from '@/components/Skeleton'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
+import { createSearchMatcher } from '@/i18n/search'
 import { isOpen } from '@/schedule/events'
 import { ScheduleLinkRow } from '@/screens/posts/ScheduleLinkRow'
 
@@ -45,7 +46,8 @@ export function ScheduleLinkSheet({ groupId, onSelect, onClose }: ScheduleLinkSh
 function LinkChoices({ links, onSelect }: { links: PostLink[]; onSelect: (link: PostLink) => void }) {
   const { t } = useTranslation('posts')
   const [searchText, setSearchText] = useState('')
-  const matches = links.filter((link) => link.title.toLowerCase().includes(searchText.trim().toLowerCase()))
+  const isMatch = createSearchMatcher(searchText)
+  const matches = links.filter((link) => isMatch(link.title))
 
   return (
     <View style={styles.list}>

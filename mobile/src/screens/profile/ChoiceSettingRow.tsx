@@ -1,15 +1,13 @@
 import { useState } from 'react'
-import { View } from 'react-native'
 
-import { ChoiceRow } from '@/components/ChoiceRow'
+import { ChoiceSheet, type Choice } from '@/components/ChoiceSheet'
 import type { IconName } from '@/components/Icon'
 import { ListRow } from '@/components/ListRow'
-import { Sheet } from '@/components/Sheet'
 
 interface ChoiceSettingRowProps<Value> {
   icon: IconName
   title: string
-  options: { value: Value; label: string }[]
+  options: Choice<Value>[]
   value: Value
   onChange: (value: Value) => void
 }
@@ -24,11 +22,6 @@ export function ChoiceSettingRow<Value extends string | number>({
 }: ChoiceSettingRowProps<Value>) {
   const [isOpen, setIsOpen] = useState(false)
 
-  function selectValue(selectedValue: Value) {
-    setIsOpen(false)
-    if (selectedValue !== value) onChange(selectedValue)
-  }
-
   return (
     <>
       <ListRow
@@ -37,18 +30,14 @@ export function ChoiceSettingRow<Value extends string | number>({
         subtitle={options.find((option) => option.value === value)?.label}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet title={title} isVisible={isOpen} onClose={() => setIsOpen(false)}>
-        <View role="radiogroup" aria-label={title}>
-          {options.map((option) => (
-            <ChoiceRow
-              key={option.value}
-              title={option.label}
-              isSelected={option.value === value}
-              onPress={() => selectValue(option.value)}
-            />
-          ))}
-        </View>
-      </Sheet>
+      <ChoiceSheet
+        title={title}
+        isVisible={isOpen}
+        options={options}
+        value={value}
+        onChange={onChange}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   )
 }
