@@ -16,6 +16,8 @@ import (
 const (
 	gorushPlatformIOS     = 1
 	gorushPlatformAndroid = 2
+	// androidChannelID is the channel that the app creates. Without it, a foreground push uses a fallback channel.
+	androidChannelID = "default"
 	// maxGorushBatchSize is the default of gorush's core.max_notification.
 	maxGorushBatchSize = 100
 )
@@ -58,7 +60,8 @@ type gorushData struct {
 type gorushAndroid struct {
 	Priority     string `json:"priority"`
 	Notification struct {
-		Tag string `json:"tag"`
+		Tag       string `json:"tag"`
+		ChannelID string `json:"channel_id"`
 	} `json:"notification"`
 }
 
@@ -136,6 +139,7 @@ func (s *GorushSender) buildNotification(id string, push AddressedPush) (gorushN
 	notification.Data.Body = string(encodedData)
 	notification.Android = &gorushAndroid{Priority: "high"}
 	notification.Android.Notification.Tag = push.Data.NotificationID.String()
+	notification.Android.Notification.ChannelID = androidChannelID
 	return notification, nil
 }
 

@@ -92,7 +92,9 @@ func TestGorushSendsAndroidPushWithoutTopic(t *testing.T) {
 	assert.JSONEq(t, encodeJSON(t, map[string]any{"notifications": []any{map[string]any{
 		"notif_id": "0", "tokens": []string{"token-1"}, "platform": 2, "title": push.Title,
 		"message": push.Body, "priority": "high", "data": map[string]any{"body": encodeJSON(t, push.Data)},
-		"android": map[string]any{"priority": "high", "notification": map[string]any{"tag": push.Data.NotificationID}},
+		"android": map[string]any{
+			"priority": "high", "notification": map[string]any{"tag": push.Data.NotificationID, "channel_id": "default"},
+		},
 	}}}), string((<-requests).body))
 }
 
