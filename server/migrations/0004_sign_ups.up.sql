@@ -49,6 +49,7 @@ CREATE TABLE slots (
     position   integer NOT NULL,
     UNIQUE (sign_up_id, key)
 );
+CREATE INDEX ON slots (sign_up_id, position);
 
 CREATE TABLE claims (
     slot_id    uuid NOT NULL REFERENCES slots ON DELETE CASCADE,
@@ -57,6 +58,7 @@ CREATE TABLE claims (
     created_at timestamptz NOT NULL,
     PRIMARY KEY (slot_id, user_id)
 );
+CREATE INDEX ON claims (slot_id, created_at, user_id);
 CREATE INDEX ON claims (user_id);
 
 -- Who may see each sign-up. Deleted sign-ups are included; filter on deleted_at.

@@ -26,7 +26,7 @@ CREATE TABLE attachments (
     position  integer NOT NULL,
     CHECK ((upload_id IS NULL) <> (link_url IS NULL))
 );
-CREATE INDEX ON attachments (post_id, position);
+CREATE INDEX ON attachments (post_id, (upload_id IS NULL), position);
 CREATE INDEX ON attachments (upload_id) WHERE upload_id IS NOT NULL;
 
 CREATE TABLE polls (

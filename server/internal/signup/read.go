@@ -105,8 +105,8 @@ func buildSignUp(row db.ListSignUpDetailsRow, userID uuid.UUID) (api.SignUp, err
 		CreatedBy:  row.SignUp.CreatedBy,
 		Version:    row.SignUp.Version,
 	}
-	if row.UntilDate != nil {
-		signUp.Repeat = new(recurrence.NewRule(row.Weekdays, *row.UntilDate).ToAPI())
+	if row.SignUp.SeriesID != nil {
+		signUp.Repeat = new(recurrence.NewRule(row.Weekdays, row.UntilDate).ToAPI())
 	}
 	return signUp, err
 }

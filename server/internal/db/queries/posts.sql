@@ -13,7 +13,6 @@ SELECT id FROM posts WHERE id = @id FOR NO KEY UPDATE;
 SELECT user_id FROM post_viewers WHERE post_id = @post_id;
 
 -- name: ListPostDetails :many
--- LIMIT 1 makes the planner look each post up by id instead of reading all posts of the user's groups.
 SELECT v.post_id, v.group_id, v.role, v.text, v.pinned, v.created_at, v.edited_at,
        v.author_id, author.display_name AS author_name, author.photo_upload_id AS author_photo_upload_id,
        (SELECT count(*)
@@ -49,9 +48,9 @@ SELECT v.post_id, v.group_id, v.role, v.text, v.pinned, v.created_at, v.edited_a
        (CASE WHEN v.event_id IS NOT NULL OR v.sign_up_id IS NOT NULL
              THEN (SELECT to_json(l) FROM post_links l WHERE l.post_id = v.post_id)
         END)::json AS link
-FROM unnest(@post_ids::uuid[]) AS requested (id)
-CROSS JOIN LATERAL (SELECT * FROM post_viewers pv WHERE pv.post_id = requested.id AND pv.user_id = @user_id LIMIT 1) v
-LEFT JOIN users author ON author.id = v.author_id;
+FROM post_viewers v
+LEFT JOIN users author ON author.id = v.author_id
+WHERE v.post_id = ANY (@post_ids::uuid[]) AND v.user_id = @user_id;
 
 -- name: SetPostText :exec
 UPDATE posts SET text = @text, edited_at = @edited_at::timestamptz WHERE id = @id;

@@ -1,7 +1,8 @@
 -- name: ListSignUpDetails :many
 -- The rule of a linked series is that of the event series which it follows.
--- LIMIT 1 makes the planner look each sign-up up by id instead of reading all sign-ups of the user's groups.
-SELECT sqlc.embed(s), v.role, e.title AS event_title, rule.weekdays, rule.until_date,
+-- LIMIT 1 makes the planner look rows up by id instead of reading all sign-ups of the user's groups, or all series.
+SELECT sqlc.embed(s), v.role, e.title AS event_title,
+       rule.weekdays, coalesce(rule.until_date, s.event_date)::date AS until_date,
        to_json(ARRAY(
            SELECT slot
            FROM (SELECT slots.id, slots.key, slots.label, slots.capacity,
@@ -20,8 +21,13 @@ SELECT sqlc.embed(s), v.role, e.title AS event_title, rule.weekdays, rule.until_
 FROM sign_ups s
 CROSS JOIN LATERAL (SELECT sv.role FROM sign_up_viewers sv WHERE sv.sign_up_id = s.id AND sv.user_id = @user_id LIMIT 1) v
 LEFT JOIN events e ON e.id = s.event_id
-LEFT JOIN series own_series ON own_series.id = s.series_id
-LEFT JOIN series rule ON rule.id = coalesce(own_series.event_series_id, own_series.id)
+LEFT JOIN LATERAL (
+    SELECT followed.weekdays, followed.until_date
+    FROM series own
+    JOIN series followed ON followed.id = coalesce(own.event_series_id, own.id)
+    WHERE own.id = s.series_id
+    LIMIT 1
+) rule ON true
 WHERE s.id = ANY (@ids::uuid[]) AND s.deleted_at IS NULL
 ORDER BY s.start_at, s.id;
 
