@@ -8,7 +8,7 @@ import { LinkifiedText } from '@/components/LinkifiedText'
 import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
 import { getIdentityColors } from '@/constants/identityColors'
-import { radii, spacing } from '@/constants/layout'
+import { compactMaxFontScale, radii, spacing } from '@/constants/layout'
 import { useCurrentTime } from '@/hooks/useCurrentTime'
 import { useIsVisiblyPending } from '@/hooks/useIsVisiblyPending'
 import { createStyles } from '@/hooks/useTheme'
@@ -88,7 +88,7 @@ function MessageByline({ message: { author, createdAt } }: { message: DisplayedM
       >
         {getAuthorName(author)}
       </Text>
-      <Text variant="caption" style={styles.time}>
+      <Text variant="caption" maxFontSizeMultiplier={compactMaxFontScale} style={styles.time}>
         {formatTime(createdAt)}
       </Text>
     </View>
@@ -102,7 +102,7 @@ function OwnMessageStatus({ time, isPending }: { time: string; isPending: boolea
   return (
     <View style={styles.status}>
       {isPending && <Icon name="clock" size={13} />}
-      <Text variant="caption" style={styles.time}>
+      <Text variant="caption" maxFontSizeMultiplier={compactMaxFontScale} style={styles.time}>
         {isPending ? t('pending') : formatTime(time)}
       </Text>
     </View>
