@@ -22,7 +22,8 @@ FOR NO KEY UPDATE OF s;
 -- name: ListSeriesEvents :many
 -- Returns deleted occurrences too. They cannot change while the caller holds the lock on the series.
 SELECT sqlc.embed(e),
-       EXISTS (SELECT FROM event_viewers v WHERE v.event_id = e.id AND v.user_id = @user_id) AS is_visible
+       EXISTS (SELECT FROM event_viewers v
+               WHERE v.event_id = e.id AND v.series_id = @series_id::uuid AND v.user_id = @user_id) AS is_visible
 FROM events e
 WHERE e.series_id = @series_id::uuid
 ORDER BY e.occurrence_date;
