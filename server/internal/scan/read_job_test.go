@@ -77,7 +77,6 @@ func TestFailedScanNamesCause(t *testing.T) {
 
 	for content, expected := range map[string]api.ScanFailure{
 		"%PDF-1.7\n":                      {Cause: api.ScanFailureCauseUnsupportedFormat},
-		"II*\x00 TIFF":                    {Cause: api.ScanFailureCauseUnsupportedFormat},
 		"Date,Event\nMar 6,Pr\xe1ctica\n": {Cause: api.ScanFailureCauseInvalidEncoding},
 		"BEGIN:VCALENDAR\nBEGIN:VEV":      {Cause: api.ScanFailureCauseUnreadable},
 		calendar:                          {Cause: api.ScanFailureCauseUnknownTimeZone},

@@ -7,7 +7,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"time"
 
 	"cubby/server/internal/bitmap"
 	"cubby/server/internal/scan/photo/layout"
@@ -15,9 +14,6 @@ import (
 	"cubby/server/internal/scan/photo/prepare"
 	"cubby/server/internal/scan/schedule"
 )
-
-// readTimeout bounds a read whose context has no earlier deadline.
-const readTimeout = 45 * time.Second
 
 // ErrTooManyPixels reports an image that is refused from its header, before any pixel is decoded.
 var ErrTooManyPixels = &schedule.LimitError{Name: "image size", Maximum: bitmap.MaxPixelCount / 1_000_000, Unit: "megapixels"}
@@ -32,9 +28,8 @@ func IsAvailable() bool {
 
 // Read returns the events in a JPEG, PNG, GIF or WebP image, and no items for an image without
 // dates. Its error matches ErrTooManyPixels, schedule.ErrMalformed or ctx's error where one applies.
+// The caller sets the deadline.
 func (Reader) Read(ctx context.Context, content []byte, options schedule.Options) ([]schedule.Item, error) {
-	ctx, cancel := context.WithTimeout(ctx, readTimeout)
-	defer cancel()
 	decoded, err := bitmap.Decode(bytes.NewReader(content))
 	if errors.Is(err, bitmap.ErrTooManyPixels) {
 		return nil, ErrTooManyPixels
