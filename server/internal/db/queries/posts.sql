@@ -69,11 +69,11 @@ SELECT end_at FROM schedule_entries WHERE id = @id AND is_event = @is_event AND 
 UPDATE posts SET pinned = @pinned WHERE id = @id;
 
 -- name: CountPinnedPosts :one
--- An expired post has left the feed, so it does not count.
+-- An expired post has left the feed, so it does not count. With NOT EXISTS the planner reads the links of all groups.
 SELECT count(*)::integer
 FROM posts p
 WHERE p.group_id = @group_id AND p.pinned
-  AND NOT EXISTS (SELECT FROM post_links l WHERE l.post_id = p.id AND l.expires_at <= @now::timestamptz);
+  AND (SELECT l.expires_at <= @now::timestamptz FROM post_links l WHERE l.post_id = p.id) IS NOT TRUE;
 
 -- name: DeletePost :exec
 DELETE FROM posts WHERE id = @id AND group_id = @group_id;
