@@ -41,7 +41,7 @@ export default defineConfig<TestOptions>({
       name: 'screenshots',
       testMatch: '*.screenshots.ts',
       timeout: 600_000,
-      use: { viewport: { width: Number(process.env.SCREENSHOT_WIDTH ?? 390), height: 844 }, deviceScaleFactor: 2 },
+      use: { deviceScaleFactor: 2 },
     },
   ],
   webServer: [

@@ -1,13 +1,11 @@
 import AxeBuilder from '@axe-core/playwright'
 import { expect, type Page } from '@playwright/test'
 
-import { createTextScaleStyle } from './textScale'
+import { scaleText } from './textScale'
+import { getScreenshotPath, parseVariant, variants, type Variant } from './variants'
 
-const textScale = Number(process.env.SCREENSHOT_TEXT_SCALE ?? 1)
-const language = process.env.SCREENSHOT_LANGUAGE ?? 'en'
-const colorSchemes = (['light', 'dark'] as const).filter(
-  (scheme) => (process.env.SCREENSHOT_THEME ?? scheme) === scheme
-)
+/** The variant in which the scripts find and press elements between captures. */
+const NAVIGATION_VARIANT = parseVariant('390x844-en-light')
 
 /** Rules about web documents and keyboards, which do not apply to a native app. */
 const BROWSER_ONLY_RULES = [
@@ -18,37 +16,41 @@ const BROWSER_ONLY_RULES = [
   'scrollable-region-focusable',
 ]
 
-/** Lets a sheet's fade and a theme change finish. */
-const RENDER_DELAY_MS = 350
+/** Lets a sheet's fade and a list's layout finish. */
+const RENDER_DELAY_MS = 250
 
 /**
- * Writes screenshots/WIDTH-LANGUAGE[-SCALEx]/NAME.{light,dark}.png, and fails the test at its end for each
- * accessibility violation. Wait for the screen's content first.
+ * Writes a picture of the screen in each variant, and fails the test at its end for each accessibility violation in
+ * either color scheme. Wait for the screen's content first.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  const directory = `screenshots/${page.viewportSize()?.width}-${language}${textScale === 1 ? '' : `-${textScale}x`}`
-  await setLanguage(page, language)
-  for (const colorScheme of colorSchemes) {
-    await page.emulateMedia({ colorScheme })
-    await waitForRender(page)
-    const style = textScale === 1 ? undefined : await page.evaluate(createTextScaleStyle, textScale)
-    await page.screenshot({ path: `${directory}/${name}.${colorScheme}.png`, style })
-    expect.soft(await listViolations(page), `accessibility of ${name} (${colorScheme})`).toEqual([])
+  const scannedColorSchemes = new Set<string>()
+  for (const variant of variants) {
+    await applyVariant(page, variant)
+    await page.screenshot({ path: getScreenshotPath(name, variant) })
+    if (scannedColorSchemes.has(variant.colorScheme)) continue
+    scannedColorSchemes.add(variant.colorScheme)
+    expect.soft(await listViolations(page), `accessibility of ${name} (${variant.name})`).toEqual([])
   }
-  // Chromium can drop a color scheme change that coincides with a render, so it is reset while the screen is idle.
-  await page.emulateMedia({ colorScheme: 'light' })
-  await waitForRender(page)
-  await setLanguage(page, 'en')
+  await applyVariant(page, NAVIGATION_VARIANT)
 }
 
-async function waitForRender(page: Page): Promise<void> {
-  // The page learns of a color scheme change in its next frame.
-  await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))))
+async function applyVariant(page: Page, { viewport, language, colorScheme, fontScale }: Variant): Promise<void> {
+  // Chromium can drop a color scheme change that coincides with a render, so it is made while the screen is idle.
+  await page.emulateMedia({ colorScheme })
+  await waitForFrame(page)
+  await page.setViewportSize(viewport)
+  await page.evaluate(`setLanguage('${language}'); setFontScale(${fontScale})`)
+  await waitForFrame(page)
+  await page.evaluate(scaleText, fontScale)
   await page.waitForTimeout(RENDER_DELAY_MS)
+  // The new layout may have mounted more text.
+  await page.evaluate(scaleText, fontScale)
+  await waitForFrame(page)
 }
 
-async function setLanguage(page: Page, code: string): Promise<void> {
-  if (language !== 'en') await page.evaluate(`setLanguage(${JSON.stringify(code)})`)
+async function waitForFrame(page: Page): Promise<void> {
+  await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))))
 }
 
 async function listViolations(page: Page): Promise<string[]> {

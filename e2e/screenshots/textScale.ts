@@ -5,10 +5,10 @@ interface Fiber {
 }
 
 /**
- * Runs in the page. Returns CSS that multiplies font sizes and line heights by `textScale`, up to each component's
- * `maxFontSizeMultiplier`, as a phone's text size setting does. Layouts that read `fontScale` still receive 1.
+ * Runs in the page. Multiplies font sizes and line heights by `fontScale`, up to each component's
+ * `maxFontSizeMultiplier`, as a phone's text size setting does. Each call replaces the effect of the previous one.
  */
-export function createTextScaleStyle(textScale: number): string {
+export function scaleText(fontScale: number): void {
   function getMaxScale(element: Element): number {
     let fiber: Fiber | null | undefined = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1]
     for (; fiber; fiber = fiber.return) {
@@ -18,14 +18,20 @@ export function createTextScaleStyle(textScale: number): string {
     return 1
   }
 
+  document.querySelector('#text-scale')?.remove()
+  if (fontScale === 1) return
+
   const elements = document.querySelectorAll<HTMLElement>('[dir], [dir] > span, [dir] > a, input, textarea')
-  return Array.from(elements, (element, index) => {
+  const rules = Array.from(elements, (element, index) => {
     const { fontSize, lineHeight } = getComputedStyle(element)
-    const scale = Math.min(textScale, getMaxScale(element))
+    const scale = Math.min(fontScale, getMaxScale(element))
     element.dataset.textIndex = String(index)
     return `[data-text-index="${index}"] {
       font-size: calc(${fontSize} * ${scale}) !important;
       line-height: calc(${lineHeight} * ${scale}) !important;
     }`
-  }).join('\n')
+  })
+  document.head.append(
+    Object.assign(document.createElement('style'), { id: 'text-scale', textContent: rules.join('') })
+  )
 }

@@ -7,23 +7,7 @@ import { createShareLink } from '../support/shareLinks'
 import { test } from '../support/test'
 import { webPages } from '../support/webPages'
 import { createSeason } from './season'
-
-const language = process.env.SCREENSHOT_LANGUAGE ?? 'en'
-
-test.use({ locale: language })
-
-function getPathPrefix(page: Page, name: string): string {
-  return `screenshots/${page.viewportSize()?.width}-${language}/web-${name}`
-}
-
-/** Writes the whole page in both color schemes. webPages.spec.ts checks its accessibility. */
-async function capturePage(page: Page, name: string, url: string): Promise<void> {
-  await page.goto(url)
-  for (const colorScheme of ['light', 'dark'] as const) {
-    await page.emulateMedia({ colorScheme })
-    await page.screenshot({ path: `${getPathPrefix(page, name)}.${colorScheme}.png`, fullPage: true })
-  }
-}
+import { getScreenshotPath, variants } from './variants'
 
 async function uploadPhoto(backend: Backend, user: TestUser): Promise<Schemas['Upload']> {
   const body = new FormData()
@@ -34,19 +18,31 @@ async function uploadPhoto(backend: Backend, user: TestUser): Promise<Schemas['U
   return (await response.json()) as Schemas['Upload']
 }
 
-test('web pages', async ({ backend, page }) => {
-  for (const { name, createUrl } of webPages) await capturePage(page, name, await createUrl(backend))
-})
+for (const variant of variants.filter(({ fontScale }) => fontScale === 1)) {
+  test.describe(variant.name, () => {
+    test.use({ viewport: variant.viewport, locale: variant.language, colorScheme: variant.colorScheme })
 
-test('invite page with a photo', async ({ backend, page }) => {
-  const admin = await backend.createUser()
-  const photo = await uploadPhoto(backend, admin)
-  const group = await backend.createGroup(admin, { photoUploadId: photo.id })
-  await capturePage(page, 'invite-photo', `${backend.url}/join/${group.inviteCode}`)
-})
+    /** Writes the whole page. webPages.spec.ts checks its accessibility. */
+    async function capturePage(page: Page, name: string, url: string): Promise<void> {
+      await page.goto(url)
+      await page.screenshot({ path: getScreenshotPath(`web-${name}`, variant), fullPage: true })
+    }
 
-test('schedule page of a season', async ({ backend, page }) => {
-  const { admin } = await createSeason(backend)
-  await capturePage(page, 'schedule', await createShareLink(admin, 'schedule'))
-  await page.pdf({ path: `${getPathPrefix(page, 'schedule')}.pdf` })
-})
+    test('web pages', async ({ backend, page }) => {
+      for (const { name, createUrl } of webPages) await capturePage(page, name, await createUrl(backend))
+    })
+
+    test('invite page with a photo', async ({ backend, page }) => {
+      const admin = await backend.createUser()
+      const photo = await uploadPhoto(backend, admin)
+      const group = await backend.createGroup(admin, { photoUploadId: photo.id })
+      await capturePage(page, 'invite-photo', `${backend.url}/join/${group.inviteCode}`)
+    })
+
+    test('schedule page of a season', async ({ backend, page }) => {
+      const { admin } = await createSeason(backend)
+      await capturePage(page, 'schedule', await createShareLink(admin, 'schedule'))
+      await page.pdf({ path: `screenshots/web-schedule.${variant.language}.pdf` })
+    })
+  })
+}

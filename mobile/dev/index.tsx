@@ -3,11 +3,10 @@ import { Platform } from 'react-native'
 
 import type { DeviceServices } from '@/device/DeviceServices'
 import { createNativeDeviceServices } from '@/device/native/createNativeDeviceServices'
-import type { Language } from '@/i18n'
 import { registerApp } from '@/root/registerApp'
-import { usePreferencesStore } from '@/stores/preferencesStore'
 
 import { devStorageKeys } from './devStorageKeys'
+import { exposeScreenshotControls } from './exposeScreenshotControls'
 import { browserDeviceServices } from './fakes/browserDeviceServices'
 import { fakePushService } from './fakes/fakePushService'
 import { PushBanners } from './fakes/PushBanners'
@@ -32,8 +31,6 @@ function OverlayHost() {
   )
 }
 
-// The screenshot script finds elements by their English text, and switches language only while it takes a picture.
-if (isBrowser)
-  Object.assign(window, { setLanguage: (language: Language) => usePreferencesStore.setState({ language }) })
+if (isBrowser) exposeScreenshotControls()
 
 registerApp({ apiUrl: getDevApiUrl(), deviceServices: { ...platformServices, OverlayHost } })
