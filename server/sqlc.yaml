@@ -16,6 +16,27 @@ sql:
         emit_empty_slices: true
         emit_pointers_for_null_types: true
         initialisms: [id, url]
+        # initialisms would spell a plural as IDS, so each plural column or parameter is listed here.
+        rename:
+          blocker_ids: BlockerIDs
+          child_ids: ChildIDs
+          event_ids: EventIDs
+          group_ids: GroupIDs
+          household_ids: HouseholdIDs
+          ids: IDs
+          invited_household_ids: InvitedHouseholdIDs
+          link_urls: LinkURLs
+          notification_ids: NotificationIDs
+          option_ids: OptionIDs
+          post_ids: PostIDs
+          previous_household_ids: PreviousHouseholdIDs
+          recipient_ids: RecipientIDs
+          retried_ids: RetriedIDs
+          sent_ids: SentIDs
+          series_ids: SeriesIDs
+          sign_up_ids: SignUpIDs
+          upload_ids: UploadIDs
+          user_ids: UserIDs
         overrides:
           - { db_type: uuid, go_type: github.com/google/uuid.UUID }
           - { db_type: uuid, nullable: true, go_type: { import: github.com/google/uuid, type: UUID, pointer: true } }

@@ -8,7 +8,7 @@ compatibility:
   always-prefix-enum-values: true
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
-  additional-initialisms: [SMS]
+  additional-initialisms: [SMS, IDs]
   skip-prune: true
   nullable-type: true
   type-mapping:

@@ -37,7 +37,7 @@ func (g *Group) CreateContent(t testing.TB, author *Member) Content {
 		"slots": [{"label": "Fruit", "capacity": 5}], "repeat": {"weekdays": [2], "until": "2027-03-09"}}`))).Items[0]
 	content.Post = Decode[api.Post](t, author.Post(t, g.Path("/posts"), api.PostInput{
 		Text:      "Which jersey?",
-		UploadIds: &[]uuid.UUID{content.Photo.ID},
+		UploadIDs: &[]uuid.UUID{content.Photo.ID},
 		Poll:      &api.PollInput{Options: []string{"Blue", "Gold"}},
 	}))
 	postPath := "/posts/" + content.Post.ID.String()
@@ -45,7 +45,7 @@ func (g *Group) CreateContent(t testing.TB, author *Member) Content {
 	content.Thread = Decode[api.Thread](t, author.Post(t, g.Path("/threads"), api.ThreadInput{Title: "Carpool"}))
 
 	messagePath := "/threads/" + content.Thread.ID.String() + "/messages/" + content.MessageID.String()
-	vote := api.VoteInput{OptionIds: []uuid.UUID{content.Post.Poll.Options[0].ID}}
+	vote := api.VoteInput{OptionIDs: []uuid.UUID{content.Post.Poll.Options[0].ID}}
 	RequireStatus(t, author.Put(t, messagePath, api.MessageInput{Text: "Two seats free"}), http.StatusOK)
 	RequireStatus(t, author.Put(t, postPath+"/vote", vote), http.StatusOK)
 	RequireStatus(

@@ -61,7 +61,7 @@ func TestBackupRestoresToWorkingServer(t *testing.T) {
 	member, thread := group.CreateMember(t, "Maya"), group.Admin.GetGroupWideThread(t, group)
 	content := []byte("Roster")
 	upload := group.Admin.CreateUpload(t, "roster.txt", content)
-	group.Admin.CreatePost(t, group, api.PostInput{Text: "Roster", UploadIds: &[]uuid.UUID{upload.ID}})
+	group.Admin.CreatePost(t, group, api.PostInput{Text: "Roster", UploadIDs: &[]uuid.UUID{upload.ID}})
 	member.SetRsvp(t, createEvent(t, group, 48*time.Hour), api.RsvpAnswerGoing)
 	earlierMessage := member.SendMessage(t, thread, "Before the backup")
 	dumpPath := filepath.Join(t.TempDir(), "cubby.dump")

@@ -74,7 +74,7 @@ func (s *seeder) createPost(ctx context.Context, group seededGroup, sample sampl
 		uploadIDs = append(uploadIDs, upload.ID)
 	}
 	input := api.PostInput{
-		Text: sample.text, Pinned: &sample.isPinned, UploadIds: &uploadIDs, EventID: optional.NonZero(group.eventIDs[sample.eventTitle]),
+		Text: sample.text, Pinned: &sample.isPinned, UploadIDs: &uploadIDs, EventID: optional.NonZero(group.eventIDs[sample.eventTitle]),
 	}
 	if sample.pollOptions != nil {
 		input.Poll = &api.PollInput{Options: sample.pollOptions}

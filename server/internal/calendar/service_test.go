@@ -55,7 +55,7 @@ func TestScheduleOmitsHiddenAndDeletedEvents(t *testing.T) {
 	t.Parallel()
 	group := apitest.NewGroup(t)
 	input := apitest.NewEventInput()
-	input.InvitedHouseholdIds = apitest.ListHouseholdIDs(group.Admin)
+	input.InvitedHouseholdIDs = apitest.ListHouseholdIDs(group.Admin)
 
 	group.CreateEvent(t, input)
 	group.Admin.DeleteEvent(t, group.CreateEvent(t, apitest.NewEventInput()))
@@ -94,7 +94,7 @@ func TestScheduleIgnoresAdjacentAllDayUninvitedCancelledAndDeclinedEvents(t *tes
 	t.Parallel()
 	group := apitest.NewGroup(t)
 	allDay, uninvited := apitest.NewEventInput(), apitest.NewEventInput()
-	allDay.IsAllDay, uninvited.InvitedHouseholdIds = new(true), apitest.ListHouseholdIDs(group.CreateMember(t))
+	allDay.IsAllDay, uninvited.InvitedHouseholdIDs = new(true), apitest.ListHouseholdIDs(group.CreateMember(t))
 	for _, input := range []api.EventInput{apitest.NewEventInput(), newShiftedInput(time.Hour), allDay, uninvited} {
 		group.CreateEvent(t, input)
 	}

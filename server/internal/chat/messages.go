@@ -147,7 +147,7 @@ func LoadMessageChange(ctx context.Context, queries *db.Queries, change realtime
 		return realtime.Delivery{}, fmt.Errorf("get message %s: %w", change.RowID, err)
 	}
 	message := convertMessage(db.GetMessageRow{Message: row.Message, AuthorName: row.AuthorName, AuthorPhotoUploadID: row.AuthorPhotoUploadID})
-	return realtime.Delivery{Audience: realtime.AllMembersExcept(row.BlockerIds), Message: &message}, nil
+	return realtime.Delivery{Audience: realtime.AllMembersExcept(row.BlockerIDs), Message: &message}, nil
 }
 
 func getMessage(ctx context.Context, tx *db.Tx, messageID uuid.UUID) (db.GetMessageRow, error) {

@@ -14,7 +14,7 @@ func NewUpdateSeriesParams(series Series) UpdateSeriesParams {
 		Notes:               series.Notes,
 		ArrivalLeadMin:      series.ArrivalLeadMin,
 		Spots:               series.Spots,
-		InvitedHouseholdIds: series.InvitedHouseholdIds,
+		InvitedHouseholdIDs: series.InvitedHouseholdIDs,
 		IsPrivate:           series.IsPrivate,
 	}
 }

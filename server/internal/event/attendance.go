@@ -90,8 +90,8 @@ func (s *Service) sendRsvpRequest(ctx context.Context, tx *db.Tx, write writeCon
 func (w writeContext) planRsvpRequest(event db.Event, households []db.ListUnansweredHouseholdsRow) plannedNotification {
 	planned := plannedNotification{request: w.buildRequest(notification.TopicRsvpRequested, event)}
 	for _, household := range households {
-		if w.hasRecipient(household.UserIds) {
-			planned.request.RecipientIDs = append(planned.request.RecipientIDs, household.UserIds...)
+		if w.hasRecipient(household.UserIDs) {
+			planned.request.RecipientIDs = append(planned.request.RecipientIDs, household.UserIDs...)
 			planned.householdCount++
 		}
 	}

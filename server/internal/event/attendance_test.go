@@ -36,7 +36,7 @@ func TestAttendanceListsOnlyTheChosenChildren(t *testing.T) {
 	group := apitest.NewGroup(t)
 	member := group.CreateMember(t, "Theo", "Zuri")
 	event := group.CreateEvent(t, apitest.NewEventInput())
-	input := api.RsvpInput{Answer: api.RsvpAnswerGoing, ChildIds: new(listChildIDs(t, group, member)[1:])}
+	input := api.RsvpInput{Answer: api.RsvpAnswerGoing, ChildIDs: new(listChildIDs(t, group, member)[1:])}
 
 	apitest.RequireStatus(t, member.Put(t, apitest.EventPath(event, "/rsvp"), input), http.StatusOK)
 

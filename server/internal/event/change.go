@@ -117,7 +117,7 @@ func updateExistingEvents(ctx context.Context, tx *db.Tx, write writeContext, ch
 			StartAt: event.StartAt, EndAt: event.EndAt, StartDate: event.StartDate, EndDate: event.EndDate,
 			TimeZone: event.TimeZone, Location: event.Location, Notes: event.Notes,
 			ArrivalLeadMin: event.ArrivalLeadMin, Spots: event.Spots,
-			InvitedHouseholdIds: event.InvitedHouseholdIds, IsPrivate: event.IsPrivate,
+			InvitedHouseholdIDs: event.InvitedHouseholdIDs, IsPrivate: event.IsPrivate,
 			Status: event.Status, CancellationReason: event.CancellationReason,
 			PreviousStartAt: event.PreviousStartAt, PreviousEndAt: event.PreviousEndAt, PreviousLocation: event.PreviousLocation,
 			DeletedAt: event.DeletedAt, IsRemovedByRule: event.IsRemovedByRule,
@@ -165,8 +165,8 @@ func deleteUninvitedResponses(ctx context.Context, tx *db.Tx, changes []change) 
 		return fmt.Errorf("delete RSVPs of uninvited households: %w", err)
 	}
 	// The occurrences that one write edits all had the same invitees.
-	previousIDs := changes[slices.IndexFunc(changes, isUninviting)].before.InvitedHouseholdIds
-	params := db.DeleteUninvitedClaimsParams{EventIds: eventIDs, PreviousHouseholdIds: previousIDs}
+	previousIDs := changes[slices.IndexFunc(changes, isUninviting)].before.InvitedHouseholdIDs
+	params := db.DeleteUninvitedClaimsParams{EventIDs: eventIDs, PreviousHouseholdIDs: previousIDs}
 	if err := tx.DeleteUninvitedClaims(ctx, params); err != nil {
 		return fmt.Errorf("delete claims of uninvited households: %w", err)
 	}

@@ -56,7 +56,7 @@ func TestCreateEventRejectsInvalidInput(t *testing.T) {
 			api.ErrorCodePastTime, "start",
 		},
 		"household of another group": {
-			func(i *api.EventInput) { i.InvitedHouseholdIds = apitest.ListHouseholdIDs(otherGroup.Admin) },
+			func(i *api.EventInput) { i.InvitedHouseholdIDs = apitest.ListHouseholdIDs(otherGroup.Admin) },
 			api.ErrorCodeInvalidRequest, "invitedHouseholdIds",
 		},
 	}
@@ -197,7 +197,7 @@ func TestCreateEventBatchNotifiesEachHouseholdOfItsOwnDatesOnce(t *testing.T) {
 	group := apitest.NewGroup(t)
 	members := group.CreateMembers(t, 2)
 	restricted := apitest.NewEventInput()
-	restricted.Start, restricted.InvitedHouseholdIds = restricted.Start.AddDate(0, 0, 1), apitest.ListHouseholdIDs(members[0])
+	restricted.Start, restricted.InvitedHouseholdIDs = restricted.Start.AddDate(0, 0, 1), apitest.ListHouseholdIDs(members[0])
 
 	response := group.Admin.Post(t, group.Path("/event-batches"), api.EventBatchInput{Items: []api.EventInput{restricted, apitest.NewEventInput()}})
 

@@ -28,23 +28,23 @@ func (w writeContext) applyDetails(event db.Event, patch api.EventPatch) (db.Eve
 	event.Notes = strings.TrimSpace(optional.Or(patch.Notes, event.Notes))
 	event.ArrivalLeadMin = optional.Or(patch.ArrivalLeadMin, event.ArrivalLeadMin)
 	event.Spots = optional.Patch(patch.Spots, event.Spots)
-	householdIDs := optional.Patch(patch.InvitedHouseholdIds, &event.InvitedHouseholdIds)
+	householdIDs := optional.Patch(patch.InvitedHouseholdIDs, &event.InvitedHouseholdIDs)
 	return w.applyInvitees(event, optional.Or(householdIDs, nil))
 }
 
 // applyInvitees returns event with householdIDs as its invitees. Nil invites all members.
 func (w writeContext) applyInvitees(event db.Event, householdIDs []uuid.UUID) (db.Event, error) {
 	householdIDs = slices.Compact(slices.SortedFunc(slices.Values(householdIDs), compareIDs))
-	if slices.Equal(householdIDs, event.InvitedHouseholdIds) {
+	if slices.Equal(householdIDs, event.InvitedHouseholdIDs) {
 		return event, nil
 	}
 	for _, householdID := range householdIDs {
 		// A household that left the group stays valid where it was already invited.
-		if w.userIDsByHousehold[householdID] == nil && !slices.Contains(event.InvitedHouseholdIds, householdID) {
+		if w.userIDsByHousehold[householdID] == nil && !slices.Contains(event.InvitedHouseholdIDs, householdID) {
 			return db.Event{}, apperror.Invalid(inviteesField, "invitedHouseholdIds names a household outside the group")
 		}
 	}
-	event.InvitedHouseholdIds = householdIDs
+	event.InvitedHouseholdIDs = householdIDs
 	event.IsPrivate = len(householdIDs) == 1 && event.CreatedBy != nil && w.isInHousehold(*event.CreatedBy, householdIDs[0])
 	if event.IsPrivate && !w.isInHousehold(w.actorID, householdIDs[0]) {
 		return db.Event{}, apperror.Forbidden("only the creator's household can make an event private").WithField(inviteesField)
@@ -64,7 +64,7 @@ func hasSameDetails(first, second db.Event) bool {
 }
 
 func hasSameInvitees(first, second db.Event) bool {
-	return slices.Equal(first.InvitedHouseholdIds, second.InvitedHouseholdIds)
+	return slices.Equal(first.InvitedHouseholdIDs, second.InvitedHouseholdIDs)
 }
 
 func compareIDs(first, second uuid.UUID) int {

@@ -49,7 +49,7 @@ func (w writeContext) buildInputEvent(input api.EventInput, requested timeRange)
 		Notes:               input.Notes,
 		ArrivalLeadMin:      input.ArrivalLeadMin,
 		Spots:               toNullable(input.Spots),
-		InvitedHouseholdIds: toNullable(input.InvitedHouseholdIds),
+		InvitedHouseholdIDs: toNullable(input.InvitedHouseholdIDs),
 	})
 	if err != nil {
 		return db.Event{}, err

@@ -34,7 +34,7 @@ func createEventWithSpots(t *testing.T, group *apitest.Group, spots int) api.Eve
 func createEventFor(t *testing.T, group *apitest.Group, invitees ...*apitest.Member) api.Event {
 	t.Helper()
 	input := apitest.NewEventInput()
-	input.InvitedHouseholdIds = apitest.ListHouseholdIDs(invitees...)
+	input.InvitedHouseholdIDs = apitest.ListHouseholdIDs(invitees...)
 	return group.CreateEvent(t, input)
 }
 

@@ -83,7 +83,7 @@ func (w writeContext) addClaimerNotifications(
 	for _, claimer := range claimers {
 		var claimerSummary summary
 		for index, c := range changes {
-			if slices.Contains(claimer.EventIds, c.after.ID) {
+			if slices.Contains(claimer.EventIDs, c.after.ID) {
 				keepsClaim := c.after.DeletedAt == nil && !c.after.IsPrivate
 				claimerSummary.addEffect(w.classifyChange(c, true, keepsClaim), index)
 			}

@@ -70,7 +70,7 @@ func LoadEvents(ctx context.Context, queries *db.Queries, userID uuid.UUID, even
 	if len(eventIDs) == 0 {
 		return []api.Event{}, nil
 	}
-	rows, err := queries.ListEventDetails(ctx, db.ListEventDetailsParams{Ids: eventIDs, UserID: userID})
+	rows, err := queries.ListEventDetails(ctx, db.ListEventDetailsParams{IDs: eventIDs, UserID: userID})
 	if err != nil {
 		return nil, fmt.Errorf("load %d events: %w", len(eventIDs), err)
 	}
@@ -103,7 +103,7 @@ func buildViewerEvent(row db.ListEventDetailsRow, userID uuid.UUID) (api.Event, 
 		event.SpotsLeft = new(*event.Spots - row.GoingCount)
 	}
 	if row.Answer != nil {
-		event.MyRsvp = &api.Rsvp{Answer: api.RsvpAnswer(*row.Answer), ChildIds: toOptionalIDs(row.ChildIds)}
+		event.MyRsvp = &api.Rsvp{Answer: api.RsvpAnswer(*row.Answer), ChildIDs: toOptionalIDs(row.ChildIDs)}
 	}
 	if membership.IsAdmin(row.Role) {
 		event.RsvpCounts = &api.RsvpCounts{Going: row.GoingCount, Maybe: row.MaybeCount, No: row.NoCount}
@@ -131,7 +131,7 @@ func buildEvent(event db.Event) api.Event {
 		Notes:               event.Notes,
 		ArrivalLeadMin:      event.ArrivalLeadMin,
 		Spots:               event.Spots,
-		InvitedHouseholdIds: toOptionalIDs(event.InvitedHouseholdIds),
+		InvitedHouseholdIDs: toOptionalIDs(event.InvitedHouseholdIDs),
 		IsPrivate:           event.IsPrivate,
 		Status:              api.ScheduleStatus(event.Status),
 		CancellationReason:  event.CancellationReason,

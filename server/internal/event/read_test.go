@@ -17,7 +17,7 @@ func TestEventForSelectedHouseholdsIsVisibleToInviteesCreatorAndAdminsOnly(t *te
 	group := apitest.NewGroup(t)
 	creator, invitee, other := group.CreateMember(t), group.CreateMember(t), group.CreateMember(t)
 	input := apitest.NewEventInput()
-	input.InvitedHouseholdIds = apitest.ListHouseholdIDs(invitee)
+	input.InvitedHouseholdIDs = apitest.ListHouseholdIDs(invitee)
 
 	event := creator.CreateEvents(t, group, input)[0]
 
@@ -34,7 +34,7 @@ func TestSeriesForOwnHouseholdIsHiddenFromAdmins(t *testing.T) {
 	creator := group.CreateMember(t)
 	secondAdult := group.CreateSecondAdult(t, creator)
 	input := apitest.NewEventInput()
-	input.InvitedHouseholdIds, input.Repeat = apitest.ListHouseholdIDs(creator), apitest.NewWeeklyRule(2)
+	input.InvitedHouseholdIDs, input.Repeat = apitest.ListHouseholdIDs(creator), apitest.NewWeeklyRule(2)
 
 	event := creator.CreateEvents(t, group, input)[0]
 

@@ -72,7 +72,7 @@ func TestUninvitedMemberReceivesEventChangeWithoutID(t *testing.T) {
 	event := group.CreateEvent(t, apitest.NewEventInput())
 	socket := group.CreateMember(t).OpenSocket(t)
 
-	group.Admin.UpdateEvent(t, event, api.EventPatch{InvitedHouseholdIds: newInviteesPatch(group.Admin)})
+	group.Admin.UpdateEvent(t, event, api.EventPatch{InvitedHouseholdIDs: newInviteesPatch(group.Admin)})
 
 	expected := []api.RealtimeEvent{{Type: api.RealtimeEventTypeEventChanged, GroupID: &group.ID}}
 	require.Equal(t, expected, drainEventsOfType(t, socket, api.RealtimeEventTypeEventChanged))

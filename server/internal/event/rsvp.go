@@ -27,7 +27,7 @@ var rsvpRefusals = map[api.ErrorCode]error{
 // has reached the event's spots; a user who is already going keeps their spot.
 func (s *Service) SetRsvp(ctx context.Context, userID, eventID uuid.UUID, input api.RsvpInput) (api.Event, error) {
 	params := db.UpsertRsvpParams{
-		EventID: eventID, UserID: userID, Answer: string(input.Answer), ChildIds: optional.Or(input.ChildIds, nil), Now: s.clock.Now(),
+		EventID: eventID, UserID: userID, Answer: string(input.Answer), ChildIDs: optional.Or(input.ChildIDs, nil), Now: s.clock.Now(),
 	}
 	return db.RunInTxWithResult(ctx, s.store, func(tx *db.Tx) (event api.Event, err error) {
 		err = tx.RunPipeline(ctx,

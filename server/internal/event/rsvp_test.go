@@ -159,7 +159,7 @@ func TestSetRsvpRejectsChildOfAnotherHousehold(t *testing.T) {
 	event := group.CreateEvent(t, apitest.NewEventInput())
 	childIDs := listChildIDs(t, group, group.CreateMember(t, "Theo"))
 
-	response := group.Admin.Put(t, apitest.EventPath(event, "/rsvp"), api.RsvpInput{Answer: api.RsvpAnswerGoing, ChildIds: &childIDs})
+	response := group.Admin.Put(t, apitest.EventPath(event, "/rsvp"), api.RsvpInput{Answer: api.RsvpAnswerGoing, ChildIDs: &childIDs})
 
 	apitest.RequireFieldError(t, response, api.ErrorCodeInvalidRequest, "childIds")
 }

@@ -33,7 +33,7 @@ func (s *Service) GetSeries(ctx context.Context, userID, seriesID uuid.UUID) (ap
 		Notes:               series.Notes,
 		ArrivalLeadMin:      series.ArrivalLeadMin,
 		Spots:               series.Spots,
-		InvitedHouseholdIds: toOptionalIDs(series.InvitedHouseholdIds),
+		InvitedHouseholdIDs: toOptionalIDs(series.InvitedHouseholdIDs),
 		Version:             series.Version,
 	}, nil
 }

@@ -93,7 +93,7 @@ func toDetailsPatch(patch api.SeriesPatch) api.EventPatch {
 		Notes:               patch.Notes,
 		ArrivalLeadMin:      patch.ArrivalLeadMin,
 		Spots:               patch.Spots,
-		InvitedHouseholdIds: patch.InvitedHouseholdIds,
+		InvitedHouseholdIDs: patch.InvitedHouseholdIDs,
 	}
 }
 

@@ -96,7 +96,7 @@ func TestExtendingSeriesNotifiesItsInviteesOnly(t *testing.T) {
 	group := apitest.NewGroup(t)
 	invitee, other := group.CreateMember(t), group.CreateMember(t)
 	input := apitest.NewEventInput()
-	input.Repeat, input.InvitedHouseholdIds = apitest.NewWeeklyRule(2), apitest.ListHouseholdIDs(invitee)
+	input.Repeat, input.InvitedHouseholdIDs = apitest.NewWeeklyRule(2), apitest.ListHouseholdIDs(invitee)
 	event := group.Admin.CreateEvents(t, group, input)[0]
 	group.Server.ClearNotifications(t)
 
@@ -188,10 +188,10 @@ func TestHouseholdNewlyInvitedToSeriesIsNotifiedOnce(t *testing.T) {
 	group := apitest.NewGroup(t)
 	kept, added := group.CreateMember(t), group.CreateMember(t)
 	input := apitest.NewEventInput()
-	input.Repeat, input.InvitedHouseholdIds = apitest.NewWeeklyRule(2), apitest.ListHouseholdIDs(kept)
+	input.Repeat, input.InvitedHouseholdIDs = apitest.NewWeeklyRule(2), apitest.ListHouseholdIDs(kept)
 	event := group.Admin.CreateEvents(t, group, input)[0]
 
-	group.Admin.UpdateSeries(t, event, api.SeriesPatch{InvitedHouseholdIds: newInviteesPatch(kept, added), Repeat: apitest.NewWeeklyRule(3)})
+	group.Admin.UpdateSeries(t, event, api.SeriesPatch{InvitedHouseholdIDs: newInviteesPatch(kept, added), Repeat: apitest.NewWeeklyRule(3)})
 
 	require.Equal(t, []string{"New: Practice, 3 dates starting Tue, Mar 2 at 5:30 PM."}, added.ListNotificationTexts(t))
 }
@@ -203,7 +203,7 @@ func TestPreviewOmitsDetachedDateThatIsPrivate(t *testing.T) {
 	input := apitest.NewEventInput()
 	input.Repeat = apitest.NewWeeklyRule(2)
 	events := creator.CreateEvents(t, group, input)
-	creator.UpdateEvent(t, events[1], api.EventPatch{InvitedHouseholdIds: newInviteesPatch(creator)})
+	creator.UpdateEvent(t, events[1], api.EventPatch{InvitedHouseholdIDs: newInviteesPatch(creator)})
 
 	preview := apitest.Decode[api.SeriesPreview](t, group.Admin.Post(t, apitest.SeriesPath(events[0])+"/preview", api.SeriesPatch{Version: 1}))
 

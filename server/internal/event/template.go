@@ -41,7 +41,7 @@ func (w writeContext) newTemplate(series db.Series) db.Event {
 	event.Notes = series.Notes
 	event.ArrivalLeadMin = series.ArrivalLeadMin
 	event.Spots = series.Spots
-	event.InvitedHouseholdIds = series.InvitedHouseholdIds
+	event.InvitedHouseholdIDs = series.InvitedHouseholdIDs
 	event.IsPrivate = series.IsPrivate
 	return event
 }
@@ -54,7 +54,7 @@ func setSeriesDefaults(series db.Series, template db.Event) db.Series {
 	series.Notes = template.Notes
 	series.ArrivalLeadMin = template.ArrivalLeadMin
 	series.Spots = template.Spots
-	series.InvitedHouseholdIds = template.InvitedHouseholdIds
+	series.InvitedHouseholdIDs = template.InvitedHouseholdIDs
 	series.IsPrivate = template.IsPrivate
 	return series
 }

@@ -106,13 +106,13 @@ func TestNullRemovesSpotsAndInvitesAllMembers(t *testing.T) {
 	t.Parallel()
 	group := apitest.NewGroup(t)
 	input := apitest.NewEventInput()
-	input.Spots, input.InvitedHouseholdIds = new(2), apitest.ListHouseholdIDs(group.Admin)
-	patch := api.EventPatch{Spots: nullable.NewNullNullable[int](), InvitedHouseholdIds: nullable.NewNullNullable[[]uuid.UUID]()}
+	input.Spots, input.InvitedHouseholdIDs = new(2), apitest.ListHouseholdIDs(group.Admin)
+	patch := api.EventPatch{Spots: nullable.NewNullNullable[int](), InvitedHouseholdIDs: nullable.NewNullNullable[[]uuid.UUID]()}
 
 	actual := group.Admin.UpdateEvent(t, group.CreateEvent(t, input), patch)
 
 	require.Nil(t, actual.Spots)
-	require.Nil(t, actual.InvitedHouseholdIds)
+	require.Nil(t, actual.InvitedHouseholdIDs)
 	require.False(t, actual.IsPrivate)
 }
 
@@ -123,7 +123,7 @@ func TestNewlyInvitedHouseholdIsToldOfTheEventAndNotOfItsChange(t *testing.T) {
 	event := createEventFor(t, group, kept)
 	group.Server.ClearNotifications(t)
 
-	group.Admin.UpdateEvent(t, event, api.EventPatch{InvitedHouseholdIds: newInviteesPatch(kept, added), Location: new("Maple Gym")})
+	group.Admin.UpdateEvent(t, event, api.EventPatch{InvitedHouseholdIDs: newInviteesPatch(kept, added), Location: new("Maple Gym")})
 
 	require.Equal(t, []api.NotificationKind{api.NotificationKindEventChanged}, kept.ListNotificationKinds(t))
 	require.Equal(t, []string{"New: Practice, Tue, Mar 2 at 5:30 PM."}, added.ListNotificationTexts(t))
@@ -137,7 +137,7 @@ func TestUninvitedHouseholdLosesItsRsvp(t *testing.T) {
 	kept.SetRsvp(t, event, api.RsvpAnswerGoing)
 	removed.SetRsvp(t, event, api.RsvpAnswerGoing)
 
-	group.Admin.UpdateEvent(t, event, api.EventPatch{InvitedHouseholdIds: newInviteesPatch(kept)})
+	group.Admin.UpdateEvent(t, event, api.EventPatch{InvitedHouseholdIDs: newInviteesPatch(kept)})
 
 	require.Equal(t, []uuid.UUID{kept.ID}, apitest.QueryColumn[uuid.UUID](t, group.Server, "SELECT user_id FROM rsvps"))
 }
@@ -149,7 +149,7 @@ func TestUninvitedHouseholdIsToldWithoutTheNewValues(t *testing.T) {
 	event := group.CreateEvent(t, apitest.NewEventInput())
 	group.Server.ClearNotifications(t)
 
-	group.Admin.UpdateEvent(t, event, api.EventPatch{InvitedHouseholdIds: newInviteesPatch(kept), Title: new("Goalkeepers")})
+	group.Admin.UpdateEvent(t, event, api.EventPatch{InvitedHouseholdIDs: newInviteesPatch(kept), Title: new("Goalkeepers")})
 
 	require.Equal(t, []string{"Removed from the schedule: Practice, Tue, Mar 2 at 5:30 PM."}, removed.ListNotificationTexts(t))
 }
@@ -161,7 +161,7 @@ func TestUpdateEventAcceptsInviteeThatLeftTheGroup(t *testing.T) {
 	event := createEventFor(t, group, departed)
 	group.RemoveMember(t, departed)
 
-	group.Admin.UpdateEvent(t, event, api.EventPatch{InvitedHouseholdIds: newInviteesPatch(departed, added)})
+	group.Admin.UpdateEvent(t, event, api.EventPatch{InvitedHouseholdIDs: newInviteesPatch(departed, added)})
 
 	require.True(t, added.GetEvent(t, event).IsInvited)
 }
@@ -172,7 +172,7 @@ func TestAdminCannotMakeAnotherMembersEventPrivate(t *testing.T) {
 	creator := group.CreateMember(t)
 	event := creator.CreateEvents(t, group, apitest.NewEventInput())[0]
 
-	response := group.Admin.Patch(t, apitest.EventPath(event, ""), api.EventPatch{Version: 1, InvitedHouseholdIds: newInviteesPatch(creator)})
+	response := group.Admin.Patch(t, apitest.EventPath(event, ""), api.EventPatch{Version: 1, InvitedHouseholdIDs: newInviteesPatch(creator)})
 
 	apitest.RequireStatus(t, response, http.StatusForbidden)
 }
@@ -290,10 +290,10 @@ func TestEventThatStopsBeingPrivateShowsNoPreviousValues(t *testing.T) {
 	t.Parallel()
 	group := apitest.NewGroup(t)
 	input := apitest.NewEventInput()
-	input.InvitedHouseholdIds = apitest.ListHouseholdIDs(group.Admin)
+	input.InvitedHouseholdIDs = apitest.ListHouseholdIDs(group.Admin)
 	event := group.CreateEvent(t, input)
 
-	group.Admin.UpdateEvent(t, event, api.EventPatch{Location: new("Gym"), InvitedHouseholdIds: nullable.NewNullNullable[[]uuid.UUID]()})
+	group.Admin.UpdateEvent(t, event, api.EventPatch{Location: new("Gym"), InvitedHouseholdIDs: nullable.NewNullNullable[[]uuid.UUID]()})
 
 	require.Nil(t, group.CreateMember(t).GetEvent(t, event).PreviousLocation)
 }

@@ -37,7 +37,7 @@ func (w writeContext) collectInvitedHouseholds(event *db.Event) map[uuid.UUID]bo
 	if event == nil || event.DeletedAt != nil {
 		return nil
 	}
-	householdIDs := event.InvitedHouseholdIds
+	householdIDs := event.InvitedHouseholdIDs
 	if householdIDs == nil {
 		householdIDs = slices.Collect(maps.Keys(w.userIDsByHousehold))
 	}

@@ -74,7 +74,7 @@ func createOneOfEachItem(t testing.TB, group *apitest.Group) {
 	createSignUpAt(t, group, day)
 	post := createPost(t, group, api.PostInput{
 		EventID:   new(createEventAt(t, group, "Game", day).ID),
-		UploadIds: &[]uuid.UUID{group.Admin.CreatePhotoUpload(t)},
+		UploadIDs: &[]uuid.UUID{group.Admin.CreatePhotoUpload(t)},
 		Poll:      &api.PollInput{Options: []string{"Yes", "No"}},
 	})
 	group.Admin.CreateComment(t, post, "Vote today")

@@ -15,9 +15,9 @@ import (
 func createPrivatePost(t *testing.T, group *apitest.Group) api.Post {
 	t.Helper()
 	input := buildEventInput(group, "Dentist", day)
-	input.InvitedHouseholdIds = &[]uuid.UUID{group.Admin.HouseholdID}
+	input.InvitedHouseholdIDs = &[]uuid.UUID{group.Admin.HouseholdID}
 	uploadID := group.Admin.CreateUpload(t, "Referral.txt", []byte("referral")).ID
-	return createPost(t, group, api.PostInput{EventID: new(group.CreateEvent(t, input).ID), UploadIds: &[]uuid.UUID{uploadID}})
+	return createPost(t, group, api.PostInput{EventID: new(group.CreateEvent(t, input).ID), UploadIDs: &[]uuid.UUID{uploadID}})
 }
 
 func TestLinkedPostFollowsItsEvent(t *testing.T) {
@@ -138,7 +138,7 @@ func TestPostLinkedToSignUpHasTheViewersOfItsEvent(t *testing.T) {
 	group := apitest.NewGroup(t)
 	invitee, otherMember := group.CreateMember(t), group.CreateMember(t)
 	eventInput, signUpInput := apitest.NewEventInput(), apitest.NewSignUpInput()
-	eventInput.InvitedHouseholdIds = apitest.ListHouseholdIDs(invitee)
+	eventInput.InvitedHouseholdIDs = apitest.ListHouseholdIDs(invitee)
 	signUpInput.EventID, signUpInput.EventDate = new(group.CreateEvent(t, eventInput).ID), nil
 
 	post := createPost(t, group, api.PostInput{Text: "No nuts", SignUpID: &group.CreateSignUps(t, signUpInput)[0].ID})

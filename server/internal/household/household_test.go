@@ -251,11 +251,11 @@ func TestUpdateHouseholdRemovesDeletedChildFromRsvps(t *testing.T) {
 	member := group.CreateMember(t, "Ana", "Leo")
 	children := apitest.Decode[api.Household](t, member.Get(t, group.Path("/household"))).Children
 	event := group.CreateEvent(t, apitest.NewEventInput())
-	rsvp := api.RsvpInput{Answer: api.RsvpAnswerGoing, ChildIds: &[]uuid.UUID{children[0].ID, children[1].ID}}
+	rsvp := api.RsvpInput{Answer: api.RsvpAnswerGoing, ChildIDs: &[]uuid.UUID{children[0].ID, children[1].ID}}
 	apitest.RequireStatus(t, member.Put(t, apitest.EventPath(event, "/rsvp"), rsvp), http.StatusOK)
 
 	input := api.HouseholdInput{Name: "Reyes", Children: &[]api.ChildInput{{ID: &children[0].ID, Name: "Ana"}}}
 	apitest.RequireStatus(t, member.Put(t, group.Path("/household"), input), http.StatusOK)
 
-	require.Equal(t, &[]uuid.UUID{children[0].ID}, member.GetEvent(t, event).MyRsvp.ChildIds)
+	require.Equal(t, &[]uuid.UUID{children[0].ID}, member.GetEvent(t, event).MyRsvp.ChildIDs)
 }

@@ -122,15 +122,15 @@ func replaceChildren(
 			return err
 		}
 		childID := optional.Or(child.ID, uuid.Nil)
-		if !slices.Contains(previousIDs, childID) || slices.Contains(params.Ids, childID) {
+		if !slices.Contains(previousIDs, childID) || slices.Contains(params.IDs, childID) {
 			childID = uuid.New()
 		}
-		params.Ids, params.Names = append(params.Ids, childID), append(params.Names, name)
+		params.IDs, params.Names = append(params.IDs, childID), append(params.Names, name)
 	}
 	if err := tx.CreateChildren(ctx, params); err != nil {
 		return fmt.Errorf("create children of household %s: %w", householdID, err)
 	}
-	deletedIDs := slices.DeleteFunc(previousIDs, func(childID uuid.UUID) bool { return slices.Contains(params.Ids, childID) })
+	deletedIDs := slices.DeleteFunc(previousIDs, func(childID uuid.UUID) bool { return slices.Contains(params.IDs, childID) })
 	return removeChildrenFromRsvps(ctx, tx, householdID, deletedIDs)
 }
 
@@ -139,7 +139,7 @@ func removeChildrenFromRsvps(ctx context.Context, tx *db.Tx, householdID uuid.UU
 	if len(childIDs) == 0 {
 		return nil
 	}
-	if err := tx.RemoveChildrenFromRsvps(ctx, db.RemoveChildrenFromRsvpsParams{HouseholdID: householdID, ChildIds: childIDs}); err != nil {
+	if err := tx.RemoveChildrenFromRsvps(ctx, db.RemoveChildrenFromRsvpsParams{HouseholdID: householdID, ChildIDs: childIDs}); err != nil {
 		return fmt.Errorf("remove %d children from RSVPs of household %s: %w", len(childIDs), householdID, err)
 	}
 	return nil

@@ -31,7 +31,7 @@ func (h *handler) SetPostPin(ctx context.Context, request api.SetPostPinRequestO
 }
 
 func (h *handler) SetPollVote(ctx context.Context, request api.SetPollVoteRequestObject) (api.SetPollVoteResponseObject, error) {
-	post, err := h.Post.SetPollVote(ctx, getUserID(ctx), request.PostID, request.Body.OptionIds)
+	post, err := h.Post.SetPollVote(ctx, getUserID(ctx), request.PostID, request.Body.OptionIDs)
 	return api.SetPollVote200JSONResponse(post), err
 }
 

@@ -34,7 +34,7 @@ func (w *PushWorker) loadDeliveries(ctx context.Context, args pushArgs) ([]deliv
 
 func (w *PushWorker) loadNotificationDeliveries(ctx context.Context, ids []uuid.UUID, deviceID *uuid.UUID) ([]delivery, error) {
 	rows, err := w.store.ListNotificationPushes(ctx, db.ListNotificationPushesParams{
-		NotificationIds: ids, DeviceID: deviceID, ReminderCutoff: w.clock.Now().Add(-MaxReminderDelay),
+		NotificationIDs: ids, DeviceID: deviceID, ReminderCutoff: w.clock.Now().Add(-MaxReminderDelay),
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list pushes of %d notifications: %w", len(ids), err)

@@ -66,7 +66,7 @@ func (n *Notifier) buildParams(request Request) (db.CreateNotificationsParams, e
 	classification := classificationByTopic[request.Topic]
 	params := db.CreateNotificationsParams{
 		GroupID:       request.GroupID,
-		RecipientIds:  request.RecipientIDs,
+		RecipientIDs:  request.RecipientIDs,
 		Kind:          string(classification.kind),
 		Category:      string(classification.category),
 		Topic:         string(request.Topic),

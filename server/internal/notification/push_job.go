@@ -138,9 +138,9 @@ func recordResult(ctx context.Context, tx *db.Tx, args pushArgs, result sendResu
 		}
 	}
 	err := tx.SetDeliveryStatuses(ctx, db.SetDeliveryStatusesParams{
-		NotificationIds: args.NotificationIDs,
-		SentIds:         listNotificationIDs(result.sent),
-		RetriedIds:      listNotificationIDs(retried),
+		NotificationIDs: args.NotificationIDs,
+		SentIDs:         listNotificationIDs(result.sent),
+		RetriedIDs:      listNotificationIDs(retried),
 	})
 	if err != nil {
 		return fmt.Errorf("set delivery statuses: %w", err)

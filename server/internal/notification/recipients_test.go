@@ -15,7 +15,7 @@ func TestNotificationIsHiddenFromMemberWhoNoLongerSeesItsPost(t *testing.T) {
 	t.Parallel()
 	group := apitest.NewGroup(t)
 	input := apitest.NewEventInput()
-	input.InvitedHouseholdIds = apitest.ListHouseholdIDs(group.CreateMember(t))
+	input.InvitedHouseholdIDs = apitest.ListHouseholdIDs(group.CreateMember(t))
 	event := group.CreateEvent(t, input)
 	uninvited := group.CreateMember(t)
 	post := group.Admin.CreatePost(t, group, api.PostInput{Text: "Party soon"})

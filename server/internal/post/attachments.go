@@ -41,7 +41,7 @@ func setUploads(ctx context.Context, tx *db.Tx, author db.PostViewer, uploadIDs 
 	if err := validateUploadCounts(uploads); err != nil {
 		return err
 	}
-	if err := tx.ReplaceUploadAttachments(ctx, db.ReplaceUploadAttachmentsParams{PostID: author.PostID, UploadIds: uploadIDs}); err != nil {
+	if err := tx.ReplaceUploadAttachments(ctx, db.ReplaceUploadAttachmentsParams{PostID: author.PostID, UploadIDs: uploadIDs}); err != nil {
 		return fmt.Errorf("replace uploads of post %s: %w", author.PostID, err)
 	}
 	return nil
@@ -72,7 +72,7 @@ func setLinkURLs(ctx context.Context, tx *db.Tx, postID uuid.UUID, linkURLs []st
 			return apperror.BadRequest(api.ErrorCodeInvalidLink, field, field+" must be an http or https URL without credentials")
 		}
 	}
-	if err := tx.ReplaceLinkAttachments(ctx, db.ReplaceLinkAttachmentsParams{PostID: postID, LinkUrls: trimmedURLs}); err != nil {
+	if err := tx.ReplaceLinkAttachments(ctx, db.ReplaceLinkAttachmentsParams{PostID: postID, LinkURLs: trimmedURLs}); err != nil {
 		return fmt.Errorf("replace links of post %s: %w", postID, err)
 	}
 	return nil

@@ -18,7 +18,7 @@ func LoadPosts(ctx context.Context, queries *db.Queries, userID uuid.UUID, postI
 	if len(postIDs) == 0 {
 		return nil, nil
 	}
-	rows, err := queries.ListPostDetails(ctx, db.ListPostDetailsParams{PostIds: postIDs, UserID: userID})
+	rows, err := queries.ListPostDetails(ctx, db.ListPostDetailsParams{PostIDs: postIDs, UserID: userID})
 	if err != nil {
 		return nil, fmt.Errorf("list posts: %w", err)
 	}

@@ -31,7 +31,7 @@ func (s *Service) SetPollVote(ctx context.Context, userID, postID uuid.UUID, opt
 		if err := tx.DeletePollVotes(ctx, db.DeletePollVotesParams{PollID: post.Poll.ID, UserID: userID}); err != nil {
 			return api.Post{}, fmt.Errorf("delete votes in poll %s: %w", post.Poll.ID, err)
 		}
-		if err := tx.CreatePollVotes(ctx, db.CreatePollVotesParams{PollID: post.Poll.ID, UserID: userID, OptionIds: optionIDs}); err != nil {
+		if err := tx.CreatePollVotes(ctx, db.CreatePollVotesParams{PollID: post.Poll.ID, UserID: userID, OptionIDs: optionIDs}); err != nil {
 			return api.Post{}, fmt.Errorf("create votes in poll %s: %w", post.Poll.ID, err)
 		}
 		return finishEdit(ctx, tx, userID, postID)

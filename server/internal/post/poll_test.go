@@ -22,7 +22,7 @@ func sendVote(t *testing.T, member *apitest.Member, post api.Post, optionIndexes
 	for _, index := range optionIndexes {
 		optionIDs = append(optionIDs, post.Poll.Options[index].ID)
 	}
-	return member.Put(t, apitest.FormatPostPath(post, "/vote"), api.VoteInput{OptionIds: optionIDs})
+	return member.Put(t, apitest.FormatPostPath(post, "/vote"), api.VoteInput{OptionIDs: optionIDs})
 }
 
 func listVoteCounts(post api.Post) []int {

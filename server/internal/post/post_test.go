@@ -63,7 +63,7 @@ func TestCreatePostKeepsAttachmentOrder(t *testing.T) {
 	file, photoID := group.Admin.CreateUpload(t, "Roster.txt", []byte("roster")), group.Admin.CreatePhotoUpload(t)
 	links := []string{"https://b.example/z", "http://a.example"}
 
-	post := group.Admin.CreatePost(t, group, api.PostInput{UploadIds: &[]uuid.UUID{file.ID, photoID}, Links: &links})
+	post := group.Admin.CreatePost(t, group, api.PostInput{UploadIDs: &[]uuid.UUID{file.ID, photoID}, Links: &links})
 
 	require.Equal(t, []string{file.URL, "/uploads/" + photoID.String(), links[0], links[1]}, listAttachmentURLs(post))
 }
@@ -85,10 +85,10 @@ func TestCreatePostRejectsInvalidInputAndStoresNothing(t *testing.T) {
 		{api.PostInput{Links: &[]string{"javascript://a.example/%0aalert(1)"}}, api.ErrorCodeInvalidLink, "links.0"},
 		{api.PostInput{Links: &[]string{"https://"}}, api.ErrorCodeInvalidLink, "links.0"},
 		{api.PostInput{Links: &[]string{"https://school.example@other.example"}}, api.ErrorCodeInvalidLink, "links.0"},
-		{api.PostInput{UploadIds: new(createPhotoUploads(t, group.Admin, 11))}, api.ErrorCodeTooManyPhotos, "uploadIds"},
-		{api.PostInput{UploadIds: &fileIDs}, api.ErrorCodeTooManyFiles, "uploadIds"},
-		{api.PostInput{UploadIds: &[]uuid.UUID{fileIDs[0], fileIDs[0]}}, api.ErrorCodeInvalidRequest, "uploadIds"},
-		{api.PostInput{UploadIds: new(createPhotoUploads(t, group.CreateMember(t), 1))}, api.ErrorCodeInvalidRequest, "uploadIds"},
+		{api.PostInput{UploadIDs: new(createPhotoUploads(t, group.Admin, 11))}, api.ErrorCodeTooManyPhotos, "uploadIds"},
+		{api.PostInput{UploadIDs: &fileIDs}, api.ErrorCodeTooManyFiles, "uploadIds"},
+		{api.PostInput{UploadIDs: &[]uuid.UUID{fileIDs[0], fileIDs[0]}}, api.ErrorCodeInvalidRequest, "uploadIds"},
+		{api.PostInput{UploadIDs: new(createPhotoUploads(t, group.CreateMember(t), 1))}, api.ErrorCodeInvalidRequest, "uploadIds"},
 		{api.PostInput{Poll: &api.PollInput{Options: []string{"Yes", " "}}}, api.ErrorCodeInvalidRequest, "poll.options.1"},
 	}
 
@@ -151,7 +151,7 @@ func TestPostOperationsAreNotFoundForRemovedAuthor(t *testing.T) {
 func TestUpdatePostChangesOnlyGivenFields(t *testing.T) {
 	t.Parallel()
 	group := apitest.NewGroup(t)
-	input := api.PostInput{Text: "Draft", UploadIds: new(createPhotoUploads(t, group.Admin, 1)), Links: &[]string{"https://a.example"}}
+	input := api.PostInput{Text: "Draft", UploadIDs: new(createPhotoUploads(t, group.Admin, 1)), Links: &[]string{"https://a.example"}}
 	post := group.Admin.CreatePost(t, group, input)
 
 	response := group.Admin.Patch(t, apitest.FormatPostPath(post, ""), api.PostPatch{Text: new("Final"), Links: &[]string{}})
@@ -164,9 +164,9 @@ func TestUpdatePostChangesOnlyGivenFields(t *testing.T) {
 func TestUpdatePostRejectsEditThatLeavesNothing(t *testing.T) {
 	t.Parallel()
 	group := apitest.NewGroup(t)
-	post := group.Admin.CreatePost(t, group, api.PostInput{UploadIds: new(createPhotoUploads(t, group.Admin, 1))})
+	post := group.Admin.CreatePost(t, group, api.PostInput{UploadIDs: new(createPhotoUploads(t, group.Admin, 1))})
 
-	response := group.Admin.Patch(t, apitest.FormatPostPath(post, ""), api.PostPatch{UploadIds: &[]uuid.UUID{}})
+	response := group.Admin.Patch(t, apitest.FormatPostPath(post, ""), api.PostPatch{UploadIDs: &[]uuid.UUID{}})
 
 	apitest.RequireFieldError(t, response, api.ErrorCodeEmptyPost, "text")
 	require.Equal(t, post, group.Admin.GetPost(t, post))

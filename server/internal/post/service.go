@@ -68,7 +68,7 @@ func (s *Service) completeNewPost(ctx context.Context, tx *db.Tx, userID, postID
 	if err != nil {
 		return err
 	}
-	if err := setAttachments(ctx, tx, viewer, input.UploadIds, input.Links); err != nil {
+	if err := setAttachments(ctx, tx, viewer, input.UploadIDs, input.Links); err != nil {
 		return err
 	}
 	if err := s.setLink(ctx, tx, viewer, input.EventID, input.SignUpID); err != nil {
@@ -114,7 +114,7 @@ func (s *Service) UpdatePost(ctx context.Context, userID, postID uuid.UUID, patc
 		if err := tx.SetPostText(ctx, db.SetPostTextParams{ID: postID, Text: text, EditedAt: s.clock.Now()}); err != nil {
 			return api.Post{}, fmt.Errorf("set text of post %s: %w", postID, err)
 		}
-		if err := setAttachments(ctx, tx, viewer, patch.UploadIds, patch.Links); err != nil {
+		if err := setAttachments(ctx, tx, viewer, patch.UploadIDs, patch.Links); err != nil {
 			return api.Post{}, err
 		}
 		if err := s.patchLink(ctx, tx, viewer, patch); err != nil {

@@ -77,7 +77,7 @@ func createTimedReminders(ctx context.Context, tx *db.Tx, now time.Time) ([]noti
 	}
 	requests := make([]notification.Request, len(rows))
 	for index, row := range rows {
-		requests[index] = buildEventRequest(row.Event, row.UserIds)
+		requests[index] = buildEventRequest(row.Event, row.UserIDs)
 	}
 	return requests, nil
 }
@@ -120,7 +120,7 @@ func createZoneReminders(ctx context.Context, tx *db.Tx, params db.CreateSignUpR
 
 	var requests []notification.Request
 	for _, row := range eventRows {
-		requests = append(requests, buildEventRequest(row.Event, row.UserIds))
+		requests = append(requests, buildEventRequest(row.Event, row.UserIDs))
 	}
 	for _, row := range signUpRows {
 		requests = append(requests, buildSignUpRequest(row))

@@ -118,7 +118,7 @@ func TestReminderReachesInviteesOnly(t *testing.T) {
 	t.Parallel()
 	group := apitest.NewGroup(t)
 	invitee := group.CreateMember(t)
-	createGame(t, group, api.EventInput{Start: gameStart, InvitedHouseholdIds: &[]uuid.UUID{invitee.HouseholdID}})
+	createGame(t, group, api.EventInput{Start: gameStart, InvitedHouseholdIDs: &[]uuid.UUID{invitee.HouseholdID}})
 
 	runRemindersAt(t, group.Server, defaultFireAt)
 

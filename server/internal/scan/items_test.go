@@ -40,7 +40,7 @@ func TestPrivateEventOfAnotherHouseholdIsNoDuplicate(t *testing.T) {
 	group := apitest.NewGroup(t)
 	member := group.CreateMember(t)
 	input := apitest.NewEventInput()
-	input.InvitedHouseholdIds = apitest.ListHouseholdIDs(member)
+	input.InvitedHouseholdIDs = apitest.ListHouseholdIDs(member)
 	member.CreateEvents(t, group, input)
 
 	result := runScan(t, group, newTextInput(practiceText))

@@ -55,7 +55,7 @@ func TestFeedIncludesOwnPrivateEvent(t *testing.T) {
 	t.Parallel()
 	group := apitest.NewGroup(t)
 	input := apitest.NewEventInput()
-	input.InvitedHouseholdIds = apitest.ListHouseholdIDs(group.Admin)
+	input.InvitedHouseholdIDs = apitest.ListHouseholdIDs(group.Admin)
 	event := group.CreateEvent(t, input)
 
 	actual := getFeedLines(t, group.Admin)

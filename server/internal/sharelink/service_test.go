@@ -134,7 +134,7 @@ func TestLinkOmitsEventThatInvitesOnlyOtherHouseholds(t *testing.T) {
 		t.Helper()
 		group := apitest.NewGroup(t)
 		input := apitest.NewEventInput()
-		input.InvitedHouseholdIds = apitest.ListHouseholdIDs(group.CreateMember(t))
+		input.InvitedHouseholdIDs = apitest.ListHouseholdIDs(group.CreateMember(t))
 		group.CreateEvent(t, input)
 
 		actual := group.Server.GetText(t, group.Admin.CreateShareLink(t, kind))

@@ -93,7 +93,7 @@ func TestLinkedSignUpIsHiddenFromMembersWhoCannotSeeTheEvent(t *testing.T) {
 	other := group.CreateMember(t)
 	socket := other.OpenSocket(t)
 	input := apitest.NewEventInput()
-	input.InvitedHouseholdIds = apitest.ListHouseholdIDs(group.Admin)
+	input.InvitedHouseholdIDs = apitest.ListHouseholdIDs(group.Admin)
 
 	event, signUp := createLinkedSignUp(t, group, input)
 
@@ -124,7 +124,7 @@ func TestUninvitedHouseholdLosesItsClaim(t *testing.T) {
 	claimSlot(t, kept, signUps[0])
 	claimSlot(t, removed, signUps[1])
 
-	group.Admin.UpdateSeries(t, event, api.SeriesPatch{InvitedHouseholdIds: nullable.NewNullableWithValue(*apitest.ListHouseholdIDs(kept))})
+	group.Admin.UpdateSeries(t, event, api.SeriesPatch{InvitedHouseholdIDs: nullable.NewNullableWithValue(*apitest.ListHouseholdIDs(kept))})
 
 	require.Equal(t, []uuid.UUID{kept.ID}, apitest.QueryColumn[uuid.UUID](t, group.Server, "SELECT user_id FROM claims"))
 }
@@ -133,12 +133,12 @@ func TestAdminWhoWasNeverInvitedKeepsClaimWhenInviteesChange(t *testing.T) {
 	t.Parallel()
 	group := apitest.NewGroup(t)
 	input := apitest.NewEventInput()
-	input.InvitedHouseholdIds = apitest.ListHouseholdIDs(group.CreateMember(t))
+	input.InvitedHouseholdIDs = apitest.ListHouseholdIDs(group.CreateMember(t))
 	event, signUp := createLinkedSignUp(t, group, input)
 	claimSlot(t, group.Admin, signUp)
 	invitees := nullable.NewNullableWithValue(*apitest.ListHouseholdIDs(group.CreateMember(t)))
 
-	group.Admin.UpdateEvent(t, event, api.EventPatch{InvitedHouseholdIds: invitees})
+	group.Admin.UpdateEvent(t, event, api.EventPatch{InvitedHouseholdIDs: invitees})
 
 	require.Equal(t, []uuid.UUID{group.Admin.ID}, listClaimerIDs(t, group, signUp))
 }
@@ -233,7 +233,7 @@ func TestSignUpLinkedToMultiDayEventIsOpenUntilTheEventEnds(t *testing.T) {
 func createUninvitedClaimer(t *testing.T, group *apitest.Group) (api.Event, *apitest.Member) {
 	t.Helper()
 	input := apitest.NewEventInput()
-	input.InvitedHouseholdIds = apitest.ListHouseholdIDs(group.CreateMember(t))
+	input.InvitedHouseholdIDs = apitest.ListHouseholdIDs(group.CreateMember(t))
 	event, signUp := createLinkedSignUp(t, group, input)
 	claimer := group.CreateAdmin(t)
 	claimSlot(t, claimer, signUp)
@@ -258,7 +258,7 @@ func TestUninvitedClaimerIsNotNotifiedOfThePrivateValues(t *testing.T) {
 
 	group.Admin.UpdateEvent(t, event, api.EventPatch{
 		Location:            new("Clinic"),
-		InvitedHouseholdIds: nullable.NewNullableWithValue(*apitest.ListHouseholdIDs(group.Admin)),
+		InvitedHouseholdIDs: nullable.NewNullableWithValue(*apitest.ListHouseholdIDs(group.Admin)),
 	})
 
 	require.Equal(t, []string{"Removed from the schedule: Practice, Tue, Mar 2 at 5:30 PM."}, claimer.ListNotificationTexts(t))
@@ -269,7 +269,7 @@ func TestClaimerWhoBecomesInvitedIsNotifiedOnce(t *testing.T) {
 	group := apitest.NewGroup(t)
 	event, claimer := createUninvitedClaimer(t, group)
 
-	group.Admin.UpdateEvent(t, event, api.EventPatch{Location: new("Gym"), InvitedHouseholdIds: nullable.NewNullNullable[[]uuid.UUID]()})
+	group.Admin.UpdateEvent(t, event, api.EventPatch{Location: new("Gym"), InvitedHouseholdIDs: nullable.NewNullNullable[[]uuid.UUID]()})
 
 	require.Len(t, claimer.ListNotificationKinds(t), 1)
 }

@@ -61,7 +61,7 @@ func LoadSignUps(ctx context.Context, queries *db.Queries, userID uuid.UUID, sig
 	if len(signUpIDs) == 0 {
 		return []api.SignUp{}, nil
 	}
-	rows, err := queries.ListSignUpDetails(ctx, db.ListSignUpDetailsParams{Ids: signUpIDs, UserID: userID})
+	rows, err := queries.ListSignUpDetails(ctx, db.ListSignUpDetailsParams{IDs: signUpIDs, UserID: userID})
 	if err != nil {
 		return nil, fmt.Errorf("load %d sign-ups: %w", len(signUpIDs), err)
 	}

@@ -49,10 +49,10 @@ func containsSlotKey(slots []slotDefinition, key uuid.UUID) bool {
 // replaceSlots gives slots to each of signUpIDs. A slot whose key exists keeps its claims; an omitted one is deleted.
 func replaceSlots(ctx context.Context, tx *db.Tx, signUpIDs []uuid.UUID, slots []slotDefinition) error {
 	keys, labels, capacities := splitSlotColumns(slots)
-	if err := tx.DeleteOmittedSlots(ctx, db.DeleteOmittedSlotsParams{SignUpIds: signUpIDs, Keys: keys}); err != nil {
+	if err := tx.DeleteOmittedSlots(ctx, db.DeleteOmittedSlotsParams{SignUpIDs: signUpIDs, Keys: keys}); err != nil {
 		return fmt.Errorf("delete omitted slots: %w", err)
 	}
-	if err := tx.UpsertSlots(ctx, db.UpsertSlotsParams{SignUpIds: signUpIDs, Keys: keys, Labels: labels, Capacities: capacities}); err != nil {
+	if err := tx.UpsertSlots(ctx, db.UpsertSlotsParams{SignUpIDs: signUpIDs, Keys: keys, Labels: labels, Capacities: capacities}); err != nil {
 		return fmt.Errorf("store %d slots in %d sign-ups: %w", len(slots), len(signUpIDs), err)
 	}
 	return nil

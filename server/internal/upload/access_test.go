@@ -21,7 +21,7 @@ func requireDownloadStatus(t *testing.T, user *apitest.User, photo api.Upload, e
 func createPostedPhoto(t *testing.T, group *apitest.Group, author *apitest.Member) (api.Upload, api.Post) {
 	t.Helper()
 	photo := author.UploadPhoto(t)
-	return photo, author.CreatePost(t, group, api.PostInput{UploadIds: &[]uuid.UUID{photo.ID}})
+	return photo, author.CreatePost(t, group, api.PostInput{UploadIDs: &[]uuid.UUID{photo.ID}})
 }
 
 func createProfilePhoto(t *testing.T, user *apitest.User) api.Upload {

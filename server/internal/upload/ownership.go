@@ -15,7 +15,7 @@ import (
 // Attaching an upload grants access to it, so attaching another user's would disclose it.
 // In a transaction, the cleanup job cannot delete these uploads before the commit.
 func RequireOwnUploads(ctx context.Context, queries *db.Queries, userID uuid.UUID, field string, uploadIDs ...uuid.UUID) ([]db.Upload, error) {
-	rows, err := queries.LockOwnUploads(ctx, db.LockOwnUploadsParams{UploadIds: uploadIDs, UserID: userID})
+	rows, err := queries.LockOwnUploads(ctx, db.LockOwnUploadsParams{UploadIDs: uploadIDs, UserID: userID})
 	if err != nil {
 		return nil, fmt.Errorf("lock uploads of user %s: %w", userID, err)
 	}

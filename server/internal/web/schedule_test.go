@@ -88,7 +88,7 @@ func TestSchedulePageOmitsPrivateEvent(t *testing.T) {
 	t.Parallel()
 	group := apitest.NewGroup(t)
 	input := apitest.NewEventInput()
-	input.InvitedHouseholdIds = apitest.ListHouseholdIDs(group.Admin)
+	input.InvitedHouseholdIDs = apitest.ListHouseholdIDs(group.Admin)
 	group.CreateEvent(t, input)
 
 	actual := getSchedulePage(t, group.Admin)
