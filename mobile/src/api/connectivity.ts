@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo'
 import { focusManager, onlineManager } from '@tanstack/react-query'
-import { AppState } from 'react-native'
+import { AppState, Platform } from 'react-native'
 
 import { getApiUrl } from './client'
 
@@ -11,7 +11,12 @@ export function configureConnectivity(): void {
     useNativeReachability: false,
     reachabilityUrl: getApiUrl('/healthz'),
     reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => response.ok,
+    async reachabilityTest(response) {
+      // Android's own verdict reaches the listener despite `useNativeReachability`, and NetInfo corrects it only when
+      // the probe's result changes. A network that fails the system's check would otherwise stay offline.
+      onlineManager.setOnline(response.ok)
+      return response.ok
+    },
   })
   onlineManager.setEventListener((setOnline) =>
     NetInfo.addEventListener((state) => setOnline(state.isConnected !== false && state.isInternetReachable !== false))
@@ -20,7 +25,7 @@ export function configureConnectivity(): void {
     const subscription = AppState.addEventListener('change', (status) => {
       setFocused(status !== 'background')
       // iOS does not report a network change that happened while the app was suspended.
-      if (status === 'active') void NetInfo.refresh()
+      if (status === 'active' && Platform.OS === 'ios') void NetInfo.refresh()
     })
     return () => subscription.remove()
   })
