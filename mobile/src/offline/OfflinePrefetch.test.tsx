@@ -47,6 +47,12 @@ it.each([
   expect(queryClient.getQueryData(queryKey)).toBeDefined()
 })
 
+it.each(['2027-03-01', '2027-04-01'])('caches the schedule of all groups for the month of %s', async (month) => {
+  const queryClient = await renderPrefetch()
+
+  expect(queryClient.getQueryData(queryKeys.schedule('all', getMonthRange(month)))).toBeDefined()
+})
+
 it('does not refetch the messages of a thread that has no new message', async () => {
   const queryClient = await renderPrefetch()
 

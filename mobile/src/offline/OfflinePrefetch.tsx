@@ -19,6 +19,7 @@ const SCHEDULE_DAY_COUNT = 14
 export function OfflinePrefetch() {
   const activeGroupId = useActiveGroupId()
   const groups = useGroups().data?.filter((group) => group.status === 'active') ?? []
+  useUpcomingSchedule()
 
   return groups
     .filter((group, index) => index < MAX_GROUP_COUNT || group.id === activeGroupId)
@@ -34,8 +35,8 @@ function GroupPrefetch({ groupId }: { groupId: string }) {
   return null
 }
 
-/** Observes the current month, and near its end the next one too. */
-function useUpcomingSchedule(groupId: string): void {
+/** Observes the current month, and near its end the next one too, in `groupId` or else in all groups. */
+function useUpcomingSchedule(groupId?: string): void {
   const now = useCurrentTime()
   const lastDate = dayjs(now).add(SCHEDULE_DAY_COUNT, 'day').toDate()
   useSchedule(getMonthRange(getMonthStart(now)), groupId)
