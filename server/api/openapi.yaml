@@ -2697,16 +2697,17 @@ components:
         - group.changed
         - notification.created
         - resync
+        - heartbeat
     RealtimeEvent:
       type: object
-      description: A frame of the WebSocket at /ws?token=, which follows all groups of its user. group.changed covers the group, its members, households and reports, and also reaches a user whose own membership changed. resync means that events may have been missed, so the client refetches.
+      description: A frame of the WebSocket at /ws?token=, which follows all groups of its user. group.changed covers the group, its members, households and reports, and also reaches a user whose own membership changed. resync means that events may have been missed, so the client refetches. heartbeat arrives every 30 seconds, so a longer silence means that the connection is lost.
       required: [type]
       properties:
         type: {$ref: '#/components/schemas/RealtimeEventType'}
         groupId:
           type: string
           format: uuid
-          description: Absent on resync.
+          description: Absent on resync and heartbeat.
         resourceId:
           type: string
           format: uuid

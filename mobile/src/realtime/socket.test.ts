@@ -68,6 +68,31 @@ it('refetches after a reconnect', () => {
   expect(isInvalidated()).toBe(true)
 })
 
+it('replaces a socket that has been silent for 45 seconds', () => {
+  sockets[0]?.onopen?.()
+
+  jest.advanceTimersByTime(45_000 + 1000)
+
+  expect(sockets[0]?.close).toHaveBeenCalled()
+  expect(sockets).toHaveLength(2)
+})
+
+it('replaces a socket whose handshake never completes', () => {
+  jest.advanceTimersByTime(45_000 + 1000)
+
+  expect(sockets).toHaveLength(2)
+})
+
+it('keeps a socket that receives a heartbeat', () => {
+  sockets[0]?.onopen?.()
+  jest.advanceTimersByTime(30_000)
+
+  sockets[0]?.onmessage?.({ data: '{"type":"heartbeat"}' })
+  jest.advanceTimersByTime(30_000)
+
+  expect(sockets).toHaveLength(1)
+})
+
 it('does not reconnect after it is disconnected', () => {
   dropSocket()
 

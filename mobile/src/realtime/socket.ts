@@ -10,38 +10,55 @@ import type { RealtimeEvent } from './types'
 
 /** A connection that closes sooner counts as a failure, so a server that accepts and drops is retried with backoff. */
 const STABLE_CONNECTION_MS = 10_000
+/** The server sends a heartbeat every 30 s. A half-open connection delivers neither a frame nor a close event. */
+const IDLE_TIMEOUT_MS = 45_000
 
 /** Keeps a WebSocket open and applies its events to `queryClient`. Returns the function that closes it. */
 export function connectRealtime(token: string, queryClient: QueryClient): () => void {
   const url = getApiUrl(`/ws?token=${encodeURIComponent(token)}`).replace(/^http/, 'ws')
   let socket: WebSocket
   let failureCount = 0
-  let timer: ReturnType<typeof setTimeout> | undefined
+  let backoffTimer: ReturnType<typeof setTimeout> | undefined
+  let idleTimer: ReturnType<typeof setTimeout> | undefined
 
   function openSocket(): void {
     socket = new WebSocket(url)
+    restartIdleTimer()
     socket.onopen = () => {
       logEvent('socket opened')
-      timer = setTimeout(() => (failureCount = 0), STABLE_CONNECTION_MS)
+      restartIdleTimer()
+      backoffTimer = setTimeout(() => (failureCount = 0), STABLE_CONNECTION_MS)
       // The server does not replay the events that were published while no socket was open.
       dispatchRealtimeEvent({ type: 'resync' }, queryClient)
     }
-    socket.onmessage = (message) => dispatchRealtimeEvent(JSON.parse(message.data) as RealtimeEvent, queryClient)
-    socket.onclose = (event) => {
-      logEvent(`socket closed ${event.code}`)
-      // A refused handshake does not expose its 401, so an HTTP request finds out whether the session was revoked.
-      void queryClient.invalidateQueries({ queryKey: queryKeys.me() })
-      clearTimeout(timer)
-      failureCount += 1
-      timer = setTimeout(openSocket, getBackoffDelayMs(failureCount))
+    socket.onmessage = (message) => {
+      restartIdleTimer()
+      dispatchRealtimeEvent(JSON.parse(message.data) as RealtimeEvent, queryClient)
     }
+    socket.onclose = (event) => scheduleReconnect(`closed ${event.code}`)
   }
 
-  openSocket()
+  function restartIdleTimer(): void {
+    clearTimeout(idleTimer)
+    idleTimer = setTimeout(() => scheduleReconnect('timed out'), IDLE_TIMEOUT_MS)
+  }
 
-  return () => {
-    clearTimeout(timer)
+  function scheduleReconnect(reason: string): void {
+    logEvent(`socket ${reason}`)
+    closeSocket()
+    // A refused handshake does not expose its 401, so an HTTP request finds out whether the session was revoked.
+    void queryClient.invalidateQueries({ queryKey: queryKeys.me() })
+    failureCount += 1
+    backoffTimer = setTimeout(openSocket, getBackoffDelayMs(failureCount))
+  }
+
+  function closeSocket(): void {
+    clearTimeout(backoffTimer)
+    clearTimeout(idleTimer)
     socket.onopen = socket.onmessage = socket.onclose = null
     socket.close()
   }
+
+  openSocket()
+  return closeSocket
 }

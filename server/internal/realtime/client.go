@@ -7,16 +7,20 @@ import (
 
 	"github.com/coder/websocket"
 	"github.com/google/uuid"
+
+	"cubby/server/api"
 )
 
 const (
-	frameBufferSize = 128
-	pingInterval    = 30 * time.Second
-	writeTimeout    = 10 * time.Second
+	frameBufferSize   = 128
+	heartbeatInterval = 30 * time.Second
+	writeTimeout      = 10 * time.Second
 
 	// StatusSessionRevoked is the close status after which the client must not reconnect with the same token.
 	StatusSessionRevoked websocket.StatusCode = 4401
 )
+
+var heartbeatFrame = []byte(`{"type":"` + api.RealtimeEventTypeHeartbeat + `"}`)
 
 // client is one WebSocket connection.
 type client struct {
@@ -55,10 +59,8 @@ func (c *client) close(status websocket.StatusCode) {
 	}
 }
 
-// writeFrames writes buffered frames and pings until conn fails or is closed.
-func (c *client) writeFrames(ctx context.Context, conn *websocket.Conn) error {
-	pingTicker := time.NewTicker(pingInterval)
-	defer pingTicker.Stop()
+// writeFrames writes buffered frames, and a heartbeat for each of heartbeatTicks, until conn fails or is closed.
+func (c *client) writeFrames(ctx context.Context, conn *websocket.Conn, heartbeatTicks <-chan time.Time) error {
 	for {
 		var err error
 		select {
@@ -68,8 +70,8 @@ func (c *client) writeFrames(ctx context.Context, conn *websocket.Conn) error {
 			return conn.Close(status, "")
 		case frame := <-c.frames:
 			err = writeFrame(ctx, conn, frame)
-		case <-pingTicker.C:
-			err = sendPing(ctx, conn)
+		case <-heartbeatTicks:
+			err = sendHeartbeat(ctx, conn)
 		}
 		if err != nil {
 			return err
@@ -83,7 +85,12 @@ func writeFrame(ctx context.Context, conn *websocket.Conn, frame []byte) error {
 	return conn.Write(ctx, websocket.MessageText, frame)
 }
 
-func sendPing(ctx context.Context, conn *websocket.Conn) error {
+// sendHeartbeat lets both ends detect a half-open connection: the server by a ping, and the app, whose WebSocket does
+// not expose pings, by a frame.
+func sendHeartbeat(ctx context.Context, conn *websocket.Conn) error {
+	if err := writeFrame(ctx, conn, heartbeatFrame); err != nil {
+		return err
+	}
 	ctx, cancel := context.WithTimeout(ctx, writeTimeout)
 	defer cancel()
 	return conn.Ping(ctx)

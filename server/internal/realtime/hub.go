@@ -75,7 +75,7 @@ func (h *Hub) runClient(c *client, conn *websocket.Conn) {
 	defer h.rooms.removeClient(c)
 	defer conn.CloseNow()
 	ctx := conn.CloseRead(context.Background())
-	err := c.writeFrames(ctx, conn)
+	err := c.writeFrames(ctx, conn, time.Tick(heartbeatInterval))
 	h.logger.DebugContext(ctx, "websocket closed", "error", err)
 }
 
