@@ -1,4 +1,5 @@
 import { useActiveGroupStore } from './activeGroupStore'
+import { useDraftStore } from './draftStore'
 import { useOfflineQueueStore } from './offlineQueueStore'
 import { usePendingInviteStore } from './pendingInviteStore'
 import { usePreferencesStore } from './preferencesStore'
@@ -8,6 +9,7 @@ import { useSessionStore } from './sessionStore'
 export const persistedStores = [
   useSessionStore,
   useActiveGroupStore,
+  useDraftStore,
   useOfflineQueueStore,
   usePendingInviteStore,
   usePreferencesStore,

@@ -2,6 +2,7 @@ import { z } from 'zod'
 
 import { useActiveGroupStore } from './activeGroupStore'
 import { createPersistedStore } from './createPersistedStore'
+import { useDraftStore } from './draftStore'
 import { useOfflineQueueStore } from './offlineQueueStore'
 
 const sessionStateSchema = z.object({
@@ -51,5 +52,6 @@ export function removeTokenToRevoke(revokedToken: string): void {
 
 function resetAccountStores(): void {
   useActiveGroupStore.setState(useActiveGroupStore.getInitialState())
+  useDraftStore.setState(useDraftStore.getInitialState(), true)
   useOfflineQueueStore.setState(useOfflineQueueStore.getInitialState())
 }

@@ -4,7 +4,7 @@ import type { StoreApi } from 'zustand'
 import { persistedStores, restoreStores } from '@/stores/restoreStores'
 
 export function resetStores(): void {
-  for (const store of persistedStores as StoreApi<object>[]) store.setState(store.getInitialState())
+  for (const store of persistedStores as StoreApi<object>[]) store.setState(store.getInitialState(), true)
 }
 
 /** Simulates a new process: the stores lose their state and load what was saved. */

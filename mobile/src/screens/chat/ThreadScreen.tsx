@@ -10,7 +10,7 @@ import type { Schemas } from '@/api/types'
 import { ComposerBar } from '@/components/ComposerBar'
 import { QueryBoundary } from '@/components/QueryBoundary'
 import type { RootScreenProps } from '@/navigation/types'
-import { useChatDraft } from '@/stores/chatDraftStore'
+import { setDraftText, useDraft } from '@/stores/draftStore'
 import { enqueueWrite } from '@/stores/offlineQueueStore'
 
 import { MessageHistory } from './MessageHistory'
@@ -51,7 +51,7 @@ function ThreadView({ thread }: { thread: Schemas['Thread'] }) {
 
 function MessageComposer({ thread, onSent }: { thread: Schemas['Thread']; onSent: () => void }) {
   const { t } = useTranslation('chat')
-  const [draft, setDraft] = useChatDraft(thread.id)
+  const draft = useDraft(thread.id)
 
   function enqueueMessage(text: string) {
     enqueueWrite({
@@ -62,11 +62,18 @@ function MessageComposer({ thread, onSent }: { thread: Schemas['Thread']; onSent
       text,
       createdAt: new Date().toISOString(),
     })
-    setDraft('')
+    setDraftText(thread.id, '')
     onSent()
   }
 
-  return <ComposerBar label={t('message')} value={draft} onChangeText={setDraft} onSend={enqueueMessage} />
+  return (
+    <ComposerBar
+      label={t('message')}
+      value={draft?.text ?? ''}
+      onChangeText={(text) => setDraftText(thread.id, text)}
+      onSend={enqueueMessage}
+    />
+  )
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } })

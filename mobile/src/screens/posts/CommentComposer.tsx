@@ -1,44 +1,52 @@
-import { randomUUID } from 'expo-crypto'
-import { useState } from 'react'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useCreateComment } from '@/api/comments'
+import { useComments, useCreateComment } from '@/api/comments'
 import { getErrorMessage } from '@/api/errors'
 import { ComposerBar } from '@/components/ComposerBar'
-import { useDiscardConfirmation } from '@/components/form/useDiscardConfirmation'
 import { Notice } from '@/components/Notice'
 import { Text } from '@/components/Text'
 import { useIsOnline } from '@/hooks/useIsOnline'
+import { completeDraft, setDraftText, useDraft } from '@/stores/draftStore'
 
 /** Keeps the text until the server has saved the comment. */
 export function CommentComposer({ postId, onSent }: { postId: string; onSent: () => void }) {
   const { t } = useTranslation('posts')
   const isOnline = useIsOnline()
-  const [draft, setDraft] = useState('')
-  const createComment = useCreateComment(postId)
-  // One id for all attempts, so that a retry after a lost response creates no second comment.
-  const [id, setId] = useState(randomUUID)
-  useDiscardConfirmation(draft.trim() !== '')
+  const draft = useDraft(postId)
+  const comments = useComments(postId).data
+  const { mutate: createComment, reset: resetError, error, isPending } = useCreateComment(postId)
 
-  function handleSuccess() {
-    // Text that was typed during the request remains.
-    setDraft((current) => (current.startsWith(draft) ? current.slice(draft.length) : current))
-    setId(randomUUID())
-    onSent()
+  // The list can show the comment although its response was lost, or arrived after the screen had closed.
+  useEffect(() => {
+    if (!draft || !comments?.some(({ id, text }) => id === draft.id && text === draft.text.trim())) return
+    completeDraft(postId, draft)
+    if (error) resetError()
+  }, [comments, draft, error, postId, resetError])
+
+  function sendComment(text: string) {
+    if (!draft) return
+    createComment(
+      { id: draft.id, text },
+      {
+        onSuccess() {
+          completeDraft(postId, draft)
+          onSent()
+        },
+      }
+    )
   }
 
   return (
     <ComposerBar
       label={t('comments.placeholder')}
-      value={draft}
-      onChangeText={setDraft}
-      onSend={(text) => createComment.mutate({ id, text }, { onSuccess: handleSuccess })}
-      isSending={createComment.isPending}
+      value={draft?.text ?? ''}
+      onChangeText={(text) => setDraftText(postId, text)}
+      onSend={sendComment}
+      isSending={isPending}
     >
-      {createComment.isError && (
-        <Notice kind="error" message={getErrorMessage(createComment.error)} onDismiss={createComment.reset} />
-      )}
-      {!isOnline && !createComment.isError && (
+      {error && <Notice kind="error" message={getErrorMessage(error)} onDismiss={resetError} />}
+      {!isOnline && !error && (
         <Text variant="caption" isCentered>
           {t('comments.needsConnection')}
         </Text>

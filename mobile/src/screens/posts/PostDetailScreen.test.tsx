@@ -1,5 +1,6 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native'
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
 
+import { navigationRef } from '@/navigation/navigationRef'
 import { fakeApi } from '@/testing/fakeApi'
 import { createCommentFixture, createPostFixture } from '@/testing/postFixtures'
 import { renderScreen } from '@/testing/renderScreen'
@@ -64,6 +65,28 @@ it('keeps the text of a comment that fails', async () => {
   await sendFailingComment('See you there')
 
   expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('See you there')
+})
+
+it('keeps a draft after the screen closes', async () => {
+  renderDetail()
+  await enterComment('Can anyone')
+
+  act(() => navigationRef.goBack())
+  act(() => navigationRef.navigate('PostDetail', { postId: 'post-1' }))
+
+  expect(await screen.findByLabelText('Add a comment')).toHaveDisplayValue('Can anyone')
+})
+
+it('clears the text box when a comment whose response was lost appears in the list', async () => {
+  const { queryClient } = renderDetail()
+  await sendFailingComment('See you there')
+  const [id] = listSentIds()
+  fakeApi.respond('get', COMMENTS_PATH, { items: [createCommentFixture({ id, text: 'See you there' })] })
+
+  await act(() => queryClient.invalidateQueries())
+
+  await waitFor(() => expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue(''))
+  expect(screen.queryByText(/Can’t reach Cubby/)).toBeNull()
 })
 
 it('retries a comment with the same id', async () => {
