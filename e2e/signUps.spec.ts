@@ -79,7 +79,7 @@ test('the capacity of a series changes for all upcoming dates at once', async ({
   await page.getByRole('button', { name: 'Edit', exact: true }).click()
   await page.getByRole('radio', { name: 'All upcoming dates' }).click()
   await page.getByRole('button', { name: 'Increase spots for item 1' }).click()
-  await page.getByRole('button', { name: 'Save all upcoming dates' }).click()
+  await page.getByRole('button', { name: 'Save 3 dates' }).click()
 
   await expect
     .poll(async () => (await listSchedule(admin)).signUps.map((signUp) => signUp.slots[0]?.capacity))

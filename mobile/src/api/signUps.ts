@@ -1,4 +1,12 @@
-import { queryOptions, useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query'
+import {
+  keepPreviousData,
+  queryOptions,
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query'
 
 import { api, unwrapResponse } from './client'
 import { queryKeys } from './queryKeys'
@@ -89,6 +97,19 @@ export function fetchSignUpSeries(seriesId: string): Promise<Schemas['SignUpSeri
 /** An edit needs the current version, so the series leaves the cache with its screen. */
 export function useSignUpSeries(seriesId: string) {
   return useQuery({ queryKey: queryKeys.signUpSeries(seriesId), queryFn: () => fetchSignUpSeries(seriesId), gcTime: 0 })
+}
+
+/** Returns what saving `body` would do. While `body` is undefined or its preview loads, the last preview remains. */
+export function useSignUpSeriesPreview(seriesId: string | undefined, body: Schemas['SignUpSeriesPatch'] | undefined) {
+  return useQuery({
+    queryKey: queryKeys.seriesPreview(seriesId, body),
+    queryFn:
+      seriesId && body
+        ? () => unwrapResponse(api.POST('/signup-series/{seriesId}/preview', { params: { path: { seriesId } }, body }))
+        : skipToken,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  })
 }
 
 export function useUpdateSignUpSeries() {

@@ -111,7 +111,7 @@ paths:
     delete:
       operationId: deleteEvent
       tags: [events]
-      description: Deletes one date or all upcoming dates. For the creator and admins.
+      description: Deletes one date or all upcoming dates. For the creator and admins. 409 event_ended.
       parameters:
         - name: eventId
           in: path

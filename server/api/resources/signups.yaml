@@ -79,7 +79,7 @@ paths:
     delete:
       operationId: deleteSignUp
       tags: [signups]
-      description: Deletes one date or all upcoming dates. For the creator and admins.
+      description: Deletes one date or all upcoming dates. For the creator and admins. 409 event_ended.
       parameters:
         - name: signUpId
           in: path
@@ -129,6 +129,28 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/SignUpSeries'}
+        default: {$ref: '#/components/responses/Error'}
+  /signup-series/{seriesId}/preview:
+    post:
+      operationId: previewSignUpSeriesUpdate
+      tags: [signups]
+      description: Returns what updateSignUpSeries would do, and saves nothing.
+      parameters:
+        - name: seriesId
+          in: path
+          required: true
+          schema: {type: string, format: uuid}
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SignUpSeriesPatch'}
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SignUpSeriesPreview'}
         default: {$ref: '#/components/responses/Error'}
   /slots/{slotId}/claim:
     put:
@@ -315,7 +337,7 @@ components:
           description: The complete list. An omitted slot is deleted with its claims.
     SignUpSeries:
       type: object
-      required: [id, title, repeat, isLinked, slots, upcomingDates, detachedDates, version]
+      required: [id, title, repeat, isLinked, slots, version]
       properties:
         id: {type: string, format: uuid}
         title: {type: string}
@@ -326,13 +348,6 @@ components:
         slots:
           type: array
           items: {$ref: '#/components/schemas/SlotInput'}
-        upcomingDates:
-          type: array
-          items: {type: string, format: date}
-          description: The dates that an edit would change.
-        detachedDates:
-          type: array
-          items: {type: string, format: date}
         version: {type: integer}
     SignUpSeriesPatch:
       type: object
@@ -347,6 +362,26 @@ components:
           minItems: 1
           maxItems: 50
           description: The complete list. An omitted slot is deleted with its claims.
+    SignUpOccurrencePreview:
+      type: object
+      required: [occurrenceDate, action]
+      properties:
+        occurrenceDate: {type: string, format: date}
+        action: {$ref: '#/components/schemas/OccurrenceAction'}
+    SignUpSeriesPreview:
+      type: object
+      required: [items, changedCount, deletedClaimCount]
+      properties:
+        items:
+          type: array
+          items: {$ref: '#/components/schemas/SignUpOccurrencePreview'}
+          description: The upcoming occurrences, in date order.
+        changedCount:
+          type: integer
+          description: Occurrences that are changed, added or removed.
+        deletedClaimCount:
+          type: integer
+          description: Claims on the slots and occurrences that are removed.
     ClaimInput:
       type: object
       properties:

@@ -20,6 +20,9 @@ func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID, params api.D
 		if err := tx.LockUserForDeletion(ctx, userID); err != nil {
 			return fmt.Errorf("lock user %s: %w", userID, err)
 		}
+		if err := publishProfileChange(ctx, tx, userID); err != nil {
+			return err
+		}
 		if err := s.groups.LeaveAllGroups(ctx, tx, userID); err != nil {
 			return err
 		}
@@ -28,26 +31,12 @@ func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID, params api.D
 				return fmt.Errorf("delete content of user %s: %w", userID, err)
 			}
 		}
-		if err := deletePrivateData(ctx, tx, userID); err != nil {
-			return err
+		if err := tx.DeleteUserVerificationCodes(ctx, userID); err != nil {
+			return fmt.Errorf("delete verification codes of user %s: %w", userID, err)
 		}
 		if err := tx.DeleteUser(ctx, userID); err != nil {
 			return fmt.Errorf("delete user %s: %w", userID, err)
 		}
 		return realtime.PublishSessionRevocation(ctx, tx, userID)
 	})
-}
-
-// deletePrivateData deletes the rows that are private to userID and that no foreign key cascades to.
-func deletePrivateData(ctx context.Context, tx *db.Tx, userID uuid.UUID) error {
-	if err := tx.DeleteOrphanedPrivateEvents(ctx, userID); err != nil {
-		return fmt.Errorf("delete private events of user %s: %w", userID, err)
-	}
-	if err := tx.DeleteEmptyEventSeries(ctx, userID); err != nil {
-		return fmt.Errorf("delete empty series of user %s: %w", userID, err)
-	}
-	if err := tx.DeleteUserVerificationCodes(ctx, userID); err != nil {
-		return fmt.Errorf("delete verification codes of user %s: %w", userID, err)
-	}
-	return nil
 }

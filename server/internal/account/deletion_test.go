@@ -92,6 +92,20 @@ func TestDeleteMeWithContentDeletesOwnContentOnly(t *testing.T) {
 	}
 }
 
+func TestDeleteMeMakesOpenSocketsRefetchPostsAndChat(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	member := group.CreateMember(t)
+	socket := group.Admin.OpenSocket(t)
+
+	deleteAccount(t, member, "")
+
+	require.Subset(t, socket.DrainEvents(t), []api.RealtimeEvent{
+		{Type: api.RealtimeEventTypePostChanged, GroupID: &group.ID},
+		{Type: api.RealtimeEventTypeChatChanged, GroupID: &group.ID},
+	})
+}
+
 func TestDeleteMeDeletesPrivateEvents(t *testing.T) {
 	t.Parallel()
 	group := apitest.NewGroup(t)

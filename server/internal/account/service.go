@@ -94,16 +94,25 @@ func (s *Service) applyPatch(user db.User, patch api.UserPatch) (db.UpdateUserPr
 	}, nil
 }
 
-// publishProfileChange makes the members of userID's groups refetch the name and photo.
+// profileEventTypes cover the resources that embed a user's name and photo.
+var profileEventTypes = []api.RealtimeEventType{
+	api.RealtimeEventTypeGroupChanged,
+	api.RealtimeEventTypePostChanged,
+	api.RealtimeEventTypeChatChanged,
+	api.RealtimeEventTypeSignupChanged,
+}
+
+// publishProfileChange makes the members of userID's groups refetch everything that shows the name and photo.
 func publishProfileChange(ctx context.Context, tx *db.Tx, userID uuid.UUID) error {
 	groupIDs, err := tx.ListUserGroupIDs(ctx, userID)
 	if err != nil {
 		return fmt.Errorf("list groups of user %s: %w", userID, err)
 	}
 	for _, groupID := range groupIDs {
-		change := realtime.Change{Type: api.RealtimeEventTypeGroupChanged, GroupID: groupID}
-		if err := realtime.Publish(ctx, tx, change); err != nil {
-			return err
+		for _, eventType := range profileEventTypes {
+			if err := realtime.Publish(ctx, tx, realtime.Change{Type: eventType, GroupID: groupID}); err != nil {
+				return err
+			}
 		}
 	}
 	return nil

@@ -104,17 +104,15 @@ func TestDeleteEventNotifiesOnceWhenRetried(t *testing.T) {
 	require.Equal(t, []string{"Removed from the schedule: Practice, Tue, Mar 2 at 5:30 PM."}, member.ListNotificationTexts(t))
 }
 
-func TestDeleteEndedEventSendsNoNotification(t *testing.T) {
+func TestEndedEventCannotBeDeleted(t *testing.T) {
 	t.Parallel()
 	group := apitest.NewGroup(t)
-	member := group.CreateMember(t)
 	event := group.CreateEvent(t, apitest.NewEventInput())
 	group.Server.Clock.Set(event.End)
-	group.Server.ClearNotifications(t)
 
-	group.Admin.DeleteEvent(t, event)
+	response := group.Admin.Delete(t, apitest.EventPath(event, ""))
 
-	require.Empty(t, member.ListNotificationKinds(t))
+	apitest.RequireErrorCode(t, response, http.StatusConflict, api.ErrorCodeEventEnded)
 }
 
 func TestDeleteAllUpcomingKeepsPastDates(t *testing.T) {

@@ -94,10 +94,24 @@ func (s *Service) endMembership(ctx context.Context, tx *db.Tx, member db.Member
 	if err := household.RemoveAdult(ctx, tx, *member.HouseholdID, member.UserID); err != nil {
 		return err
 	}
+	if err := deleteOrphanedPrivateEvents(ctx, tx, member.GroupID); err != nil {
+		return err
+	}
 	if err := realtime.PublishMembershipChange(ctx, tx, member.UserID, member.GroupID); err != nil {
 		return err
 	}
 	return s.deleteUpcomingResponses(ctx, tx, member)
+}
+
+// deleteOrphanedPrivateEvents deletes the private events and series of deleted households, which nobody can see.
+func deleteOrphanedPrivateEvents(ctx context.Context, tx *db.Tx, groupID uuid.UUID) error {
+	if err := tx.DeleteOrphanedPrivateEvents(ctx, groupID); err != nil {
+		return fmt.Errorf("delete orphaned private events of group %s: %w", groupID, err)
+	}
+	if err := tx.DeleteEmptyEventSeries(ctx, groupID); err != nil {
+		return fmt.Errorf("delete empty series of group %s: %w", groupID, err)
+	}
+	return nil
 }
 
 // deleteUpcomingResponses deletes member's RSVPs and claims on the events and sign-ups that have not ended.

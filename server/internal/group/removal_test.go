@@ -134,6 +134,36 @@ func TestRemoveMemberDeletesUpcomingClaims(t *testing.T) {
 	require.Zero(t, group.Server.CountRows(t, "claims"))
 }
 
+func TestLeaveGroupDeletesPrivateEventsOfSoleAdult(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	member := group.CreateMember(t)
+	createPrivateSeries(t, group, member, "Orthodontist")
+
+	apitest.RequireStatus(t, leaveGroup(t, member, group), http.StatusNoContent)
+
+	require.Empty(t, group.Server.FindTablesContaining(t, "Orthodontist"))
+}
+
+func TestLeaveGroupKeepsPrivateEventsForSecondAdult(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	member := group.CreateMember(t)
+	secondAdult := group.CreateSecondAdult(t, member)
+	events := createPrivateSeries(t, group, member, "Orthodontist")
+
+	apitest.RequireStatus(t, leaveGroup(t, member, group), http.StatusNoContent)
+
+	apitest.RequireStatus(t, secondAdult.Get(t, apitest.EventPath(events[0], "")), http.StatusOK)
+}
+
+func createPrivateSeries(t *testing.T, group *apitest.Group, member *apitest.Member, title string) []api.Event {
+	t.Helper()
+	input := apitest.NewEventInput()
+	input.Title, input.Repeat, input.InvitedHouseholdIDs = title, apitest.NewWeeklyRule(2), &[]uuid.UUID{member.HouseholdID}
+	return member.CreateEvents(t, group, input)
+}
+
 func createEvent(t *testing.T, group *apitest.Group, start time.Time) api.Event {
 	t.Helper()
 	input := map[string]any{"title": "Practice", "type": "practice", "start": start, "timeZone": "UTC", "location": "Field 2"}

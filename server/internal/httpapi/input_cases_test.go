@@ -34,8 +34,9 @@ var inputBodies = map[string][]string{
 		`{"title": "Snacks", "eventDate": "2027-03-02", "timeZone": "UTC", ` + slotsProperty + `, ` + repeatProperty + `}`,
 		`{"title": "Snacks", "eventId": "{eventId}", "eventScope": "allUpcoming", "timeZone": "UTC", ` + slotsProperty + `}`,
 	},
-	"updateSignUp":       {`{"version": 1, ` + slotsProperty + `}`},
-	"updateSignUpSeries": {`{"version": 1, ` + slotsProperty + `}`},
+	"updateSignUp":              {`{"version": 1, ` + slotsProperty + `}`},
+	"previewSignUpSeriesUpdate": {`{"version": 1, ` + slotsProperty + `, ` + repeatProperty + `}`},
+	"updateSignUpSeries":        {`{"version": 1, ` + slotsProperty + `}`},
 
 	"createPost":  {`{"text": "Hello", "links": ["https://example.com"], "poll": {"options": ["Blue", "Gold"], "multi": true}}`},
 	"updatePost":  {`{"text": "Hello", "uploadIds": ["{uploadId}"]}`},

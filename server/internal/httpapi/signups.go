@@ -41,6 +41,13 @@ func (h *handler) UpdateSignUpSeries(ctx context.Context, request api.UpdateSign
 	return api.UpdateSignUpSeries200JSONResponse(series), err
 }
 
+func (h *handler) PreviewSignUpSeriesUpdate(
+	ctx context.Context, request api.PreviewSignUpSeriesUpdateRequestObject,
+) (api.PreviewSignUpSeriesUpdateResponseObject, error) {
+	preview, err := h.SignUp.PreviewSignUpSeriesUpdate(ctx, getUserID(ctx), request.SeriesID, *request.Body)
+	return api.PreviewSignUpSeriesUpdate200JSONResponse(preview), err
+}
+
 func (h *handler) ClaimSlot(ctx context.Context, request api.ClaimSlotRequestObject) (api.ClaimSlotResponseObject, error) {
 	signUp, err := h.SignUp.ClaimSlot(ctx, getUserID(ctx), request.SlotID, optional.Or(request.Body, api.ClaimInput{}))
 	return api.ClaimSlot200JSONResponse(signUp), err

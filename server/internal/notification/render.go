@@ -52,15 +52,16 @@ func renderBody(content db.NotificationContent) (string, error) {
 		return r.describeChange(details), nil
 	}
 	return r.Translate("notification."+content.Topic, i18n.Values{
-		"Actor":     r.formatActor(content.ActorName),
-		"Text":      truncateText(content.Text),
-		"Title":     details.Title,
-		"Count":     max(details.DateCount, 1),
-		"When":      r.formatStart(details.Current),
-		"Location":  details.Current.Location,
-		"Reason":    details.Reason,
-		"SlotLabel": truncateText(details.SlotLabel),
-		"Arrival":   r.formatArrival(details),
+		"Actor":        r.formatActor(content.ActorName),
+		"Text":         truncateText(content.Text),
+		"Title":        details.Title,
+		"Count":        max(details.DateCount, 1),
+		"When":         r.formatStart(details.Current),
+		"PreviousDate": r.formatDay(details.Previous),
+		"Location":     details.Current.Location,
+		"Reason":       details.Reason,
+		"SlotLabel":    truncateText(details.SlotLabel),
+		"Arrival":      r.formatArrival(details),
 	}), nil
 }
 

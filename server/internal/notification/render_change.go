@@ -1,7 +1,6 @@
 package notification
 
 import (
-	"cmp"
 	"slices"
 	"strings"
 	"time"
@@ -80,11 +79,16 @@ func (o Occurrence) getDuration() time.Duration {
 }
 
 func (r renderer) describeLocationChange(previous, current Occurrence) string {
-	if previous.Location == current.Location {
+	switch {
+	case previous.Location == current.Location:
 		return ""
+	case previous.Location == "":
+		return r.describeValues("notification.locationAdded", previous.Location, current.Location)
+	case current.Location == "":
+		return r.describeValues("notification.locationRemoved", previous.Location, current.Location)
+	default:
+		return r.describeValues("notification.locationChanged", previous.Location, current.Location)
 	}
-	unset := r.Translate("notification.noLocation", nil)
-	return r.describeValues("notification.locationChanged", cmp.Or(previous.Location, unset), cmp.Or(current.Location, unset))
 }
 
 func (r renderer) describeValues(messageID, previous, current string) string {

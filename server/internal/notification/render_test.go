@@ -49,6 +49,8 @@ func TestChangeNamesPreviousAndNewValues(t *testing.T) {
 	t.Parallel()
 	relocated := saturdayGame
 	relocated.Location = "Gym"
+	unlocated := saturdayGame
+	unlocated.Location = ""
 	allDay := Occurrence{Start: saturdayGame.Start, Date: time.Date(2027, time.March, 6, 0, 0, 0, 0, time.UTC)}
 	allDay.End = allDay.Start.Add(24 * time.Hour)
 	detailsByExpectedBody := map[string]Details{
@@ -70,7 +72,9 @@ func TestChangeNamesPreviousAndNewValues(t *testing.T) {
 		"Game changed for 7 dates, starting Sat, Mar 6. New place: Gym (was Maple Field). 1 date added.": {
 			Previous: saturdayGame, Current: relocated, DateCount: 7, AddedCount: 1,
 		},
-		"The dates of Game changed. 2 dates removed.": {RemovedCount: 2},
+		"Game on Sat, Mar 6 changed. Place: Gym.":       {Previous: unlocated, Current: relocated},
+		"Game on Sat, Mar 6 changed. No longer at Gym.": {Previous: relocated, Current: unlocated},
+		"The dates of Game changed. 2 dates removed.":   {RemovedCount: 2},
 	}
 	for expectedBody, details := range detailsByExpectedBody {
 		details.Title = "Game"

@@ -30,8 +30,9 @@ const (
 	TopicEventReminder   Topic = "eventReminder"   // Title, Current, ArrivalLeadMin
 
 	TopicSignUpCreated  Topic = "signUpCreated"  // Title, DateCount, Current
-	TopicSignUpChanged  Topic = "signUpChanged"  // Title, DateCount, Current
+	TopicSignUpMoved    Topic = "signUpMoved"    // Title, Previous, Current
 	TopicSignUpDeleted  Topic = "signUpDeleted"  // Title, DateCount, Current
+	TopicSlotDeleted    Topic = "slotDeleted"    // Title, DateCount, Current
 	TopicSlotClaimed    Topic = "slotClaimed"    // Title, SlotLabel, Current
 	TopicSlotReleased   Topic = "slotReleased"   // Title, SlotLabel, Current
 	TopicClaimRemoved   Topic = "claimRemoved"   // Title, SlotLabel, Current

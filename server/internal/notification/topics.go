@@ -36,8 +36,9 @@ var classificationByTopic = map[Topic]classification{
 	TopicEventReminder:   {api.NotificationKindReminder, categoryReminders},
 
 	TopicSignUpCreated:  {api.NotificationKindSignup, categoryEvents},
-	TopicSignUpChanged:  {api.NotificationKindSignup, categoryMandatory},
+	TopicSignUpMoved:    {api.NotificationKindSignup, categoryMandatory},
 	TopicSignUpDeleted:  {api.NotificationKindSignup, categoryMandatory},
+	TopicSlotDeleted:    {api.NotificationKindSignup, categoryMandatory},
 	TopicSlotClaimed:    {api.NotificationKindSignup, categoryEvents},
 	TopicSlotReleased:   {api.NotificationKindSignup, categoryEvents},
 	TopicClaimRemoved:   {api.NotificationKindSignup, categoryMandatory},

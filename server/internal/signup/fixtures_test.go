@@ -65,6 +65,22 @@ func updateSeries(t *testing.T, group *apitest.Group, signUp api.SignUp, patch a
 	return apitest.Decode[api.SignUpSeries](t, group.Admin.Patch(t, getSeriesPath(signUp), patch))
 }
 
+func previewSeries(t *testing.T, group *apitest.Group, signUp api.SignUp, patch api.SignUpSeriesPatch) api.SignUpSeriesPreview {
+	t.Helper()
+	patch.Version = getSeries(t, group, signUp).Version
+	return apitest.Decode[api.SignUpSeriesPreview](t, group.Admin.Post(t, getSeriesPath(signUp)+"/preview", patch))
+}
+
+// listUpcomingDates returns the upcoming dates of the series of signUp.
+func listUpcomingDates(t *testing.T, group *apitest.Group, signUp api.SignUp) []types.Date {
+	t.Helper()
+	var dates []types.Date
+	for _, item := range previewSeries(t, group, signUp, api.SignUpSeriesPatch{}).Items {
+		dates = append(dates, item.OccurrenceDate)
+	}
+	return dates
+}
+
 // claimSlot claims the first slot of signUp.
 func claimSlot(t *testing.T, member *apitest.Member, signUp api.SignUp) api.SignUp {
 	t.Helper()

@@ -164,7 +164,7 @@ func TestLinkedSeriesGainsAndLosesDatesWithItsEventSeries(t *testing.T) {
 	group.Admin.UpdateSeries(t, event, api.SeriesPatch{Repeat: &rule})
 
 	series := getSeries(t, group, signUps[0])
-	require.Equal(t, listMarchDates(4, 11, 18), series.UpcomingDates)
+	require.Equal(t, listMarchDates(4, 11, 18), listUpcomingDates(t, group, signUps[0]))
 	require.Equal(t, rule, series.Repeat)
 }
 
@@ -192,7 +192,7 @@ func TestDeletedLinkedSeriesGainsNoDates(t *testing.T) {
 
 	group.Admin.UpdateSeries(t, event, api.SeriesPatch{Repeat: apitest.NewWeeklyRule(3)})
 
-	require.Empty(t, getSeries(t, group, signUps[0]).UpcomingDates)
+	require.Empty(t, listUpcomingDates(t, group, signUps[0]))
 }
 
 func TestConcurrentEventSeriesEditSignUpSeriesEditAndClaimsAllSucceed(t *testing.T) {

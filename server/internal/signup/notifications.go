@@ -35,10 +35,10 @@ func (s *Service) notifyViewers(ctx context.Context, tx *db.Tx, write writeConte
 	return s.notifySummaries(ctx, tx, write, notification.TopicSignUpCreated, signUps, userIDsBySummary)
 }
 
-// notifyClaimers sends one notification to each user with an upcoming claim in signUps for which isAffected is true,
+// notifyClaimersOfDeletion sends one notification to each user with a claim in signUps for which isDeleted is true,
 // and returns those users. signUps holds the new values; call it before they are saved, while the claims exist.
-func (s *Service) notifyClaimers(
-	ctx context.Context, tx *db.Tx, write writeContext, signUps []db.SignUp, isAffected func(db.ListSignUpClaimsRow) bool,
+func (s *Service) notifyClaimersOfDeletion(
+	ctx context.Context, tx *db.Tx, write writeContext, signUps []db.SignUp, isDeleted func(db.ListSignUpClaimsRow) bool,
 ) ([]uuid.UUID, error) {
 	claims, err := tx.ListSignUpClaims(ctx, listIDs(signUps))
 	if err != nil {
@@ -46,7 +46,7 @@ func (s *Service) notifyClaimers(
 	}
 	signUpIDsByUser := map[uuid.UUID][]uuid.UUID{}
 	for _, claim := range claims {
-		if isAffected(claim) && !hasEnded(findSignUp(signUps, claim.SignUpID), write.now) {
+		if isDeleted(claim) {
 			signUpIDsByUser[claim.UserID] = slices.Compact(append(signUpIDsByUser[claim.UserID], claim.SignUpID))
 		}
 	}
@@ -57,7 +57,33 @@ func (s *Service) notifyClaimers(
 		userIDsBySummary[key] = append(userIDsBySummary[key], userID)
 		userIDs = append(userIDs, userID)
 	}
-	return userIDs, s.notifySummaries(ctx, tx, write, notification.TopicSignUpChanged, signUps, userIDsBySummary)
+	return userIDs, s.notifySummaries(ctx, tx, write, notification.TopicSlotDeleted, signUps, userIDsBySummary)
+}
+
+// notifyClaimersOfMove tells the users who keep a claim on one of slots that the sign-up before has the date of after.
+// It returns those users.
+func (s *Service) notifyClaimersOfMove(
+	ctx context.Context, tx *db.Tx, write writeContext, before, after db.SignUp, slots []slotDefinition,
+) ([]uuid.UUID, error) {
+	claims, err := tx.ListSignUpClaims(ctx, []uuid.UUID{before.ID})
+	if err != nil {
+		return nil, fmt.Errorf("list claims of sign-up %s: %w", before.ID, err)
+	}
+	var userIDs []uuid.UUID
+	for _, claim := range claims {
+		if containsSlotKey(slots, claim.SlotKey) && !slices.Contains(userIDs, claim.UserID) {
+			userIDs = append(userIDs, claim.UserID)
+		}
+	}
+	return userIDs, s.notifier.Notify(ctx, tx, notification.Request{
+		Topic: notification.TopicSignUpMoved, GroupID: write.groupID, ActorID: write.actorID, RecipientIDs: userIDs,
+		TargetType: api.TargetTypeSignUp, TargetID: after.ID,
+		Details: notification.Details{
+			Title:    after.Title,
+			Previous: notification.Occurrence{Date: before.EventDate},
+			Current:  notification.Occurrence{Date: after.EventDate},
+		},
+	})
 }
 
 // notifySummaries sends topic to each list of users, or TopicSignUpDeleted where their first sign-up is deleted.

@@ -5,7 +5,6 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/oapi-codegen/runtime/types"
 
 	"cubby/server/api"
 	"cubby/server/internal/db"
@@ -22,9 +21,9 @@ type seriesState struct {
 	role  string
 }
 
-// GetSignUpSeries returns the rule, slots and upcoming dates of seriesID.
+// GetSignUpSeries returns the rule and slots of seriesID.
 func (s *Service) GetSignUpSeries(ctx context.Context, userID, seriesID uuid.UUID) (api.SignUpSeries, error) {
-	return s.loadSeries(ctx, s.store.Queries, userID, seriesID)
+	return loadSeries(ctx, s.store.Queries, userID, seriesID)
 }
 
 // UpdateSignUpSeries applies patch to every upcoming occurrence that is not detached, and adds and removes occurrences
@@ -34,17 +33,14 @@ func (s *Service) UpdateSignUpSeries(ctx context.Context, userID, seriesID uuid.
 		if err := tx.LockSeries(ctx, db.LockSeriesParams{ID: seriesID, UserID: userID}); err != nil {
 			return api.SignUpSeries{}, fmt.Errorf("lock series %s: %w", seriesID, err)
 		}
-		state, err := loadSeriesState(ctx, tx.Queries, userID, seriesID)
+		state, err := loadEditableSeriesState(ctx, tx.Queries, userID, seriesID)
 		if err != nil {
 			return api.SignUpSeries{}, err
-		}
-		if !membership.IsAuthorOrAdmin(userID, state.role, state.series.CreatedBy) {
-			return api.SignUpSeries{}, membership.ErrEditorRequired
 		}
 		if err := s.updateSeries(ctx, tx, s.newWriteContext(userID, state.series.GroupID), state, patch); err != nil {
 			return api.SignUpSeries{}, err
 		}
-		return s.loadSeries(ctx, tx.Queries, userID, seriesID)
+		return loadSeries(ctx, tx.Queries, userID, seriesID)
 	})
 }
 
@@ -57,7 +53,7 @@ func (s *Service) updateSeries(ctx context.Context, tx *db.Tx, write writeContex
 	if err != nil || plan == nil {
 		return err
 	}
-	notifiedIDs, err := s.notifyClaimers(ctx, tx, write, plan.updated, plan.deletesClaim)
+	notifiedIDs, err := s.notifyClaimersOfDeletion(ctx, tx, write, plan.updated, plan.deletesClaim)
 	if err != nil {
 		return err
 	}
@@ -83,41 +79,31 @@ func saveSeriesPlan(ctx context.Context, tx *db.Tx, write writeContext, plan *se
 	return publishGroupChange(ctx, tx, write.groupID)
 }
 
-func (s *Service) loadSeries(ctx context.Context, queries *db.Queries, userID, seriesID uuid.UUID) (api.SignUpSeries, error) {
+func loadSeries(ctx context.Context, queries *db.Queries, userID, seriesID uuid.UUID) (api.SignUpSeries, error) {
 	state, err := loadSeriesState(ctx, queries, userID, seriesID)
 	if err != nil {
 		return api.SignUpSeries{}, err
 	}
-	occurrences, err := queries.ListUpcomingSeriesSignUps(ctx, db.ListUpcomingSeriesSignUpsParams{
-		SeriesID: seriesID, UserID: userID, Now: s.clock.Now(),
-	})
-	if err != nil {
-		return api.SignUpSeries{}, fmt.Errorf("list upcoming occurrences of series %s: %w", seriesID, err)
-	}
-	return buildSeries(state, occurrences), nil
-}
-
-func buildSeries(state seriesState, occurrences []db.ListUpcomingSeriesSignUpsRow) api.SignUpSeries {
 	series := api.SignUpSeries{
-		ID:            state.series.ID,
-		Title:         state.series.Title,
-		Repeat:        state.rule.ToAPI(),
-		IsLinked:      state.series.EventSeriesID != nil,
-		UpcomingDates: []types.Date{},
-		DetachedDates: []types.Date{},
-		Version:       state.series.Version,
+		ID:       state.series.ID,
+		Title:    state.series.Title,
+		Repeat:   state.rule.ToAPI(),
+		IsLinked: state.series.EventSeriesID != nil,
+		Version:  state.series.Version,
 	}
 	for _, slot := range state.slots {
 		series.Slots = append(series.Slots, api.SlotInput{Key: &slot.Key, Label: slot.Label, Capacity: slot.Capacity})
 	}
-	for _, occurrence := range occurrences {
-		if occurrence.Detached {
-			series.DetachedDates = append(series.DetachedDates, types.Date{Time: occurrence.EventDate})
-		} else {
-			series.UpcomingDates = append(series.UpcomingDates, types.Date{Time: occurrence.EventDate})
-		}
+	return series, nil
+}
+
+// loadEditableSeriesState loads seriesID for userID, who must be its creator or an admin.
+func loadEditableSeriesState(ctx context.Context, queries *db.Queries, userID, seriesID uuid.UUID) (seriesState, error) {
+	state, err := loadSeriesState(ctx, queries, userID, seriesID)
+	if err == nil && !membership.IsAuthorOrAdmin(userID, state.role, state.series.CreatedBy) {
+		return seriesState{}, membership.ErrEditorRequired
 	}
-	return series
+	return state, err
 }
 
 func loadSeriesState(ctx context.Context, queries *db.Queries, userID, seriesID uuid.UUID) (seriesState, error) {

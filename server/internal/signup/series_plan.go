@@ -16,6 +16,8 @@ import (
 type seriesPlan struct {
 	series db.Series
 	slots  []slotDefinition
+	// isContentChanged is true if the title or the slots differ from the stored ones.
+	isContentChanged bool
 	// updated holds the new values of existing rows, including those that the rule removes or restores.
 	updated  []db.SignUp
 	restored []db.SignUp
@@ -34,8 +36,9 @@ func (w writeContext) planSeriesUpdate(state seriesState, occurrences []db.SignU
 	}
 	rule := recurrence.FromAPI(optional.Or(patch.Repeat, state.rule.ToAPI()))
 	isRuleChanged := !rule.Equal(state.rule)
+	isContentChanged := title != state.series.Title || !slices.Equal(slots, state.slots)
 	switch {
-	case !isRuleChanged && title == state.series.Title && slices.Equal(slots, state.slots):
+	case !isRuleChanged && !isContentChanged:
 		return nil, nil
 	case patch.Version != state.series.Version:
 		return nil, apperror.ErrVersionConflict
@@ -43,7 +46,7 @@ func (w writeContext) planSeriesUpdate(state seriesState, occurrences []db.SignU
 		return nil, apperror.Invalid("repeat", "a linked sign-up series takes its dates from the event series")
 	}
 
-	plan := &seriesPlan{series: state.series, slots: slots}
+	plan := &seriesPlan{series: state.series, slots: slots, isContentChanged: isContentChanged}
 	plan.series.Title = title
 	for _, occurrence := range occurrences {
 		if followsSeries(occurrence, w.now) {

@@ -38,7 +38,7 @@ func TestOmittedSlotIsDeletedAndItsClaimerNotified(t *testing.T) {
 
 	require.Len(t, actual.Slots, 1)
 	require.Empty(t, actual.Slots[0].Claims)
-	require.Equal(t, []string{"Sign-up changed: Snacks, Tue, Mar 2."}, claimer.ListNotificationTexts(t))
+	require.Equal(t, []string{"Your spot is no longer needed: Snacks, Tue, Mar 2."}, claimer.ListNotificationTexts(t))
 	require.Empty(t, other.ListNotificationKinds(t))
 }
 
@@ -52,7 +52,7 @@ func TestMovingSignUpKeepsAndNotifiesClaimers(t *testing.T) {
 	updateSignUp(t, group, signUp, api.SignUpPatch{EventDate: new(apitest.NewDate(time.March, 4))})
 
 	require.Equal(t, []uuid.UUID{member.ID}, listClaimerIDs(t, group, signUp))
-	require.Equal(t, []string{"Sign-up changed: Snacks, Thu, Mar 4."}, member.ListNotificationTexts(t))
+	require.Equal(t, []string{"Snacks moved to Thu, Mar 4 (was Tue, Mar 2). You're still signed up."}, member.ListNotificationTexts(t))
 }
 
 func TestUpdateSignUpRejectsPastDate(t *testing.T) {
@@ -91,6 +91,7 @@ func TestMemberCannotChangeAnotherMembersSignUp(t *testing.T) {
 		member.Patch(t, getSignUpPath(signUp), api.SignUpPatch{Version: 1, Title: new("Drinks")}),
 		member.Delete(t, getSignUpPath(signUp)),
 		member.Patch(t, getSeriesPath(signUp), api.SignUpSeriesPatch{Version: 1, Title: new("Drinks")}),
+		member.Post(t, getSeriesPath(signUp)+"/preview", api.SignUpSeriesPatch{Version: 1}),
 		member.Delete(t, getClaimPath(signUp)+"s/"+group.Admin.ID.String()),
 	} {
 		apitest.RequireErrorCode(t, response, http.StatusForbidden, api.ErrorCodeForbidden)
@@ -104,15 +105,13 @@ func TestSeriesEditSetsCapacityExceptOnPastAndDetachedDates(t *testing.T) {
 	updateSignUp(t, group, signUps[2], api.SignUpPatch{Title: new("Pizza")})
 	group.Server.Clock.Set(signUps[0].End)
 
-	series := updateSeries(t, group, signUps[1], api.SignUpSeriesPatch{Slots: newCapacityPatch(signUps[1], 5)})
+	updateSeries(t, group, signUps[1], api.SignUpSeriesPatch{Slots: newCapacityPatch(signUps[1], 5)})
 
 	var capacities []int
 	for _, signUp := range signUps {
 		capacities = append(capacities, getSignUp(t, group.Admin, signUp).Slots[0].Capacity)
 	}
 	require.Equal(t, []int{1, 5, 1, 5}, capacities)
-	require.Equal(t, listMarchDates(9, 23), series.UpcomingDates)
-	require.Equal(t, listMarchDates(16), series.DetachedDates)
 }
 
 func TestSeriesEditKeepsClaims(t *testing.T) {
@@ -132,9 +131,9 @@ func TestExtendedRuleRestoresRemovedDatesButNotDeletedOnes(t *testing.T) {
 	apitest.RequireStatus(t, group.Admin.Delete(t, getSignUpPath(signUps[1])), http.StatusNoContent)
 	updateSeries(t, group, signUps[0], api.SignUpSeriesPatch{Repeat: apitest.NewWeeklyRule(1)})
 
-	series := updateSeries(t, group, signUps[0], api.SignUpSeriesPatch{Repeat: apitest.NewWeeklyRule(4)})
+	updateSeries(t, group, signUps[0], api.SignUpSeriesPatch{Repeat: apitest.NewWeeklyRule(4)})
 
-	require.Equal(t, listMarchDates(2, 16, 23), series.UpcomingDates)
+	require.Equal(t, listMarchDates(2, 16, 23), listUpcomingDates(t, group, signUps[0]))
 }
 
 func TestChangingWeekdaySendsEachMemberOneNotification(t *testing.T) {
@@ -162,6 +161,17 @@ func TestDeleteAllUpcomingNotifiesEachClaimerOnce(t *testing.T) {
 
 	apitest.RequireStatus(t, group.Admin.Delete(t, getSignUpPath(signUps[2])+"?scope=allUpcoming"), http.StatusNoContent)
 
-	require.Empty(t, getSeries(t, group, signUps[0]).UpcomingDates)
+	require.Empty(t, listUpcomingDates(t, group, signUps[0]))
 	require.Equal(t, []string{"Sign-up removed: Snacks, 2 dates starting Tue, Mar 9."}, member.ListNotificationTexts(t))
+}
+
+func TestEndedSignUpCannotBeDeleted(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	signUp := createSignUp(t, group)
+	group.Server.Clock.Set(signUp.End)
+
+	response := group.Admin.Delete(t, getSignUpPath(signUp))
+
+	apitest.RequireErrorCode(t, response, http.StatusConflict, api.ErrorCodeEventEnded)
 }

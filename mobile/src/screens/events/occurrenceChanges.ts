@@ -1,13 +1,9 @@
 import type { Schemas } from '@/api/types'
+import type { ValueChange } from '@/components/ValueChangeList'
 import { i18n } from '@/i18n'
 import { formatTime, formatTimeRange } from '@/i18n/format'
 
 type OccurrenceValues = Schemas['OccurrenceValues']
-
-export interface ValueChange {
-  before: string
-  after: string
-}
 
 /** Lists the start time, location and spots that differ, as text. A new end alone shows as a time range. */
 export function listValueChanges(before: OccurrenceValues, after: OccurrenceValues): ValueChange[] {

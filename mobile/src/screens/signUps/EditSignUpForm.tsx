@@ -10,14 +10,11 @@ import { DateField } from '@/components/form/DateField'
 import { FormScreen } from '@/components/form/FormScreen'
 import { RepeatRuleFields } from '@/components/form/RepeatFields'
 import { TextField } from '@/components/form/TextField'
-import { OccurrenceList, OccurrenceRow } from '@/components/OccurrenceList'
-import { SectionLabel } from '@/components/SectionLabel'
-import { Text } from '@/components/Text'
 import { useScopedEdit } from '@/hooks/useScopedEdit'
 import { formatShortDate } from '@/i18n/format'
-import { sumCapacities } from '@/schedule/signUps'
 import { showSnackbar } from '@/stores/snackbarStore'
 
+import { SignUpSeriesPreview } from './SignUpSeriesPreview'
 import {
   buildSignUpChanges,
   createSignUpSchema,
@@ -28,6 +25,7 @@ import {
   type SignUpSource,
 } from './signUpValues'
 import { SlotFields } from './SlotFields'
+import { useSignUpPreview } from './useSignUpPreview'
 
 export function EditSignUpForm({ signUp, series }: SignUpSource) {
   const { t } = useTranslation(['signUps', 'events', 'common'])
@@ -45,6 +43,8 @@ export function EditSignUpForm({ signUp, series }: SignUpSource) {
   const currentValues = useWatch({ control: form.control }) as SignUpFormValues
   const changes = buildSignUpChanges(base, currentValues, scope)
   const hasChanges = Object.keys(changes).length > 0
+  const previewQuery = useSignUpPreview(editedSeries, base, currentValues)
+  const preview = editedSeries && hasChanges ? previewQuery.data : undefined
 
   async function saveSignUp(values: SignUpFormValues) {
     const validChanges = buildSignUpChanges(base, values, scope)
@@ -61,8 +61,14 @@ export function EditSignUpForm({ signUp, series }: SignUpSource) {
   }
 
   function getSubmitLabel(): string {
-    if (!series) return t('common:save')
-    return editedSeries ? t('form.saveUpcoming') : t('events:form.saveThisDate')
+    if (preview?.changedCount) return t('events:form.saveDates', { count: preview.changedCount })
+    return series && !editedSeries ? t('events:form.saveThisDate') : t('common:save')
+  }
+
+  function getFooterNote(): string {
+    if (preview?.deletedClaimCount) return t('form.deletedClaims', { count: preview.deletedClaimCount })
+    if (series && !editedSeries) return t('events:form.onlyThisDate', { date: formatShortDate(base.startDate) })
+    return t('form.capacityNote')
   }
 
   return (
@@ -71,11 +77,7 @@ export function EditSignUpForm({ signUp, series }: SignUpSource) {
       onSubmit={saveSignUp}
       getErrorField={getSignUpErrorField}
       submitLabel={getSubmitLabel()}
-      footerNote={
-        series && !editedSeries
-          ? t('events:form.onlyThisDate', { date: formatShortDate(base.startDate) })
-          : t('form.capacityNote')
-      }
+      footerNote={getFooterNote()}
       isSubmitDisabled={!hasChanges}
       hasUnsavedChanges={hasChanges}
     >
@@ -90,34 +92,10 @@ export function EditSignUpForm({ signUp, series }: SignUpSource) {
           ))}
       </Card>
       <SlotFields />
-      {editedSeries && !changes.repeat && <SeriesDates series={editedSeries} slots={currentValues.slots} />}
+      {editedSeries && (
+        <SignUpSeriesPreview query={previewQuery} storedSlots={base.slots} editedSlots={currentValues.slots} />
+      )}
     </FormScreen>
-  )
-}
-
-interface SeriesDatesProps {
-  series: Schemas['SignUpSeries']
-  slots: Schemas['SlotInput'][]
-}
-
-/** The dates that a save changes, each with the number of spots that it will have. */
-function SeriesDates({ series: { upcomingDates, detachedDates }, slots }: SeriesDatesProps) {
-  const { t } = useTranslation('events')
-
-  return (
-    <>
-      <SectionLabel>{t('preview.changing', { count: upcomingDates.length })}</SectionLabel>
-      <OccurrenceList
-        items={[...upcomingDates, ...detachedDates].sort()}
-        renderRow={(date) => (
-          <OccurrenceRow key={date} date={date} isDetached={detachedDates.includes(date)}>
-            <Text variant="button" color="primary">
-              {t('preview.spots', { count: sumCapacities(slots) })}
-            </Text>
-          </OccurrenceRow>
-        )}
-      />
-    </>
   )
 }
 

@@ -10,17 +10,6 @@ WITH deleted_posts AS (DELETE FROM posts WHERE posts.author_id = @user_id::uuid)
 UPDATE groups SET photo_upload_id = NULL
 WHERE groups.photo_upload_id IN (SELECT uploads.id FROM uploads WHERE uploads.created_by = @user_id::uuid);
 
--- name: DeleteOrphanedPrivateEvents :exec
--- Deletes the user's "Only my family" events whose household no longer exists.
-DELETE FROM events e
-WHERE e.created_by = @user_id::uuid
-  AND e.is_private
-  AND NOT EXISTS (SELECT FROM households h WHERE h.id = ANY (e.invited_household_ids));
-
--- name: DeleteEmptyEventSeries :exec
-DELETE FROM series s
-WHERE s.created_by = @user_id::uuid AND s.kind = 'event' AND NOT EXISTS (SELECT FROM events e WHERE e.series_id = s.id);
-
 -- name: DeleteUserVerificationCodes :exec
 DELETE FROM verification_codes c USING users u WHERE u.id = @user_id AND c.recipient IN (u.email, u.phone);
 

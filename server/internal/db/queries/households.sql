@@ -64,6 +64,17 @@ SELECT unnest(@ids::uuid[]), @household_id::uuid, unnest(@names::text[]), genera
 -- name: DeleteHouseholdIfEmpty :exec
 DELETE FROM households h WHERE h.id = @id AND NOT EXISTS (SELECT FROM memberships m WHERE m.household_id = h.id);
 
+-- name: DeleteOrphanedPrivateEvents :exec
+-- Deletes the "Only my family" events whose household no longer exists.
+DELETE FROM events e
+WHERE e.group_id = @group_id
+  AND e.is_private
+  AND NOT EXISTS (SELECT FROM households h WHERE h.id = ANY (e.invited_household_ids));
+
+-- name: DeleteEmptyEventSeries :exec
+DELETE FROM series s
+WHERE s.group_id = @group_id AND s.kind = 'event' AND NOT EXISTS (SELECT FROM events e WHERE e.series_id = s.id);
+
 -- name: RemoveAdultFromHousehold :exec
 -- Clears the contact details that the user entered or owns. A household named after the user takes another adult's name.
 UPDATE households h

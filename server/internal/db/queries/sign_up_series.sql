@@ -13,12 +13,13 @@ SELECT * FROM series WHERE event_series_id = @event_series_id::uuid AND NOT is_d
 -- name: DiscontinueSignUpSeries :exec
 UPDATE series SET is_discontinued = true, version = version + 1 WHERE id = @id;
 
--- name: ListUpcomingSeriesSignUps :many
-SELECT s.event_date, s.detached
+-- name: ListVisibleSeriesSignUps :many
+-- Returns deleted occurrences too.
+SELECT s.*
 FROM sign_ups s
 JOIN sign_up_viewers v ON v.sign_up_id = s.id
-WHERE s.series_id = @series_id::uuid AND v.user_id = @user_id AND s.deleted_at IS NULL AND s.end_at > @now
-ORDER BY s.event_date;
+WHERE s.series_id = @series_id::uuid AND v.user_id = @user_id
+ORDER BY s.occurrence_date;
 
 -- name: LockVisibleSeriesSignUps :many
 -- Returns deleted occurrences too.
