@@ -15,6 +15,10 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'role'> {
   icon?: IconName
   trailing?: ReactNode
   maxFontScale?: number
+  /** Truncates a long label, which otherwise wraps. */
+  isSingleLine?: boolean
+  /** Makes the selected state a tint, for a choice that is secondary or not yet confirmed. */
+  isTonal?: boolean
 }
 
 export function Chip({
@@ -24,21 +28,31 @@ export function Chip({
   icon,
   trailing,
   maxFontScale = defaultMaxFontScale,
+  isSingleLine,
+  isTonal,
   style,
   ...props
 }: ChipProps) {
   const styles = useStyles()
-  const color = isSelected ? 'onPrimary' : 'bodyText'
+  const selectedColor = isTonal ? 'primary' : 'onPrimary'
+  const color = isSelected ? selectedColor : 'bodyText'
 
   return (
     <Touchable
       role={role}
       aria-checked={isSelected}
-      style={[styles.chip, isSelected && styles.selected, style]}
+      style={[styles.chip, isSelected && (isTonal ? styles.tonal : styles.selected), style]}
       {...props}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant="button" color={color} numberOfLines={1} maxFontSizeMultiplier={maxFontScale} style={styles.label}>
+      <Text
+        variant="button"
+        color={color}
+        isCentered
+        numberOfLines={isSingleLine ? 1 : undefined}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailing}
@@ -63,5 +77,6 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  tonal: { borderColor: colors.primaryContainer, backgroundColor: colors.primaryContainer },
   label: { flexShrink: 1 },
 }))

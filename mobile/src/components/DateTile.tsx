@@ -24,8 +24,8 @@ export function DateTile({ date, tone = 'primary' }: DateTileProps) {
   const { foreground, background } = tones[tone]
   const dayOffset = countDaysFromToday(date)
   const showsWeekday = dayOffset >= 0 && dayOffset < WEEKDAY_RANGE_DAYS
-  // Intl abbreviates both March and Tuesday to "mar" in Spanish.
-  const month = dayjs(date).month() === MARCH_INDEX ? t('marchAbbreviation') : formatDate(date, { month: 'short' })
+  // Intl abbreviates both March and Tuesday to "mar" in Spanish, so March is written in full there.
+  const month = dayjs(date).month() === MARCH_INDEX ? t('marchTileLabel') : formatDate(date, { month: 'short' })
 
   return (
     <View
@@ -34,7 +34,7 @@ export function DateTile({ date, tone = 'primary' }: DateTileProps) {
       aria-label={formatLongDate(date)}
       style={[styles.tile, { backgroundColor: colors[background] }]}
     >
-      <Text variant="label" color={foreground} maxFontSizeMultiplier={compactMaxFontScale}>
+      <Text variant="label" color={foreground} maxFontSizeMultiplier={compactMaxFontScale} style={styles.label}>
         {showsWeekday ? formatDate(date, { weekday: 'short' }) : month}
       </Text>
       <Text variant="title" color={foreground} maxFontSizeMultiplier={compactMaxFontScale} style={styles.day}>
@@ -51,8 +51,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: 52,
     minHeight: 58,
-    padding: 6,
+    paddingHorizontal: 3,
+    paddingVertical: 6,
     borderRadius: radii.tile,
   },
+  label: { letterSpacing: 0.2 },
   day: { fontSize: 22, lineHeight: 27 },
 })

@@ -1,7 +1,8 @@
 import { onlineManager } from '@tanstack/react-query'
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { Profiler } from 'react'
 
+import { enqueueWrite } from '@/stores/offlineQueueStore'
 import { fakeApi } from '@/testing/fakeApi'
 import { renderElement } from '@/testing/renderScreen'
 import { createEventFixture, setCurrentTime } from '@/testing/scheduleFixtures'
@@ -29,6 +30,16 @@ describe('EventCard', () => {
 
     expect(await screen.findByText('Full')).toBeOnTheScreen()
     expect(screen.getByRole('radio', { name: 'Maybe' })).toBeChecked()
+  })
+
+  it('shows a refusal in the bar when the card has no RSVP buttons', async () => {
+    fakeApi.fail('put', '/events/{eventId}/rsvp', 409, 'full')
+    const { id: eventId, groupId, title: eventTitle } = createEventFixture()
+    renderElement(<EventCard event={createEventFixture()} hasRsvpButtons={false} />)
+
+    act(() => enqueueWrite({ kind: 'rsvp', groupId, eventId, eventTitle, answer: 'going' }))
+
+    expect(await screen.findByText('Full')).toBeOnTheScreen()
   })
 
   it('does not render another card for an RSVP', () => {

@@ -56,7 +56,7 @@ export const EventCard = memo(function EventCard({
         overlaps.map(({ eventId, title, groupName }) => (
           <Notice key={eventId} kind="warning" message={t('overlaps', { title, groupName })} />
         ))}
-      {hasRsvpButtons && isEventOpen && event.isInvited && <RsvpButtons eventTitle={event.title} {...rsvpState} />}
+      {hasRsvpButtons && isEventOpen && event.isInvited && <RsvpButtons event={event} {...rsvpState} />}
     </Card>
   )
 })

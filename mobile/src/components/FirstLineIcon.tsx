@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import type { ColorName } from '@/constants/colors'
-import { defaultMaxFontScale } from '@/constants/layout'
+import { compactMaxFontScale, defaultMaxFontScale } from '@/constants/layout'
 import { typography, type TextVariant } from '@/constants/typography'
 
 import { Icon, type IconName } from './Icon'
@@ -19,7 +19,7 @@ export function FirstLineIcon({ name, color, textVariant }: FirstLineIconProps) 
 
   return (
     <View style={[styles.line, { height: typography[textVariant].lineHeight * fontScale }]}>
-      <Icon name={name} size={14} color={color} />
+      <Icon name={name} size={Math.round(14 * Math.min(fontScale, compactMaxFontScale))} color={color} />
     </View>
   )
 }

@@ -46,6 +46,7 @@ export function GroupSwitcher() {
               aria-label={showsUnread ? t('header.groupWithUnread', { name }) : name}
               isSelected={id === activeGroupId}
               trailing={showsUnread && <UnreadBadge />}
+              isSingleLine
               maxFontScale={compactMaxFontScale}
               onPress={() => switchGroup(id)}
               onLayout={(event) => setChipLayout(id, event.nativeEvent.layout)}

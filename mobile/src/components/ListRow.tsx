@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import type { Tone } from '@/constants/colors'
 import { spacing } from '@/constants/layout'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 
 import { Icon, type IconName } from './Icon'
 import { IconTile } from './IconTile'
@@ -20,31 +21,50 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-label'
   trailing?: ReactNode
   /** The current setting, shown before the chevron. */
   value?: string
+  /** A button with a text label, at the end of a row that has no `onPress`. */
+  action?: ReactNode
   onPress?: () => void
 }
 
-/** A row without side padding, for use in a ListCard, a Card or a Sheet. */
-export function ListRow({ title, subtitle, icon, tone, leading, trailing, value, onPress, ...props }: ListRowProps) {
+/**
+ * A row without side padding, for use in a ListCard, a Card or a Sheet. In large text it omits `icon`, and moves `value`
+ * and `action` below the title.
+ */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  value,
+  action,
+  onPress,
+  ...props
+}: ListRowProps) {
+  const hasLargeText = useHasLargeText()
   const hasChevron = onPress !== undefined && trailing === undefined
   const content = (
     <>
-      {icon ? <IconTile name={icon} tone={tone} /> : leading}
+      {icon && !hasLargeText ? <IconTile name={icon} tone={tone} /> : leading}
       <View style={styles.text}>
         <Text variant="bodyStrong" color={tone === 'error' ? 'error' : undefined}>
           {title}
         </Text>
         {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
+        {hasLargeText && !!value && <Text variant="secondary">{value}</Text>}
       </View>
-      {!!value && (
+      {!hasLargeText && !!value && (
         <Text variant="secondary" style={styles.value}>
           {value}
         </Text>
       )}
       {hasChevron ? <Icon name="chevron-right" /> : trailing}
+      {!!action && <View style={hasLargeText && styles.stackedAction}>{action}</View>}
     </>
   )
 
-  if (!onPress) return <View style={styles.row}>{content}</View>
+  if (!onPress) return <View style={[styles.row, hasLargeText && styles.wrappingRow]}>{content}</View>
   return (
     <Touchable onPress={onPress} style={styles.row} {...props}>
       {content}
@@ -54,6 +74,8 @@ export function ListRow({ title, subtitle, icon, tone, leading, trailing, value,
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 52, paddingVertical: spacing.sm },
+  wrappingRow: { flexWrap: 'wrap' },
   text: { flex: 1 },
+  stackedAction: { width: '100%' },
   value: { maxWidth: '45%', textAlign: 'right' },
 })

@@ -1,42 +1,49 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { compactMaxFontScale, spacing } from '@/constants/layout'
+import type { Schemas } from '@/api/types'
+import { spacing } from '@/constants/layout'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 import type { RsvpState } from '@/hooks/useRsvp'
 import { createStyles } from '@/hooks/useTheme'
+import { InlineRefusal } from '@/offline/InlineRefusal'
 
 import { Chip } from './Chip'
 
 const ANSWERS = ['going', 'maybe', 'no'] as const
 
-export function RsvpButtons({ eventTitle, rsvp, isPending, setRsvp }: RsvpState & { eventTitle: string }) {
+export function RsvpButtons({ event, rsvp, isPending, setRsvp }: RsvpState & { event: Schemas['Event'] }) {
   const { t } = useTranslation('events')
   const styles = useStyles()
+  const hasLargeText = useHasLargeText()
   const selectedIcon = isPending ? 'clock' : 'check'
 
   return (
-    <View role="radiogroup" aria-label={t('replyTo', { title: eventTitle })} style={styles.row}>
-      {ANSWERS.map((answer) => {
-        const isSelected = answer === rsvp?.answer
-        return (
-          <Chip
-            key={answer}
-            label={t(`answers.${answer}`)}
-            icon={isSelected ? selectedIcon : undefined}
-            isSelected={isSelected && !isPending}
-            aria-checked={isSelected}
-            maxFontScale={compactMaxFontScale}
-            onPress={() => setRsvp({ answer, childIds: rsvp?.childIds })}
-            style={[styles.button, isSelected && isPending && styles.pending]}
-          />
-        )
-      })}
-    </View>
+    <>
+      <View role="radiogroup" aria-label={t('replyTo', { title: event.title })} style={styles.row}>
+        {ANSWERS.map((answer) => {
+          const isSelected = answer === rsvp?.answer
+          return (
+            <Chip
+              key={answer}
+              label={t(`answers.${answer}`)}
+              icon={isSelected ? selectedIcon : undefined}
+              isSelected={isSelected}
+              isTonal={isPending}
+              onPress={() => setRsvp({ answer, childIds: rsvp?.childIds })}
+              style={[hasLargeText ? styles.wrappingButton : styles.button, isSelected && isPending && styles.pending]}
+            />
+          )
+        })}
+      </View>
+      <InlineRefusal targetId={event.id} />
+    </>
   )
 }
 
 const useStyles = createStyles((colors) => ({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.xs },
-  pending: { borderStyle: 'dashed', borderColor: colors.primary, backgroundColor: colors.primaryContainer },
+  wrappingButton: { flexGrow: 1, paddingHorizontal: spacing.md },
+  pending: { borderStyle: 'dashed', borderColor: colors.primary },
 }))

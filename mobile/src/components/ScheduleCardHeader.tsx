@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import type { ColorName, Tone } from '@/constants/colors'
 import { spacing } from '@/constants/layout'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 
 import { DateTile } from './DateTile'
 import { FirstLineIcon } from './FirstLineIcon'
@@ -33,12 +34,17 @@ export function ScheduleCardHeader({
   onPress,
   children,
 }: ScheduleCardHeaderProps) {
+  const hasLargeText = useHasLargeText()
+
   return (
-    <Touchable onPress={onPress} style={styles.header}>
-      <DateTile date={date} tone={isCancelled ? 'neutral' : tone} />
-      <View style={styles.text}>
+    <Touchable onPress={onPress} style={[styles.header, !hasLargeText && styles.row]}>
+      <View style={styles.tileRow}>
+        <DateTile date={date} tone={isCancelled ? 'neutral' : tone} />
+        {hasLargeText && badge}
+      </View>
+      <View style={!hasLargeText && styles.text}>
         {!!groupName && (
-          <Text variant="label" color="primary" numberOfLines={1}>
+          <Text variant="label" color="primary" numberOfLines={hasLargeText ? undefined : 1}>
             {groupName}
           </Text>
         )}
@@ -50,7 +56,7 @@ export function ScheduleCardHeader({
           >
             {title}
           </Text>
-          {badge}
+          {!hasLargeText && badge}
         </View>
         {children}
       </View>
@@ -70,7 +76,7 @@ export function CardLine({ text, icon, color }: CardLineProps) {
   return (
     <View style={styles.line}>
       {icon && <FirstLineIcon name={icon} color={color} textVariant="secondary" />}
-      <Text variant="secondary" color={color} numberOfLines={2} style={styles.text}>
+      <Text variant="secondary" color={color} numberOfLines={3} style={styles.text}>
         {text}
       </Text>
     </View>
@@ -78,7 +84,9 @@ export function CardLine({ text, icon, color }: CardLineProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', gap: spacing.md, margin: -spacing.md, padding: spacing.md },
+  header: { gap: spacing.md, margin: -spacing.md, padding: spacing.md },
+  row: { flexDirection: 'row' },
+  tileRow: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
   text: { flex: 1 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   title: { flexGrow: 1, flexShrink: 1 },

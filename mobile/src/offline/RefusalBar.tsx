@@ -1,78 +1,17 @@
-import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
-import { getErrorCodeMessage } from '@/api/errors'
-import { Button } from '@/components/Button'
-import { Icon } from '@/components/Icon'
-import { IconButton } from '@/components/IconButton'
-import { Text } from '@/components/Text'
-import { screenMargin, spacing } from '@/constants/layout'
-import { useDeviceServices } from '@/device/DeviceServicesContext'
-import { createStyles } from '@/hooks/useTheme'
-import { appendDraftText } from '@/stores/draftStore'
-import { dismissRefusal, enqueueWrite, useOfflineQueueStore, type Refusal } from '@/stores/offlineQueueStore'
-import { showSnackbar } from '@/stores/snackbarStore'
+import { screenMargin } from '@/constants/layout'
+import { useOfflineQueueStore, type Refusal } from '@/stores/offlineQueueStore'
 
-import { getWriteLabel, type MessageWrite } from './queuedWrite'
+import { RefusalNotice } from './RefusalNotice'
 
-/** Shows the newest refused write until it is dismissed, and then the one before it. */
-export function RefusalBar() {
-  const { t } = useTranslation(['offline', 'common'])
-  const styles = useStyles()
-  const refusal = useOfflineQueueStore((state) => state.refusals.at(-1))
-
-  if (!refusal) return null
-  const { write, code } = refusal
-  return (
-    <View role="alert" aria-live="assertive" style={styles.bar}>
-      <View style={styles.summary}>
-        <Icon name="alert-circle" color="error" />
-        <View style={styles.text}>
-          <Text variant="bodyStrong" color="error">
-            {getErrorCodeMessage(code)}
-          </Text>
-          <Text variant="caption" color="bodyText" numberOfLines={2}>
-            {t(`refused.${write.kind}`, { label: getWriteLabel(write) })}
-          </Text>
-        </View>
-        <IconButton icon="x" label={t('common:dismiss')} color="error" onPress={() => dismissKeepingText(refusal)} />
-      </View>
-      {write.kind === 'message' && <MessageActions write={write} />}
-    </View>
+/** Shows the newest refused write that is not among `inlineRefusals` until it is dismissed, and then the one before it. */
+export function RefusalBar({ inlineRefusals }: { inlineRefusals: Refusal[] }) {
+  const refusal = useOfflineQueueStore(({ refusals }) =>
+    refusals.filter((other) => !inlineRefusals.includes(other)).at(-1)
   )
+
+  return refusal && <RefusalNotice refusal={refusal} style={styles.bar} />
 }
 
-function MessageActions({ write }: { write: MessageWrite }) {
-  const { t } = useTranslation('offline')
-  const styles = useStyles()
-  const device = useDeviceServices()
-
-  function resendMessage() {
-    enqueueWrite({ ...write, createdAt: new Date().toISOString() })
-  }
-
-  async function copyMessage() {
-    await device.copyText(write.text)
-    showSnackbar({ message: t('copied') })
-  }
-
-  return (
-    <View style={styles.actions}>
-      <Button label={t('resend')} variant="outline" size="compact" icon="send" onPress={resendMessage} />
-      <Button label={t('copyMessage')} variant="outline" size="compact" icon="copy" onPress={copyMessage} />
-    </View>
-  )
-}
-
-/** The text of a refused message returns to its thread's composer. */
-function dismissKeepingText(refusal: Refusal): void {
-  if (refusal.write.kind === 'message') appendDraftText(refusal.write.threadId, refusal.write.text)
-  dismissRefusal(refusal)
-}
-
-const useStyles = createStyles((colors) => ({
-  bar: { paddingLeft: screenMargin, paddingRight: spacing.xs, backgroundColor: colors.errorContainer },
-  summary: { flexDirection: 'row', alignItems: 'center' },
-  text: { flex: 1, paddingVertical: spacing.sm, paddingLeft: spacing.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingBottom: spacing.md },
-}))
+const styles = StyleSheet.create({ bar: { paddingLeft: screenMargin } })

@@ -1,26 +1,27 @@
 import { useIsFocused } from '@react-navigation/native'
-import type { ReactElement, ReactNode } from 'react'
+import { useState, type ReactElement, type ReactNode } from 'react'
 
+import type { Refusal } from '@/stores/offlineQueueStore'
+
+import { SetInlineRefusalsContext } from './InlineRefusal'
 import { OfflineBar } from './OfflineBar'
 import { RefusalBar } from './RefusalBar'
 
-function StatusBars() {
+function ScreenLayout({ children }: { children: ReactNode }) {
+  const [inlineRefusals, setInlineRefusals] = useState<Refusal[]>([])
   // Only the focused screen has the bars, so that a screen reader announces each of them once.
-  if (!useIsFocused()) return null
+  const isFocused = useIsFocused()
+
   return (
-    <>
-      <OfflineBar />
-      <RefusalBar />
-    </>
+    <SetInlineRefusalsContext value={setInlineRefusals}>
+      {isFocused && <OfflineBar />}
+      {isFocused && <RefusalBar inlineRefusals={inlineRefusals} />}
+      {children}
+    </SetInlineRefusalsContext>
   )
 }
 
 /** A navigator's `screenLayout`: the connection state and refused writes, between the header and the content. */
 export function renderScreenLayout({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <>
-      <StatusBars />
-      {children}
-    </>
-  )
+  return <ScreenLayout>{children}</ScreenLayout>
 }

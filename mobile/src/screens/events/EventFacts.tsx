@@ -11,6 +11,7 @@ import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
 import { minTargetSize, spacing } from '@/constants/layout'
 import { useDeviceServices } from '@/device/DeviceServicesContext'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 import { formatDuration, formatTime } from '@/i18n/format'
 import { formatSpotsLeft, isOpen } from '@/schedule/events'
 import { getEventReminderTime } from '@/schedule/reminders'
@@ -78,9 +79,11 @@ function ReminderFact({ event }: { event: Schemas['Event'] }) {
 }
 
 function Fact({ icon, title, children }: { icon: IconName; title: string; children?: ReactNode }) {
+  const hasLargeText = useHasLargeText()
+
   return (
     <View style={styles.fact}>
-      <IconTile name={icon} />
+      {!hasLargeText && <IconTile name={icon} />}
       <View style={styles.text}>
         <Text variant="bodyStrong">{title}</Text>
         {children}

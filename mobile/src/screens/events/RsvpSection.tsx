@@ -25,7 +25,7 @@ export function RsvpSection({ event, rsvpState }: RsvpSectionProps) {
   if (!event.isInvited) return <Notice message={t('detail.notInvited')} />
   return (
     <>
-      <RsvpButtons eventTitle={event.title} {...rsvpState} />
+      <RsvpButtons event={event} {...rsvpState} />
       <ChildChoices groupId={event.groupId} {...rsvpState} />
       {event.householdRsvps.map(({ user, answer }) => (
         <View key={user.id} style={styles.householdRsvp}>
@@ -61,6 +61,7 @@ function ChildChoices({ groupId, rsvp, setRsvp }: RsvpState & { groupId: string 
             label={child.name}
             icon={isComing(child.id) ? 'check' : 'plus'}
             isSelected={isComing(child.id)}
+            isTonal
             onPress={() => toggleChild(child.id)}
           />
         ))}

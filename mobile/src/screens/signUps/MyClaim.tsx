@@ -8,7 +8,7 @@ import { PersonAvatar } from '@/components/PersonAvatar'
 import { Button } from '@/components/Button'
 import { TextPromptSheet } from '@/components/form/TextPromptSheet'
 import { ListRow } from '@/components/ListRow'
-import { compactMaxFontScale } from '@/constants/layout'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 import { i18n } from '@/i18n'
 import { countDaysFromToday, formatMonthDay, formatWeekday } from '@/i18n/format'
 import { isOpen } from '@/schedule/events'
@@ -27,6 +27,7 @@ interface MyClaimProps {
 /** The user's own claim, with its note and "Release". */
 export function MyClaim({ signUp, slot, claim }: MyClaimProps) {
   const { t } = useTranslation(['signUps', 'common'])
+  const hasLargeText = useHasLargeText()
   const me = useMe().data
   const [isEditingNote, setIsEditingNote] = useState(false)
   const canChange = isOpen(signUp)
@@ -38,13 +39,12 @@ export function MyClaim({ signUp, slot, claim }: MyClaimProps) {
         title={t('common:you')}
         subtitle={claim.note || (canChange ? formatReminder(signUp.eventDate) : undefined)}
         leading={me && <PersonAvatar person={me} />}
-        trailing={
+        action={
           canChange && (
             <Button
               label={t('slot.release')}
               aria-label={t('slot.releaseLabel', { label: slot.label })}
               variant="tonal"
-              maxFontScale={compactMaxFontScale}
               onPress={claim.releaseSlot}
             />
           )
@@ -56,7 +56,7 @@ export function MyClaim({ signUp, slot, claim }: MyClaimProps) {
           icon="edit-2"
           variant="text"
           onPress={() => setIsEditingNote(true)}
-          style={styles.noteButton}
+          style={!hasLargeText && styles.noteButton}
         />
       )}
       {isEditingNote && (

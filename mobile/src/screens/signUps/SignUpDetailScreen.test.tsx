@@ -40,6 +40,16 @@ describe('SignUpDetailScreen', () => {
     expect(screen.queryByText('You')).not.toBeOnTheScreen()
   })
 
+  it('shows a refusal on the card of the slot, and not in the bar', async () => {
+    fakeApi.fail('put', '/slots/{slotId}/claim', 409, 'full')
+    renderSignUp([createClaimFixture('user-2')])
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Full, Orange slices' }))
+
+    const reason = await screen.findByText('Your change to “Orange slices” wasn’t saved.')
+    expect(screen.getByLabelText('Orange slices')).toContainElement(reason)
+  })
+
   it('shows a claim count above the capacity', async () => {
     renderSignUp([createClaimFixture('user-2'), createClaimFixture('user-3')])
 

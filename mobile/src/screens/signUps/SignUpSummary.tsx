@@ -8,21 +8,23 @@ import { Notice } from '@/components/Notice'
 import { ProgressBar } from '@/components/ProgressBar'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 import { hasEnded } from '@/schedule/events'
 import { formatWeekdays } from '@/schedule/repeat'
 import { countSpots, formatOpenSpots } from '@/schedule/signUps'
 
 export function SignUpSummary({ signUp }: { signUp: Schemas['SignUp'] }) {
   const { t } = useTranslation('signUps')
+  const hasLargeText = useHasLargeText()
   const { openCount, totalCount } = countSpots(signUp.slots)
   const repeatText = signUp.repeat && t('detail.repeats', { weekdays: formatWeekdays(signUp.repeat.weekdays) })
   const isCancelled = signUp.status === 'cancelled'
 
   return (
     <Card>
-      <View style={styles.row}>
+      <View style={hasLargeText ? styles.column : styles.row}>
         <DateTile date={signUp.eventDate} tone="warning" />
-        <View style={styles.text}>
+        <View style={!hasLargeText && styles.text}>
           <Text variant="heading" role="heading">
             {signUp.title}
           </Text>
@@ -39,5 +41,6 @@ export function SignUpSummary({ signUp }: { signUp: Schemas['SignUp'] }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  column: { gap: spacing.md },
   text: { flex: 1 },
 })

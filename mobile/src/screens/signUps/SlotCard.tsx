@@ -9,8 +9,10 @@ import { Icon } from '@/components/Icon'
 import { ListRow } from '@/components/ListRow'
 import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
-import { compactMaxFontScale, radii, spacing } from '@/constants/layout'
+import { radii, spacing } from '@/constants/layout'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 import { createStyles } from '@/hooks/useTheme'
+import { InlineRefusal } from '@/offline/InlineRefusal'
 import { isOpen } from '@/schedule/events'
 
 import { ClaimRow } from './ClaimRow'
@@ -25,6 +27,7 @@ interface SlotCardProps {
 export function SlotCard({ signUp, slot }: SlotCardProps) {
   const { t } = useTranslation(['signUps', 'common'])
   const styles = useStyles()
+  const hasLargeText = useHasLargeText()
   const claim = useSlotClaim(signUp, slot)
   const openCount = slot.capacity - claim.claimCount
   const canClaim = isOpen(signUp) && !claim.isClaimed
@@ -33,7 +36,7 @@ export function SlotCard({ signUp, slot }: SlotCardProps) {
   return (
     <Card role="group" aria-label={slot.label} style={[styles.card, claim.isClaimed && styles.claimedCard]}>
       <View style={styles.header}>
-        <Text variant="cardTitle" role="heading" style={styles.label}>
+        <Text variant="cardTitle" role="heading" style={hasLargeText ? styles.stackedLabel : styles.label}>
           {slot.label}
         </Text>
         {claim.isPending && <Badge label={t('common:pending')} icon="clock" tone="neutral" />}
@@ -50,6 +53,7 @@ export function SlotCard({ signUp, slot }: SlotCardProps) {
           </Touchable>
         )}
       </View>
+      <InlineRefusal targetId={slot.id} style={styles.refusal} />
       {claim.isClaimed && <MyClaim signUp={signUp} slot={slot} claim={claim} />}
       {claim.otherClaims.map((otherClaim) => (
         <ClaimRow
@@ -67,14 +71,7 @@ export function SlotCard({ signUp, slot }: SlotCardProps) {
               <Icon name="plus" size={18} />
             </View>
           }
-          trailing={
-            <Button
-              label={t('slot.claim')}
-              aria-label={claimLabel}
-              maxFontScale={compactMaxFontScale}
-              onPress={() => claim.claimSlot()}
-            />
-          }
+          action={<Button label={t('slot.claim')} aria-label={claimLabel} onPress={() => claim.claimSlot()} />}
         />
       )}
     </Card>
@@ -92,8 +89,10 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.surface,
   },
   claimedCard: { borderColor: colors.primary },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   label: { flex: 1 },
+  stackedLabel: { width: '100%' },
+  refusal: { marginTop: spacing.md, marginBottom: spacing.xs },
   fullTarget: { margin: -spacing.md, padding: spacing.md },
   openSpot: {
     width: 40,
