@@ -1,7 +1,8 @@
 import { ActivityIndicator, StyleSheet } from 'react-native'
 
 import type { ColorName } from '@/constants/colors'
-import { defaultMaxFontScale, minTargetSize, radii, spacing } from '@/constants/layout'
+import { defaultMaxFontScale, minTargetSize, radii, spacing, titleMaxFontScale } from '@/constants/layout'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 import { useColors } from '@/hooks/useTheme'
 
 import { Icon, type IconName } from './Icon'
@@ -48,11 +49,12 @@ export function Button({
   icon,
   isLoading = false,
   isDisabled = false,
-  maxFontScale = defaultMaxFontScale,
+  maxFontScale = size === 'large' ? titleMaxFontScale : defaultMaxFontScale,
   style,
   ...props
 }: ButtonProps) {
   const colors = useColors()
+  const hasLargeText = useHasLargeText()
   const { foreground, background, border } = getButtonColors(variant, isDisabled)
 
   return (
@@ -69,7 +71,7 @@ export function Button({
       {...props}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isLoading && icon && <Icon name={icon} size={17} color={foreground} />}
+      {!isLoading && !hasLargeText && icon && <Icon name={icon} size={17} color={foreground} />}
       <Text
         variant="button"
         color={foreground}
@@ -91,7 +93,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: minTargetSize,
     paddingVertical: spacing.sm,
-    borderRadius: radii.pill,
+    borderRadius: radii.control,
   },
   compact: { paddingHorizontal: spacing.sm, gap: 6 },
   regular: { paddingHorizontal: 20 },

@@ -71,7 +71,7 @@ const useStyles = createStyles((colors) => ({
     minHeight: minTargetSize,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
-    borderRadius: radii.pill,
+    borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.surface,

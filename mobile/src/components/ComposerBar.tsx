@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, TextInput, useWindowDimensions, View } from 'react-native'
 
-import { minTargetSize, spacing } from '@/constants/layout'
+import { defaultMaxFontScale, minTargetSize, spacing } from '@/constants/layout'
 import { typography } from '@/constants/typography'
 import { createStyles, useColors } from '@/hooks/useTheme'
 
@@ -31,7 +31,7 @@ export function ComposerBar({ label, value, onChangeText, onSend, isSending = fa
   const { t } = useTranslation()
   const styles = useStyles()
   const colors = useColors()
-  const { fontScale } = useWindowDimensions()
+  const fontScale = Math.min(useWindowDimensions().fontScale, defaultMaxFontScale)
   const { data: text, error } = textSchema.safeParse(value)
 
   return (
@@ -45,7 +45,7 @@ export function ComposerBar({ label, value, onChangeText, onSend, isSending = fa
           value={value}
           onChangeText={onChangeText}
           multiline
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={defaultMaxFontScale}
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.primary}
           style={[styles.input, value === '' && { height: minTargetSize * fontScale }]}

@@ -10,6 +10,7 @@ import { countDaysFromToday, formatDate, formatLongDate, type DateInput } from '
 import { Text } from './Text'
 
 const WEEKDAY_RANGE_DAYS = 7
+const TUESDAY_INDEX = 2
 const MARCH_INDEX = 2
 
 interface DateTileProps {
@@ -24,8 +25,9 @@ export function DateTile({ date, tone = 'primary' }: DateTileProps) {
   const { foreground, background } = tones[tone]
   const dayOffset = countDaysFromToday(date)
   const showsWeekday = dayOffset >= 0 && dayOffset < WEEKDAY_RANGE_DAYS
-  // Intl abbreviates both March and Tuesday to "mar" in Spanish, so March is written in full there.
-  const month = dayjs(date).month() === MARCH_INDEX ? t('marchTileLabel') : formatDate(date, { month: 'short' })
+  // Intl abbreviates both Tuesday and March to "mar" in Spanish, so the tile has its own labels for them.
+  const weekday = dayjs(date).day() === TUESDAY_INDEX ? t('tile.tuesday') : formatDate(date, { weekday: 'short' })
+  const month = dayjs(date).month() === MARCH_INDEX ? t('tile.march') : formatDate(date, { month: 'short' })
 
   return (
     <View
@@ -35,7 +37,7 @@ export function DateTile({ date, tone = 'primary' }: DateTileProps) {
       style={[styles.tile, { backgroundColor: colors[background] }]}
     >
       <Text variant="label" color={foreground} maxFontSizeMultiplier={compactMaxFontScale} style={styles.label}>
-        {showsWeekday ? formatDate(date, { weekday: 'short' }) : month}
+        {showsWeekday ? weekday : month}
       </Text>
       <Text variant="title" color={foreground} maxFontSizeMultiplier={compactMaxFontScale} style={styles.day}>
         {dayjs(date).date()}
@@ -49,12 +51,12 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 52,
+    minWidth: 56,
     minHeight: 58,
-    paddingHorizontal: 3,
+    paddingHorizontal: 2,
     paddingVertical: 6,
     borderRadius: radii.tile,
   },
-  label: { letterSpacing: 0.2 },
+  label: { letterSpacing: 0 },
   day: { fontSize: 22, lineHeight: 27 },
 })

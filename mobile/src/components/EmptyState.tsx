@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { spacing } from '@/constants/layout'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 
 import { Illustration, type IllustrationName } from './Illustration'
 import { Text } from './Text'
@@ -15,10 +16,12 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ illustration, title, message, children }: EmptyStateProps) {
+  const columnStyle = [styles.column, !useHasLargeText() && styles.narrowColumn]
+
   return (
     <View style={styles.container}>
       <Illustration name={illustration} />
-      <View style={styles.column}>
+      <View style={columnStyle}>
         <Text variant="heading" role="heading" isCentered>
           {title}
         </Text>
@@ -28,7 +31,7 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
           </Text>
         )}
       </View>
-      {!!children && <View style={styles.column}>{children}</View>}
+      {!!children && <View style={columnStyle}>{children}</View>}
     </View>
   )
 }
@@ -39,8 +42,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 20,
-    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
-  column: { width: '100%', maxWidth: 280, gap: spacing.sm },
+  column: { width: '100%', gap: spacing.sm },
+  narrowColumn: { maxWidth: 280 },
 })

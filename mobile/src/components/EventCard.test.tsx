@@ -63,6 +63,7 @@ describe('EventCard', () => {
   it.each([
     { expected: 'New time', overrides: { previousStart: '2027-03-06T15:30:00Z' } },
     { expected: 'New place', overrides: { previousLocation: 'Field 2' } },
+    { expected: '8 going · 2 not going', overrides: { rsvpCounts: { going: 8, maybe: 0, no: 2 } } },
     { expected: '5 of 4 spots taken', overrides: { spots: 4, spotsLeft: -1 } },
   ])('shows "$expected"', ({ expected, overrides }) => {
     renderElement(<EventCard event={createEventFixture(overrides)} />)

@@ -1,16 +1,26 @@
 import { useNavigation } from '@react-navigation/native'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
 import type { Schemas } from '@/api/types'
+import { spacing } from '@/constants/layout'
 import { useRsvp } from '@/hooks/useRsvp'
-import { eventTones, formatEventTime, formatSpotsLeft, getEventDates, isOpen } from '@/schedule/events'
+import {
+  eventTones,
+  formatEventTime,
+  formatRsvpCounts,
+  formatSpotsLeft,
+  getEventDates,
+  isOpen,
+} from '@/schedule/events'
 
 import { Card } from './Card'
 import { EventStatusBadge } from './EventStatusBadge'
 import { Notice } from './Notice'
 import { RsvpButtons } from './RsvpButtons'
 import { CardLine, ScheduleCardHeader } from './ScheduleCardHeader'
+import { Text } from './Text'
 
 interface EventCardProps {
   event: Schemas['Event']
@@ -33,6 +43,7 @@ export const EventCard = memo(function EventCard({
   const navigation = useNavigation()
   const rsvpState = useRsvp(event)
   const isEventOpen = isOpen(event)
+  const rsvpCounts = formatRsvpCounts(event)
   const answer = hasRsvpButtons ? undefined : rsvpState.rsvp?.answer
 
   return (
@@ -57,6 +68,13 @@ export const EventCard = memo(function EventCard({
           <Notice key={eventId} kind="warning" message={t('overlaps', { title, groupName })} />
         ))}
       {hasRsvpButtons && isEventOpen && event.isInvited && <RsvpButtons event={event} {...rsvpState} />}
+      {hasRsvpButtons && isEventOpen && !!rsvpCounts && (
+        <Text variant="caption" isCentered style={styles.counts}>
+          {rsvpCounts}
+        </Text>
+      )}
     </Card>
   )
 })
+
+const styles = StyleSheet.create({ counts: { marginVertical: -spacing.xs } })

@@ -6,6 +6,7 @@ import { fixedColors } from '@/constants/colors'
 import { getIdentityColors } from '@/constants/identityColors'
 import { radii, spacing } from '@/constants/layout'
 
+import { BannerArt } from './BannerArt'
 import type { GroupIdentity } from './GroupAvatar'
 import { Icon } from './Icon'
 import { RemoteImage } from './RemoteImage'
@@ -34,7 +35,7 @@ export function GroupBanner({ group, onEdit }: GroupBannerProps) {
       end={{ x: 1, y: 1 }}
       style={[styles.banner, !!group.photoUrl && styles.photoBanner]}
     >
-      {group.photoUrl ? <BannerPhoto url={group.photoUrl} /> : <BannerRings />}
+      {group.photoUrl ? <BannerPhoto url={group.photoUrl} /> : <BannerArt name="group" />}
       <View style={[styles.caption, !!group.photoUrl && styles.photoCaption]}>
         <Text
           variant={group.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
@@ -69,16 +70,6 @@ function BannerPhoto({ url }: { url: string }) {
   )
 }
 
-function BannerRings() {
-  return (
-    <View style={styles.outerRing}>
-      <View style={styles.innerRing} />
-    </View>
-  )
-}
-
-const ring = { borderRadius: radii.pill, borderWidth: 2, borderColor: fixedColors.whiteOverlay }
-
 const styles = StyleSheet.create({
   banner: {
     minHeight: 104,
@@ -102,15 +93,4 @@ const styles = StyleSheet.create({
     backgroundColor: fixedColors.whiteOverlay,
   },
   photoEditIcon: { backgroundColor: fixedColors.blackOverlay },
-  outerRing: {
-    ...ring,
-    position: 'absolute',
-    top: -24,
-    right: 20,
-    width: 152,
-    height: 152,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  innerRing: { ...ring, width: 76, height: 76 },
 })

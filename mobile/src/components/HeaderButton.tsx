@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native'
 
-import { compactMaxFontScale, minTargetSize, spacing } from '@/constants/layout'
+import { minTargetSize, spacing } from '@/constants/layout'
 
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
@@ -14,7 +14,7 @@ interface HeaderButtonProps {
   onPress: () => void
 }
 
-/** A button for a stack screen's `headerLeft` or `headerRight`. */
+/** A button for a stack screen's `headerLeft` or `headerRight`. Like the header's title, it does not scale. */
 export function HeaderButton({ label, icon, isDisabled, onPress }: HeaderButtonProps) {
   const color = isDisabled ? 'secondaryText' : 'primary'
 
@@ -23,7 +23,7 @@ export function HeaderButton({ label, icon, isDisabled, onPress }: HeaderButtonP
       {icon ? (
         <Icon name={icon} size={22} color={color} />
       ) : (
-        <Text variant="bodyStrong" color={color} maxFontSizeMultiplier={compactMaxFontScale}>
+        <Text variant="bodyStrong" color={color} allowFontScaling={false}>
           {label}
         </Text>
       )}

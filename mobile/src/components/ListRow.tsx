@@ -27,8 +27,8 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-label'
 }
 
 /**
- * A row without side padding, for use in a ListCard, a Card or a Sheet. In large text it omits `icon`, and moves `value`
- * and `action` below the title.
+ * A row without side padding, for use in a ListCard, a Card or a Sheet. In large text it omits `icon` and `leading`,
+ * and moves `value` and `action` below the title.
  */
 export function ListRow({
   title,
@@ -46,7 +46,7 @@ export function ListRow({
   const hasChevron = onPress !== undefined && trailing === undefined
   const content = (
     <>
-      {icon && !hasLargeText ? <IconTile name={icon} tone={tone} /> : leading}
+      {!hasLargeText && (icon ? <IconTile name={icon} tone={tone} /> : leading)}
       <View style={styles.text}>
         <Text variant="bodyStrong" color={tone === 'error' ? 'error' : undefined}>
           {title}

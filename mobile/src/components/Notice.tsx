@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 
 import { tones, type Tone } from '@/constants/colors'
-import { minTargetSize, radii, spacing } from '@/constants/layout'
+import { defaultMaxFontScale, minTargetSize, radii, spacing } from '@/constants/layout'
 import { useColors } from '@/hooks/useTheme'
 
+import { FirstLineIcon } from './FirstLineIcon'
 import { Icon, type IconName } from './Icon'
 import { IconButton } from './IconButton'
 import { Text } from './Text'
@@ -16,6 +17,8 @@ interface NoticeProps {
   message: string
   kind?: NoticeKind
   icon?: IconName
+  /** Set it for a notice outside the scrolling content, which would otherwise cover the screen in large text. */
+  maxFontScale?: number
   onPress?: () => void
   onDismiss?: () => void
   style?: StyleProp<ViewStyle>
@@ -34,6 +37,7 @@ export function Notice({
   message,
   kind = 'info',
   icon = appearances[kind].icon,
+  maxFontScale = defaultMaxFontScale,
   onPress,
   onDismiss,
   style,
@@ -43,12 +47,12 @@ export function Notice({
   const { foreground, background } = tones[appearances[kind].tone]
   const containerStyle = [styles.notice, { backgroundColor: colors[background] }, style]
   const content = (
-    <>
-      <Icon name={icon} size={16} color={foreground} />
-      <Text variant="captionStrong" color={foreground} style={styles.message}>
+    <View style={styles.content}>
+      <FirstLineIcon name={icon} size={16} color={foreground} textVariant="captionStrong" maxFontScale={maxFontScale} />
+      <Text variant="captionStrong" color={foreground} maxFontSizeMultiplier={maxFontScale} style={styles.message}>
         {message}
       </Text>
-    </>
+    </View>
   )
 
   if (onPress) {
@@ -78,6 +82,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
   },
   pressable: { minHeight: minTargetSize },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  content: { flex: 1, flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.sm },
+  message: { flex: 1 },
   dismiss: { marginRight: -spacing.md },
 })

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { minTargetSize, spacing } from '@/constants/layout'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 import { createStyles } from '@/hooks/useTheme'
 import { formatShortDate } from '@/i18n/format'
 
@@ -39,10 +40,13 @@ interface OccurrenceRowProps {
 export function OccurrenceRow({ date, isDetached, children }: OccurrenceRowProps) {
   const { t } = useTranslation('events')
   const styles = useStyles()
+  const hasLargeText = useHasLargeText()
 
   return (
     <View style={styles.row}>
-      <Text variant={isDetached ? 'secondary' : 'bodyStrong'}>{formatShortDate(date)}</Text>
+      <Text variant={isDetached ? 'secondary' : 'bodyStrong'} style={hasLargeText && styles.stackedDate}>
+        {formatShortDate(date)}
+      </Text>
       {isDetached ? <Badge label={t('preview.detached')} tone="neutral" /> : children}
     </View>
   )
@@ -52,6 +56,7 @@ const useStyles = createStyles((colors) => ({
   card: { paddingVertical: 0, overflow: 'hidden' },
   // Clips the bottom border of the last row.
   rows: { marginBottom: -1 },
+  stackedDate: { width: '100%' },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -7,7 +7,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { animationDurationMs, radii, screenMargin, spacing } from '@/constants/layout'
+import { animationDurationMs, compactMaxFontScale, radii, screenMargin, spacing } from '@/constants/layout'
 import { createStyles } from '@/hooks/useTheme'
 
 import { IconButton } from './IconButton'
@@ -81,7 +81,7 @@ function SheetPanel({ title, onClose, children, footer, hasList }: Omit<SheetPro
         <View collapsable={false}>
           <View style={styles.handle} />
           <View style={styles.header}>
-            <Text variant="heading" role="heading" style={styles.title}>
+            <Text variant="heading" role="heading" maxFontSizeMultiplier={compactMaxFontScale} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="x" label={t('close')} onPress={onClose} />

@@ -1,17 +1,21 @@
 import { useNavigation } from '@react-navigation/native'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 import type { Schemas } from '@/api/types'
+import { spacing } from '@/constants/layout'
 import { useIsVisiblyPending } from '@/hooks/useIsVisiblyPending'
 import { formatList } from '@/i18n/format'
-import { hasEnded } from '@/schedule/events'
-import { formatOpenSpots, listClaimedSlots } from '@/schedule/signUps'
+import { hasEnded, isOpen } from '@/schedule/events'
+import { countSpots, formatOpenSpots, listClaimedSlots } from '@/schedule/signUps'
 import { useOfflineQueueStore } from '@/stores/offlineQueueStore'
 import { useUserId } from '@/stores/sessionStore'
 
+import { AvatarStack } from './AvatarStack'
 import { Badge } from './Badge'
 import { Card } from './Card'
+import { ProgressBar } from './ProgressBar'
 import { CardLine, ScheduleCardHeader } from './ScheduleCardHeader'
 
 interface SignUpCardProps {
@@ -41,10 +45,28 @@ export const SignUpCard = memo(function SignUpCard({ signUp, groupName }: SignUp
         ) : (
           <CardLine icon="link" text={signUp.eventTitle} />
         )}
+        {isOpen(signUp) && <ClaimSummary slots={signUp.slots} />}
       </ScheduleCardHeader>
     </Card>
   )
 })
+
+/** Repeats the card's count of open spots as a picture, once a spot is claimed. */
+function ClaimSummary({ slots }: { slots: Schemas['Slot'][] }) {
+  const { t } = useTranslation('signUps')
+  const claimers = slots.flatMap((slot) => slot.claims.map((claim) => claim.user))
+  const { openCount, totalCount } = countSpots(slots)
+
+  if (claimers.length === 0) return null
+  return (
+    <View aria-hidden style={styles.summary}>
+      <AvatarStack people={claimers} />
+      <View style={styles.progress}>
+        <ProgressBar label={t('detail.progress')} progress={1 - openCount / totalCount} />
+      </View>
+    </View>
+  )
+}
 
 function SignUpStatusBadge({ signUp }: { signUp: Schemas['SignUp'] }) {
   const { t } = useTranslation(['events', 'common'])
@@ -57,3 +79,8 @@ function SignUpStatusBadge({ signUp }: { signUp: Schemas['SignUp'] }) {
   if (signUp.status === 'cancelled') return <Badge label={t('status.cancelled')} tone="error" />
   return hasEnded(signUp) ? <Badge label={t('status.ended')} tone="neutral" /> : null
 }
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.sm },
+  progress: { flex: 1 },
+})

@@ -57,16 +57,22 @@ interface SkeletonCardProps {
   hasButtons?: boolean
 }
 
-export function SkeletonCard({ leading = 'tile', hasButtons }: SkeletonCardProps) {
+export function SkeletonRow({ leading = 'tile' }: Pick<SkeletonCardProps, 'leading'>) {
+  return (
+    <View style={styles.row}>
+      <Skeleton width={48} height={48} radius={leading === 'tile' ? radii.tile : radii.pill} />
+      <View style={styles.lines}>
+        <Skeleton width="60%" height={16} />
+        <Skeleton width="85%" height={12} />
+      </View>
+    </View>
+  )
+}
+
+export function SkeletonCard({ leading, hasButtons }: SkeletonCardProps) {
   return (
     <Card>
-      <View style={styles.row}>
-        <Skeleton width={48} height={48} radius={leading === 'tile' ? radii.tile : radii.pill} />
-        <View style={styles.lines}>
-          <Skeleton width="60%" height={16} />
-          <Skeleton width="85%" height={12} />
-        </View>
-      </View>
+      <SkeletonRow leading={leading} />
       {hasButtons && <Skeleton height={44} />}
     </Card>
   )

@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { minTargetSize, radii, screenMargin, spacing } from '@/constants/layout'
+import { compactMaxFontScale, minTargetSize, radii, screenMargin, spacing } from '@/constants/layout'
 import { createStyles } from '@/hooks/useTheme'
 import { hideSnackbar, useSnackbarStore } from '@/stores/snackbarStore'
 
@@ -42,12 +42,12 @@ export function SnackbarHost() {
       offset={{ opened: insets.bottom }}
       style={[styles.snackbar, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
-      <Text variant="secondary" color="inverseText" style={styles.message}>
+      <Text variant="secondary" color="inverseText" maxFontSizeMultiplier={compactMaxFontScale} style={styles.message}>
         {snackbar.message}
       </Text>
       {snackbar.onUndo && (
         <Touchable onPress={handleUndo} style={styles.undo}>
-          <Text variant="button" color="inversePrimary">
+          <Text variant="button" color="inversePrimary" maxFontSizeMultiplier={compactMaxFontScale}>
             {t('undo')}
           </Text>
         </Touchable>
@@ -67,6 +67,6 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.inverseSurface,
     boxShadow: `0 6px 16px ${colors.floatingShadow}`,
   },
-  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  message: { flex: 1, paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingVertical: 14 },
   undo: { minHeight: minTargetSize, justifyContent: 'center', paddingHorizontal: spacing.lg },
 }))

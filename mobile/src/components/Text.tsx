@@ -26,13 +26,20 @@ const defaultColors: Record<TextVariant, ColorName> = {
   label: 'secondaryText',
 }
 
+/** At these limits each heading remains larger than the next smaller variant. */
+const maxFontScales: Partial<Record<TextVariant, number>> = {
+  display: titleMaxFontScale,
+  title: titleMaxFontScale,
+  heading: 1.75,
+  cardTitle: 1.9,
+}
+
 export function Text({ variant = 'body', color = defaultColors[variant], isCentered, style, ...props }: TextProps) {
   const colors = useColors()
-  const isTitle = variant === 'display' || variant === 'title'
 
   return (
     <NativeText
-      maxFontSizeMultiplier={isTitle ? titleMaxFontScale : defaultMaxFontScale}
+      maxFontSizeMultiplier={maxFontScales[variant] ?? defaultMaxFontScale}
       style={[variantStyles[variant], { color: colors[color] }, isCentered && styles.centered, style]}
       {...props}
     />

@@ -1,6 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native'
 
-import { compactMaxFontScale, radii } from '@/constants/layout'
+import { radii } from '@/constants/layout'
 import { createStyles } from '@/hooks/useTheme'
 
 import { Text } from './Text'
@@ -24,7 +24,7 @@ export function UnreadBadge({ count, style }: UnreadBadgeProps) {
   if (count === undefined) return <View style={[styles.dot, style]} />
   return (
     <View aria-hidden style={[styles.badge, style]}>
-      <Text variant="badge" color="onHighlight" isCentered maxFontSizeMultiplier={compactMaxFontScale}>
+      <Text variant="badge" color="onHighlight" isCentered allowFontScaling={false}>
         {formatUnreadCount(count)}
       </Text>
     </View>

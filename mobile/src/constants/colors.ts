@@ -80,6 +80,7 @@ export const fixedColors = {
   white: '#FFFFFF',
   black: '#000000',
   ink: lightColors.headingText,
+  faintWhiteOverlay: 'rgba(255, 255, 255, 0.1)',
   whiteOverlay: 'rgba(255, 255, 255, 0.18)',
   blackOverlay: 'rgba(0, 0, 0, 0.6)',
   transparentBlack: 'rgba(0, 0, 0, 0)',

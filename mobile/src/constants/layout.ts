@@ -2,7 +2,8 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 
 export const screenMargin = spacing.lg
 
-export const radii = { input: 12, tile: 14, card: 18, sheet: 24, pill: 999 } as const
+/** `control` makes a button or a chip of one line a pill, and keeps the corners of a taller one clear of its text. */
+export const radii = { input: 12, tile: 14, card: 18, sheet: 24, control: 28, pill: 999 } as const
 
 export const minTargetSize = 44
 

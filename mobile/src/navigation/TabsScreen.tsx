@@ -6,7 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { useActiveGroup, useGroups } from '@/api/groups'
 import { GroupHeader } from '@/components/GroupHeader'
-import { Icon, type IconName } from '@/components/Icon'
+import type { IconName } from '@/components/Icon'
 import { QueryBoundary } from '@/components/QueryBoundary'
 import { SkeletonList } from '@/components/Skeleton'
 import { formatUnreadCount } from '@/components/UnreadBadge'
@@ -21,6 +21,7 @@ import { ScheduleScreen } from '@/screens/schedule/ScheduleScreen'
 
 import { resetToGroupPicker } from './navigationRef'
 import { useTabScreenOptions } from './navigationTheme'
+import { TabIcon } from './TabIcon'
 import type { TabParamList } from './types'
 
 const Tab = createBottomTabNavigator<TabParamList>()
@@ -86,7 +87,7 @@ function TabNavigator({ unreadCount }: { unreadCount: number }) {
 function createTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
   return {
     title,
-    tabBarIcon: ({ focused }) => <Icon name={icon} size={22} color={focused ? 'primary' : 'secondaryText'} />,
+    tabBarIcon: ({ focused }) => <TabIcon name={icon} isFocused={focused} />,
   }
 }
 

@@ -7,7 +7,7 @@ import { darkColors, lightColors, type Colors } from '@/constants/colors'
 import { fonts } from '@/constants/typography'
 import { useColors, useIsDarkTheme } from '@/hooks/useTheme'
 
-const TAB_BAR_HEIGHT = 58
+const TAB_BAR_HEIGHT = 62
 
 function createNavigationTheme(colors: Colors, isDark: boolean): Theme {
   return {
@@ -52,11 +52,18 @@ export function useTabScreenOptions(): BottomTabNavigationOptions {
   const insets = useSafeAreaInsets()
 
   return {
-    tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
+    tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 4 },
     tabBarAllowFontScaling: false,
     tabBarInactiveTintColor: colors.secondaryText,
     tabBarLabelPosition: 'below-icon',
-    tabBarLabelStyle: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 15, marginHorizontal: -4, maxWidth: 96 },
+    tabBarLabelStyle: {
+      fontFamily: fonts.bold,
+      fontSize: 11,
+      lineHeight: 15,
+      marginTop: 3,
+      marginHorizontal: -4,
+      maxWidth: 96,
+    },
     tabBarBadgeStyle: { fontFamily: fonts.extraBold, fontSize: 11, color: colors.onHighlight },
   }
 }

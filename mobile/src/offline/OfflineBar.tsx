@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { Notice } from '@/components/Notice'
-import { screenMargin } from '@/constants/layout'
+import { compactMaxFontScale, screenMargin } from '@/constants/layout'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { useOfflineQueueStore } from '@/stores/offlineQueueStore'
 
@@ -20,7 +20,7 @@ function OfflineNotice() {
 
   return (
     <View role="status" aria-live="polite">
-      <Notice kind="offline" message={message} style={styles.bar} />
+      <Notice kind="offline" message={message} maxFontScale={compactMaxFontScale} style={styles.bar} />
     </View>
   )
 }

@@ -66,3 +66,12 @@ export function formatSpotsLeft({ spots, spotsLeft }: Schemas['Event']): string 
   if (spotsLeft < 0) return i18n.t('events:spotsTaken', { taken: spots - spotsLeft, total: spots })
   return spotsLeft === 0 ? i18n.t('events:noSpotsLeft') : i18n.t('events:spotsLeft', { count: spotsLeft })
 }
+
+/** "8 going · 1 maybe", or undefined when the user may not see the counts or nobody has replied. */
+export function formatRsvpCounts({ rsvpCounts, isPrivate }: Schemas['Event']): string | undefined {
+  if (!rsvpCounts || isPrivate) return undefined
+  const answers = (['going', 'maybe', 'no'] as const).filter((answer) => rsvpCounts[answer] > 0)
+  return (
+    answers.map((answer) => i18n.t(`events:counts.${answer}`, { count: rsvpCounts[answer] })).join(' · ') || undefined
+  )
+}

@@ -1,6 +1,6 @@
 import { useController, useFormContext, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import { spacing } from '@/constants/layout'
 import { formatDuration } from '@/i18n/format'
@@ -15,10 +15,15 @@ import { TextField } from '../form/TextField'
 
 const ARRIVAL_LEAD_MINUTES = [0, 5, 10, 15, 20, 30, 45, 60, 90, 120]
 
+/** The narrowest window in which a card holds the four types in one row. */
+const SINGLE_ROW_MIN_WIDTH = 350
+
 export function TitleAndTypeFields() {
   const { t } = useTranslation('events')
   const { control } = useFormContext<EventFormValues>()
   const { field: typeField } = useController({ control, name: 'type' })
+  const { width, fontScale } = useWindowDimensions()
+  const hasTwoColumns = width / fontScale < SINGLE_ROW_MIN_WIDTH
 
   return (
     <>
@@ -37,7 +42,7 @@ export function TitleAndTypeFields() {
               label={t(`types.${type}`)}
               isSelected={type === typeField.value}
               onPress={() => typeField.onChange(type)}
-              style={styles.type}
+              style={[styles.type, hasTwoColumns && styles.halfWidth]}
             />
           ))}
         </ChipGroup>
@@ -98,4 +103,7 @@ export function ArrivalAndNotesFields() {
   )
 }
 
-const styles = StyleSheet.create({ type: { flexGrow: 1, paddingHorizontal: spacing.xs } })
+const styles = StyleSheet.create({
+  type: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  halfWidth: { minWidth: '45%', paddingHorizontal: spacing.md },
+})

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native'
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { screenMargin, spacing } from '@/constants/layout'
+import { compactMaxFontScale, screenMargin, spacing } from '@/constants/layout'
 import { useIsOnline } from '@/hooks/useIsOnline'
 
 import { Button, type ButtonVariant } from '../Button'
@@ -82,7 +82,7 @@ export function FormScreen<Values extends FieldValues, Output = Values>({
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       >
         <ScreenFooter note={getFooterNote()}>
-          {!!errorMessage && <Notice kind="error" message={errorMessage} />}
+          {!!errorMessage && <Notice kind="error" message={errorMessage} maxFontScale={compactMaxFontScale} />}
           <Button
             label={submitLabel}
             variant={submitVariant}

@@ -14,6 +14,7 @@ import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
 import { useDeviceServices } from '@/device/DeviceServicesContext'
 import { useConfirmedAction } from '@/hooks/useConfirmedAction'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 import { showSnackbar } from '@/stores/snackbarStore'
 
 interface ShareLinkCardProps {
@@ -27,6 +28,7 @@ interface ShareLinkCardProps {
 export function ShareLinkCard({ kind, links, icon, onOpen }: ShareLinkCardProps) {
   const { t } = useTranslation('calendarLinks')
   const device = useDeviceServices()
+  const hasLargeText = useHasLargeText()
   const createLink = useCreateShareLink(kind)
   const revokeLink = useRevokeShareLink(kind)
   const activeLink = links.find((link) => link.kind === kind)
@@ -57,7 +59,7 @@ export function ShareLinkCard({ kind, links, icon, onOpen }: ShareLinkCardProps)
   return (
     <Card>
       <View style={styles.row}>
-        <IconTile name={icon} tone={kind === 'calendar' ? 'primary' : 'warning'} />
+        {!hasLargeText && <IconTile name={icon} tone={kind === 'calendar' ? 'primary' : 'warning'} />}
         <View style={styles.title}>
           <Text variant="cardTitle" role="heading">
             {t(`${kind}.title`)}
@@ -74,7 +76,7 @@ export function ShareLinkCard({ kind, links, icon, onOpen }: ShareLinkCardProps)
         onPress={openLink}
       />
       {activeLink && (
-        <View style={styles.row}>
+        <View style={styles.buttons}>
           <Button
             label={t('copy')}
             icon="copy"
@@ -100,5 +102,6 @@ export function ShareLinkCard({ kind, links, icon, onOpen }: ShareLinkCardProps)
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1, gap: spacing.xs },
-  button: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
 })

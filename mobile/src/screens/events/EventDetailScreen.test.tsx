@@ -22,6 +22,19 @@ describe('EventDetailScreen', () => {
     expect(await screen.findByText(/^Reminder at 8:00\sAM$/)).toBeOnTheScreen()
   })
 
+  it.each([
+    { now: '2027-03-04T12:00:00-05:00', expected: 'Game · In 2 days' },
+    { now: '2027-03-05T23:00:00-05:00', expected: 'Game · Tomorrow' },
+    { now: '2027-03-06T09:30:00-05:00', expected: 'Game · Today' },
+    { now: '2027-03-06T11:00:00-05:00', expected: 'Game' },
+  ])('shows "$expected" at $now', async ({ now, expected }) => {
+    setCurrentTime(now)
+
+    renderEvent()
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen()
+  })
+
   it('opens the location in the maps app', async () => {
     const { device } = renderEvent()
 

@@ -11,7 +11,6 @@ import { LinkifiedText } from '@/components/LinkifiedText'
 import { QueryBoundary } from '@/components/QueryBoundary'
 import { ScrollScreen } from '@/components/Screen'
 import { SectionLabel } from '@/components/SectionLabel'
-import { SkeletonList } from '@/components/Skeleton'
 import { useEditButton } from '@/hooks/useEditButton'
 import { useRefreshControl } from '@/hooks/useRefreshControl'
 import type { RootScreenProps } from '@/navigation/types'
@@ -20,6 +19,7 @@ import { isOpen } from '@/schedule/events'
 import { AttendanceSection } from './AttendanceSection'
 import { EventActions } from './EventActions'
 import { EventSignUps } from './EventSignUps'
+import { EventSkeleton } from './EventSkeleton'
 import { EventSummary } from './EventSummary'
 
 export function EventDetailScreen({ route }: RootScreenProps<'EventDetail'>) {
@@ -27,11 +27,7 @@ export function EventDetailScreen({ route }: RootScreenProps<'EventDetail'>) {
   const eventQuery = useEvent(route.params.eventId)
 
   return (
-    <QueryBoundary
-      query={eventQuery}
-      skeleton={<SkeletonList count={2} hasButtons />}
-      notFoundTitle={t('detail.unavailable')}
-    >
+    <QueryBoundary query={eventQuery} skeleton={<EventSkeleton />} notFoundTitle={t('detail.unavailable')}>
       {(event) => <EventDetail event={event} />}
     </QueryBoundary>
   )

@@ -1,16 +1,12 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 
 import type { Schemas } from '@/api/types'
-import { Badge } from '@/components/Badge'
 import { Card } from '@/components/Card'
-import { EventStatusBadge } from '@/components/EventStatusBadge'
 import { Notice } from '@/components/Notice'
-import { Text } from '@/components/Text'
-import { spacing } from '@/constants/layout'
 import { useRsvp } from '@/hooks/useRsvp'
-import { eventTones, isOpen } from '@/schedule/events'
+import { isOpen } from '@/schedule/events'
 
+import { EventBanner } from './EventBanner'
 import { EventFacts } from './EventFacts'
 import { RsvpSection } from './RsvpSection'
 
@@ -21,16 +17,7 @@ export function EventSummary({ event }: { event: Schemas['Event'] }) {
 
   return (
     <Card>
-      <View style={styles.heading}>
-        <View style={styles.badges}>
-          <Badge label={t(`types.${event.type}`)} tone={eventTones[event.type]} />
-          {event.isPrivate && <Badge label={t('status.private')} icon="lock" tone="neutral" />}
-          <EventStatusBadge event={event} isPending={rsvpState.isPending} />
-        </View>
-        <Text variant="title" role="heading">
-          {event.title}
-        </Text>
-      </View>
+      <EventBanner event={event} isPending={rsvpState.isPending} />
       {event.status === 'cancelled' && (
         <Notice
           kind="error"
@@ -43,8 +30,3 @@ export function EventSummary({ event }: { event: Schemas['Event'] }) {
     </Card>
   )
 }
-
-const styles = StyleSheet.create({
-  heading: { gap: spacing.sm },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-})

@@ -2,8 +2,15 @@ import dayjs from 'dayjs'
 
 import type { Schemas } from '@/api/types'
 import { i18n } from '@/i18n'
-import { formatDateTime, formatLongDate, formatShortDate, formatTime, formatTimeRange } from '@/i18n/format'
-import { formatEventTime, getEventDates } from '@/schedule/events'
+import {
+  countDaysFromToday,
+  formatDateTime,
+  formatLongDate,
+  formatShortDate,
+  formatTime,
+  formatTimeRange,
+} from '@/i18n/format'
+import { formatEventTime, getEventDates, isOpen } from '@/schedule/events'
 
 type Event = Schemas['Event']
 
@@ -13,6 +20,14 @@ export function formatEventDates(event: Event): string {
   return firstDate === lastDate
     ? formatLongDate(firstDate)
     : `${formatShortDate(firstDate)} – ${formatShortDate(lastDate)}`
+}
+
+/** "Today", "Tomorrow" or "In 6 days", or undefined for an event that is cancelled or has ended. */
+export function formatCountdown(event: Event): string | undefined {
+  if (!isOpen(event)) return undefined
+  const dayCount = countDaysFromToday(getEventDates(event).firstDate)
+  if (dayCount <= 0) return i18n.t('dates:today')
+  return dayCount === 1 ? i18n.t('dates:tomorrow') : i18n.t('dates:inDays', { dayCount })
 }
 
 /** The times to show below `formatEventDates`. */

@@ -9,6 +9,7 @@ import { Illustration, type IllustrationName } from '@/components/Illustration'
 import { SkeletonCard, SkeletonScreen } from '@/components/Skeleton'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 import { getMonthStart } from '@/schedule/months'
 
 import type { Agenda } from './useAgenda'
@@ -66,10 +67,12 @@ interface AgendaMessageProps {
 
 /** An empty state that is low enough to show its action below the month without scrolling. */
 function AgendaMessage({ illustration = 'calendar', title, message, children }: AgendaMessageProps) {
+  const hasLargeText = useHasLargeText()
+
   return (
     <View style={styles.message}>
       <View style={styles.row}>
-        <Illustration name={illustration} scale={0.6} />
+        {!hasLargeText && <Illustration name={illustration} scale={0.6} />}
         <View style={styles.text}>
           <Text variant="heading" role="heading">
             {title}

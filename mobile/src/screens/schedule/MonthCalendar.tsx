@@ -8,12 +8,17 @@ import { IconButton } from '@/components/IconButton'
 import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
 import { compactMaxFontScale, minTargetSize, spacing } from '@/constants/layout'
-import { formatMonthYear, formatWeekday } from '@/i18n/format'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
+import { capitalize, formatDate, formatMonthYear, formatWeekday } from '@/i18n/format'
 import { getMonthStart, listMonthWeeks } from '@/schedule/months'
 import { listWeekdays } from '@/schedule/weekdays'
 
 import { CalendarDay } from './CalendarDay'
+import { MonthSwipeView } from './MonthSwipeView'
 import type { Agenda } from './useAgenda'
+
+/** "Septiembre" fits beside three buttons in a 320 pt window up to this font scale. */
+const NARROW_TITLE_MAX_FONT_SCALE = 1.2
 
 /** The month's grid. Its title collapses the grid, which leaves the agenda the whole screen. */
 export function MonthCalendar({ agenda }: { agenda: Agenda }) {
@@ -30,12 +35,7 @@ export function MonthCalendar({ agenda }: { agenda: Agenda }) {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Touchable aria-expanded={isExpanded} onPress={toggleExpanded} style={styles.title}>
-          <Text variant="heading" maxFontSizeMultiplier={compactMaxFontScale} style={styles.titleText}>
-            {formatMonthYear(agenda.month)}
-          </Text>
-          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
-        </Touchable>
+        <MonthTitle month={agenda.month} isExpanded={isExpanded} onPress={toggleExpanded} />
         {!isCurrentMonth && (
           <IconButton
             icon="corner-up-left"
@@ -52,8 +52,31 @@ export function MonthCalendar({ agenda }: { agenda: Agenda }) {
         />
         <IconButton icon="chevron-right" label={t('nextMonth')} color="primary" onPress={() => agenda.moveMonth(1)} />
       </View>
-      {isExpanded && <MonthGrid agenda={agenda} />}
+      {isExpanded && (
+        <MonthSwipeView onSwipe={agenda.moveMonth}>
+          <MonthGrid agenda={agenda} />
+        </MonthSwipeView>
+      )}
     </Card>
+  )
+}
+
+/** The year moves below a long month name, where both still fit the height of the buttons beside them. */
+function MonthTitle({ month, isExpanded, onPress }: { month: string; isExpanded: boolean; onPress: () => void }) {
+  const maxFontScale = useHasLargeText() ? NARROW_TITLE_MAX_FONT_SCALE : compactMaxFontScale
+
+  return (
+    <Touchable aria-label={formatMonthYear(month)} aria-expanded={isExpanded} onPress={onPress} style={styles.title}>
+      <Text variant="heading" maxFontSizeMultiplier={maxFontScale}>
+        {capitalize(formatDate(month, { month: 'long' }))}
+      </Text>
+      <View style={styles.year}>
+        <Text variant="captionStrong" maxFontSizeMultiplier={maxFontScale}>
+          {formatDate(month, { year: 'numeric' })}
+        </Text>
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
+      </View>
+    </Touchable>
   )
 }
 
@@ -92,12 +115,14 @@ const styles = StyleSheet.create({
   title: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.xs,
+    columnGap: spacing.sm,
     minHeight: minTargetSize,
     paddingLeft: spacing.md,
   },
-  titleText: { flexShrink: 1 },
+  year: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   grid: { paddingBottom: spacing.xs },
   weekdays: { flexDirection: 'row', paddingVertical: spacing.xs },
   week: { flexDirection: 'row' },

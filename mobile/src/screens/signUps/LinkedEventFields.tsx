@@ -14,6 +14,7 @@ import { SwitchField } from '@/components/form/SwitchField'
 import { QueryBoundary } from '@/components/QueryBoundary'
 import { Sheet } from '@/components/Sheet'
 import { Text } from '@/components/Text'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 import { formatShortDate } from '@/i18n/format'
 import { eventTones, formatEventTime, getEventDates, isOpen } from '@/schedule/events'
 
@@ -68,6 +69,7 @@ interface EventChoicesProps {
 
 function EventChoices({ groupId, selectedId, onSelect }: EventChoicesProps) {
   const { t } = useTranslation('signUps')
+  const hasLargeText = useHasLargeText()
   const from = dayjs().startOf('month')
   const scheduleQuery = useSchedule(
     { from: from.toISOString(), to: from.add(LINKABLE_MONTH_COUNT + 1, 'month').toISOString() },
@@ -88,7 +90,8 @@ function EventChoices({ groupId, selectedId, onSelect }: EventChoicesProps) {
                 key={event.id}
                 leading={<DateTile date={getEventDates(event).firstDate} tone={eventTones[event.type]} />}
                 title={event.title}
-                subtitle={formatEventTime(event)}
+                // In large text the row omits its date tile.
+                subtitle={hasLargeText ? formatShortDate(getEventDates(event).firstDate) : formatEventTime(event)}
                 isSelected={event.id === selectedId}
                 onPress={() => onSelect(event)}
               />

@@ -70,6 +70,7 @@ function SlotEditor({ index, onRemove }: { index: number; onRemove?: () => void 
         label={t('form.slotLabel', { number })}
         placeholder={t('form.slotPlaceholder')}
         enterKeyHint="done"
+        trailing={onRemove && <IconButton icon="trash-2" label={t('form.removeSlot', { number })} onPress={onRemove} />}
       />
       <View style={styles.row}>
         <Text variant="bodyStrong">{t('form.capacity')}</Text>
@@ -80,20 +81,17 @@ function SlotEditor({ index, onRemove }: { index: number; onRemove?: () => void 
           max={MAX_CAPACITY}
           onChange={capacityField.onChange}
         />
-        {onRemove && (
-          <IconButton
-            icon="trash-2"
-            label={t('form.removeSlot', { number })}
-            onPress={onRemove}
-            style={styles.remove}
-          />
-        )}
       </View>
     </Card>
   )
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  remove: { marginLeft: 'auto', marginRight: -spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
 })
