@@ -437,7 +437,8 @@ paths:
     post:
       operationId: createEventBatch
       tags: [events]
-      description: Creates all items or none, with one notification to each invitee. An error's field starts with items.INDEX.
+      description: Creates all items or none, with one notification to each invitee. An item's error has a field that starts with items.INDEX.
+      x-max-body-megabytes: 12
       parameters:
         - name: groupId
           in: path
@@ -2140,6 +2141,24 @@ components:
           items: {$ref: '#/components/schemas/EventInput'}
           minItems: 1
           maxItems: 1000
+        sharedInvitees:
+          type: array
+          items: {$ref: '#/components/schemas/SharedInvitees'}
+          maxItems: 1000
+    SharedInvitees:
+      type: object
+      description: The invitedHouseholdIds of several items of a batch, sent once. Those items omit their own.
+      required: [invitedHouseholdIds, itemIndexes]
+      properties:
+        invitedHouseholdIds:
+          type: array
+          items: {type: string, format: uuid}
+          minItems: 1
+          maxItems: 2000
+        itemIndexes:
+          type: array
+          items: {type: integer, minimum: 0, maximum: 999}
+          maxItems: 1000
     EventPatch:
       type: object
       required: [version]
@@ -2789,6 +2808,7 @@ components:
         - sourceText
         - isPast
         - isAppointment
+        - isAllDayGuessed
         - isMeridiemGuessed
         - isDateOrderGuessed
         - isRepeatUnbounded
@@ -2808,6 +2828,9 @@ components:
         sourceText: {type: string}
         isPast: {type: boolean}
         isAppointment: {type: boolean}
+        isAllDayGuessed:
+          type: boolean
+          description: The item is all-day because its time cell holds a word such as TBD.
         isMeridiemGuessed: {type: boolean}
         isDateOrderGuessed: {type: boolean}
         isRepeatUnbounded:

@@ -7,7 +7,7 @@ import { createSearchMatcher } from '@/i18n/search'
 import { createEventValues, getTimeRange, type EventFormValues, type Invitees } from './eventValues'
 import { countOccurrences } from './repeat'
 
-const GUESSES = ['isMeridiemGuessed', 'isDateOrderGuessed', 'isRepeatUnbounded'] as const
+const GUESSES = ['isAllDayGuessed', 'isMeridiemGuessed', 'isDateOrderGuessed', 'isRepeatUnbounded'] as const
 
 export type Guess = (typeof GUESSES)[number]
 

@@ -10,6 +10,7 @@ export function createScanItemFixture(overrides: Partial<Schemas['ScanItem']> = 
     sourceText: 'Sat 3/6 9:00',
     isPast: false,
     isAppointment: false,
+    isAllDayGuessed: false,
     isMeridiemGuessed: false,
     isDateOrderGuessed: false,
     isRepeatUnbounded: false,

@@ -61,6 +61,7 @@ components:
         - sourceText
         - isPast
         - isAppointment
+        - isAllDayGuessed
         - isMeridiemGuessed
         - isDateOrderGuessed
         - isRepeatUnbounded
@@ -80,6 +81,9 @@ components:
         sourceText: {type: string}
         isPast: {type: boolean}
         isAppointment: {type: boolean}
+        isAllDayGuessed:
+          type: boolean
+          description: The item is all-day because its time cell holds a word such as TBD.
         isMeridiemGuessed: {type: boolean}
         isDateOrderGuessed: {type: boolean}
         isRepeatUnbounded:

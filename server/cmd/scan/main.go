@@ -27,6 +27,7 @@ type outputItem struct {
 	IsPast             bool               `json:"isPast"`
 	Location           string             `json:"location"`
 	Type               schedule.EventType `json:"type"`
+	IsAllDayGuessed    bool               `json:"isAllDayGuessed,omitempty"`
 	IsMeridiemGuessed  bool               `json:"isMeridiemGuessed,omitempty"`
 	IsDateOrderGuessed bool               `json:"isDateOrderGuessed,omitempty"`
 }
@@ -96,7 +97,8 @@ func writeItems(output io.Writer, items []schedule.Item) error {
 	for index, item := range items {
 		outputItems[index] = outputItem{
 			Title: item.Title, Start: item.Start, IsAllDay: item.IsAllDay, IsPast: item.IsPast, Location: item.Location,
-			Type: item.Type, IsMeridiemGuessed: item.IsMeridiemGuessed, IsDateOrderGuessed: item.IsDateOrderGuessed,
+			Type: item.Type, IsAllDayGuessed: item.IsAllDayGuessed,
+			IsMeridiemGuessed: item.IsMeridiemGuessed, IsDateOrderGuessed: item.IsDateOrderGuessed,
 		}
 		if !item.End.IsZero() {
 			outputItems[index].End = &item.End

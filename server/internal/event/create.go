@@ -2,7 +2,6 @@ package event
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"slices"
 
@@ -48,16 +47,6 @@ type creation struct {
 // Repeating the call with the same input.ID returns the existing events.
 func (s *Service) CreateEvent(ctx context.Context, userID, groupID uuid.UUID, input api.EventInput) (api.EventList, error) {
 	return s.createEvents(ctx, userID, groupID, []api.EventInput{input})
-}
-
-// CreateEventBatch is CreateEvent for all of batch.Items or none. An error's field starts with items.INDEX.
-func (s *Service) CreateEventBatch(ctx context.Context, userID, groupID uuid.UUID, batch api.EventBatchInput) (api.EventList, error) {
-	list, err := s.createEvents(ctx, userID, groupID, batch.Items)
-	item, isItemError := errors.AsType[*itemError](err)
-	if refusal, isRefusal := errors.AsType[*apperror.Error](err); isItemError && isRefusal {
-		return list, refusal.WithField(fmt.Sprintf("items.%d.%s", item.index, refusal.Field))
-	}
-	return list, err
 }
 
 func (s *Service) createEvents(ctx context.Context, userID, groupID uuid.UUID, inputs []api.EventInput) (api.EventList, error) {

@@ -20,12 +20,10 @@ import (
 )
 
 const (
-	maxJSONBodyBytes = 1 << 20
+	defaultMaxJSONBodyBytes = 1 << 20
 	// maxMultipartBodyBytes is the file limit plus room for the other parts.
 	maxMultipartBodyBytes = upload.MaxFileBytes + 1<<20
 )
-
-var errBodyTooLarge = apperror.New(http.StatusRequestEntityTooLarge, api.ErrorCodeBodyTooLarge, "request body exceeds 1 MB")
 
 var validationOptions = &openapi3filter.Options{
 	// The router has authenticated the request.
@@ -61,10 +59,11 @@ func limitMultipartBody(w http.ResponseWriter, r *http.Request) error {
 
 // validateRequest checks the parameters and the JSON body of r against route's operation.
 func validateRequest(w http.ResponseWriter, r *http.Request, route *routers.Route) error {
-	if r.ContentLength > maxJSONBodyBytes {
-		return errBodyTooLarge
+	maxBodyBytes := getMaxJSONBodyBytes(route.Operation)
+	if r.ContentLength > maxBodyBytes {
+		return newBodyTooLargeError(maxBodyBytes)
 	}
-	r.Body = http.MaxBytesReader(w, r.Body, maxJSONBodyBytes)
+	r.Body = http.MaxBytesReader(w, r.Body, maxBodyBytes)
 	pathParams, err := readParameters(r, route.Operation.Parameters)
 	if err != nil {
 		return err
@@ -81,6 +80,18 @@ func validateRequest(w http.ResponseWriter, r *http.Request, route *routers.Rout
 		}
 	}
 	return nil
+}
+
+func getMaxJSONBodyBytes(operation *openapi3.Operation) int64 {
+	if megabytes, ok := operation.Extensions["x-max-body-megabytes"].(float64); ok {
+		return int64(megabytes) << 20
+	}
+	return defaultMaxJSONBodyBytes
+}
+
+func newBodyTooLargeError(maxBodyBytes int64) error {
+	message := fmt.Sprintf("request body exceeds %d MB", maxBodyBytes>>20)
+	return apperror.New(http.StatusRequestEntityTooLarge, api.ErrorCodeBodyTooLarge, message)
 }
 
 // readParameters returns the path parameters of r, after checking that all its parameters are storable text.
@@ -128,8 +139,8 @@ func newUnstorableTextError(field string) error {
 
 // describeValidationError names the field and the failed constraint. It omits err's text, which contains submitted values.
 func describeValidationError(err error) error {
-	if _, ok := errors.AsType[*http.MaxBytesError](err); ok {
-		return errBodyTooLarge
+	if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
+		return newBodyTooLargeError(sizeError.Limit)
 	}
 	field, message := "body", "body is missing or is not application/json"
 	schemaError, isSchemaError := errors.AsType[*openapi3.SchemaError](err)

@@ -29,6 +29,7 @@ func convertItems(items []schedule.Item) []api.ScanItem {
 			SourceText:         item.SourceText,
 			IsPast:             item.IsPast,
 			IsAppointment:      item.IsAppointment,
+			IsAllDayGuessed:    item.IsAllDayGuessed,
 			IsMeridiemGuessed:  item.IsMeridiemGuessed,
 			IsDateOrderGuessed: item.IsDateOrderGuessed,
 			IsRepeatUnbounded:  item.IsRepeatUnbounded,

@@ -63,6 +63,7 @@ describe('ScanReviewScreen', () => {
 
   it.each([
     ['isDuplicate', 'Already on the schedule'],
+    ['isAllDayGuessed', 'We couldn’t find a time, so this is all day.'],
     ['isMeridiemGuessed', 'We guessed AM or PM. Check the time.'],
     ['isDateOrderGuessed', 'Day and month may be swapped.'],
   ])('shows the flag %s', async (flag, expectedText) => {

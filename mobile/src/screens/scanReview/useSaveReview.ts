@@ -7,6 +7,7 @@ import { useCreateEventBatch } from '@/api/events'
 import { useDiscardConfirmation } from '@/components/form/useDiscardConfirmation'
 import { useIgnoredEditAlert } from '@/hooks/useIgnoredEditAlert'
 import { formatShortDate } from '@/i18n/format'
+import { buildEventBatch } from '@/schedule/eventBatch'
 import { buildEventInput } from '@/schedule/eventValues'
 import { hasIgnoredEventEdit } from '@/schedule/ignoredEdits'
 import type { ReviewItem } from '@/schedule/reviewItems'
@@ -40,7 +41,7 @@ export function useSaveReview(groupId: string, items: ReviewItem[]): SaveReview 
     const inputs = items.map(({ id, values }) => ({ ...buildEventInput(values), id }))
     setErrorMessage(undefined)
     try {
-      const { items: events } = await createBatch.mutateAsync({ items: inputs })
+      const { items: events } = await createBatch.mutateAsync(buildEventBatch(inputs))
       if (isSavedRef.current) return
       isSavedRef.current = true
       navigation.goBack()

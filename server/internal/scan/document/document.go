@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"github.com/gabriel-vasile/mimetype"
 	"golang.org/x/text/encoding/unicode"
@@ -67,11 +68,10 @@ func (r Reader) Read(ctx context.Context, content []byte, options schedule.Optio
 	}
 }
 
-// readTextFile refuses undecodable bytes, which the user fixes by saving the file again. In a calendar, which comes from
-// a program that the user does not control, they remain as U+FFFD.
 func readTextFile(ctx context.Context, content []byte, options schedule.Options) ([]schedule.Item, error) {
-	text, _, err := transform.String(unicode.BOMOverride(unicode.UTF8.NewDecoder()), string(content))
-	if err != nil || (strings.Contains(text, "\ufffd") && !ics.IsCalendar(text)) {
+	text, _, err := transform.String(unicode.BOMOverride(transform.Nop), string(content))
+	// A calendar may fold a line between the bytes of one character.
+	if err != nil || !utf8.ValidString(ics.Unfold(text)) {
 		return nil, ErrInvalidEncoding
 	}
 	return ReadText(ctx, text, options)

@@ -73,21 +73,29 @@ func TestReadDecodesUTF8WhoseFirstAccentIsLate(t *testing.T) {
 
 func TestReadRejectsWindows1252Accent(t *testing.T) {
 	t.Parallel()
+	for _, text := range []string{sampleCSV, "\ufeff" + sampleCSV, sampleCalendar, sampleMessage} {
+		_, err := readContent(t, []byte(strings.Replace(text, "á", "\xe1", 1)))
 
-	_, err := readContent(t, []byte("Date,Time,Event\nMar 6,9am,Pr\xe1ctica\n"))
-
-	require.ErrorIs(t, err, document.ErrInvalidEncoding)
+		require.ErrorIs(t, err, document.ErrInvalidEncoding, "text %q", text)
+	}
 }
 
-func TestReadKeepsCalendarEventWithUndecodableByte(t *testing.T) {
+func TestReadJoinsCharacterThatCalendarFolds(t *testing.T) {
 	t.Parallel()
-	event := "BEGIN:VEVENT\nUID:1\nDTSTART:20270306T140000Z\nSUMMARY:St. Anne\x92s\nEND:VEVENT\n"
 
-	items, err := readContent(t, []byte("BEGIN:VCALENDAR\n"+event+"END:VCALENDAR\n"))
+	items, err := readContent(t, []byte(strings.Replace(sampleCalendar, "á", "\xc3\r\n \xa1", 1)))
 
 	require.NoError(t, err)
-	require.Len(t, items, 1)
-	require.Equal(t, "St. Anne\ufffds", items[0].Title)
+	require.Equal(t, "Práctica", items[0].Title)
+}
+
+func TestReadAcceptsValidUTF8WithReplacementCharacter(t *testing.T) {
+	t.Parallel()
+
+	items, err := readContent(t, []byte(strings.Replace(sampleCSV, "á", "\ufffd", 1)))
+
+	require.NoError(t, err)
+	require.Equal(t, "Pr\ufffdctica", items[0].Title)
 }
 
 func TestReadPassesImageToPhotoReader(t *testing.T) {

@@ -28,6 +28,13 @@ func IsCalendar(text string) bool {
 	return strings.EqualFold(text[:min(len(text), len(firstLine))], firstLine)
 }
 
+var unfolder = strings.NewReplacer("\r\n ", "", "\r\n\t", "", "\n ", "", "\n\t", "")
+
+// Unfold joins the lines that text continues with a leading space or tab.
+func Unfold(text string) string {
+	return unfolder.Replace(text)
+}
+
 // Read returns the occurrences of the events in text, without canceled and excluded ones.
 // Beside upcoming occurrences, past ones are left out when they are over a year old or would take
 // the result past schedule.MaxItemCount.

@@ -40,6 +40,8 @@ type Item struct {
 	SourceText string
 	// IsAppointment marks a private appointment, such as one at the dentist.
 	IsAppointment bool
+	// IsAllDayGuessed is true when the item is all-day because its time cell holds a word such as "TBD".
+	IsAllDayGuessed bool
 	// IsMeridiemGuessed is true when the document gives no am or pm for Start.
 	IsMeridiemGuessed bool
 	// IsDateOrderGuessed is true when the document does not show whether day or month comes first.

@@ -65,6 +65,7 @@ func joinDateAndTime(date, timeCell string) string {
 
 var (
 	truePattern   = regexp.MustCompile(`(?i)^(true|yes|y|1|x|s[ií])$`)
+	allDayPattern = regexp.MustCompile(`(?i)^(all[ -]?day|todo el d[ií]a)$`)
 	awayPattern   = regexp.MustCompile(`(?i)^(a|away|@|visitante)$`)
 	versusPattern = regexp.MustCompile(`(?i)^(vs?\.? |at |@)`)
 	numberPattern = regexp.MustCompile(`^#?\d+$`)
@@ -72,7 +73,7 @@ var (
 )
 
 func (r row) isAllDay() bool {
-	return truePattern.MatchString(r.getCell(fieldAllDay))
+	return truePattern.MatchString(r.getCell(fieldAllDay)) || allDayPattern.MatchString(r.getCell(fieldStart))
 }
 
 // isEvent is false for a BYE and for a canceled row. Notes are not read, since "canceled if it

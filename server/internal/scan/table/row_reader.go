@@ -33,15 +33,24 @@ func (r *rowReader) readRow(current row) ([]schedule.Item, error) {
 	if err != nil || len(dates) == 0 || !current.isEvent() {
 		return nil, err
 	}
-	if cell := current.getCell(fieldStart); len(times) == 0 && containsDigit(cell) && len(r.parser.FindMentions(normalizeTimeCell(cell))) == 0 {
-		return nil, &CellError{RowNumber: current.number, Value: cell, Expected: "a time such as 6:30 PM"}
+	timeCell := current.getCell(fieldStart)
+	hasUnreadableTime := len(times) == 0 && timeCell != "" && !r.containsDate(timeCell)
+	if hasUnreadableTime && containsDigit(timeCell) {
+		return nil, &CellError{RowNumber: current.number, Value: timeCell, Expected: "a time such as 6:30 PM"}
 	}
 
 	var items []schedule.Item
 	for _, date := range expandWeekdays(dates, mentions) {
-		items = append(items, r.buildItem(current, date, times))
+		item := r.buildItem(current, date, times)
+		item.IsAllDayGuessed = hasUnreadableTime && !current.isAllDay()
+		items = append(items, item)
 	}
 	return items, nil
+}
+
+// containsDate reports whether a cell of a Start column holds a calendar date or a month, as opposed to "tonight".
+func (r *rowReader) containsDate(cell string) bool {
+	return slices.ContainsFunc(r.parser.FindMentions(normalizeTimeCell(cell)), func(mention dateparse.Mention) bool { return !mention.IsRelative })
 }
 
 // extractTitleTime returns current without the time in a title such as "Concert at 6pm", and that

@@ -52,6 +52,7 @@ func TestReadDelimited(t *testing.T) {
 		{"spreadsheet serial numbers", "Date,Time,Event\n46452,0.75,Swim", []string{"2027-03-06 18:00 | Swim"}},
 		{"BYE, canceled and undated rows", "Date,Time,Opponent,Status\nMar 6,,BYE,\nMar 13,9am,Eels,Cancelled\nTBD,9am,Crabs,\nMar 20,TBD,Seals,",
 			[]string{"2027-03-20 | vs Seals"}},
+		{"times as words", "Date,Time\nMar 6,Noon\nMar 7,mediodía", []string{"2027-03-06 12:00", "2027-03-07 12:00"}},
 		{"decimal durations", "Date,Time,Length (hours)\nMar 6,9am,1.5", []string{"2027-03-06 09:00-10:30"}},
 		{"decomposed accents and full-width digits", "Di\u0301a,Evento\n６ de marzo,Gala", []string{"2027-03-06 | Gala"}},
 		{"a bare quote", "Date,Event\nMar 6,12\" ball clinic", []string{"2027-03-06 | 12\" ball clinic"}},
@@ -78,6 +79,18 @@ func TestReadDelimitedFlagsMissingMeridiem(t *testing.T) {
 	items := readDelimited(t, "Date,Time\nMar 6,5:30")
 
 	require.True(t, items[0].IsMeridiemGuessed)
+}
+
+func TestReadDelimitedFlagsTimeCellThatNamesNoTime(t *testing.T) {
+	t.Parallel()
+	for cell, expected := range map[string]bool{
+		"TBD": true, "after school": true, "morning": true, "tonight": true, "por definir": true,
+		"": false, "All day": false, "todo el día": false, "9am": false,
+	} {
+		items := readDelimited(t, "Date,Time,Event\nMar 6,"+cell+",Clinic")
+
+		require.Equal(t, expected, items[0].IsAllDayGuessed, "cell %q", cell)
+	}
 }
 
 func TestReadDelimitedTakesTypeFromTypeColumn(t *testing.T) {
