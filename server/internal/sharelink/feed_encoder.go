@@ -48,22 +48,25 @@ func newFeedEncoder(language string) feedEncoder {
 	return feedEncoder{calendar: calendar, translator: i18n.GetTranslator(language)}
 }
 
-func (f feedEncoder) addEvent(row db.ListInvitedEventsRow) {
-	event := row.Event
+func (f feedEncoder) addEvent(event db.ListInvitedEventsRow) {
 	component := f.addEntry(feedEntry{
 		id: event.ID, version: event.Version, updatedAt: event.UpdatedAt, status: event.Status,
-		summary:          fmt.Sprintf("%s (%s)", event.Title, row.GroupName),
+		summary:          fmt.Sprintf("%s (%s)", event.Title, event.GroupName),
 		descriptionLines: []string{event.CancellationReason, f.formatArrival(event), event.Notes},
 	})
 	if event.Location != "" {
 		component.SetLocation(normalizeText(event.Location))
 	}
-	if event.StartDate != nil {
-		setDates(component, *event.StartDate, *event.EndDate)
-		return
-	}
-	component.SetStartAt(event.StartAt)
-	component.SetEndAt(event.EndAt)
+	setEventTimes(component, event)
+}
+
+// addTruncationNotice adds an entry, at the time of firstOmitted, that says that the feed omits the later events.
+func (f feedEncoder) addTruncationNotice(firstOmitted db.ListInvitedEventsRow) {
+	component := f.addEntry(feedEntry{
+		id: uuid.NewSHA1(firstOmitted.ID, nil), version: firstOmitted.Version, updatedAt: firstOmitted.UpdatedAt,
+		summary: f.translator.Translate("feed.truncated", nil),
+	})
+	setEventTimes(component, firstOmitted)
 }
 
 // addSlot adds an all-day entry, because a sign-up has a date and no time. The entry does not mark the day as busy.
@@ -97,7 +100,7 @@ func (f feedEncoder) addEntry(entry feedEntry) *ics.VEvent {
 }
 
 // formatArrival states a duration, because the calendar app chooses the time zone.
-func (f feedEncoder) formatArrival(event db.Event) string {
+func (f feedEncoder) formatArrival(event db.ListInvitedEventsRow) string {
 	if event.ArrivalLeadMin == 0 || event.StartDate != nil {
 		return ""
 	}
@@ -110,6 +113,15 @@ func (f feedEncoder) encodeFeed() ([]byte, error) {
 		return nil, fmt.Errorf("serialize calendar: %w", err)
 	}
 	return content.Bytes(), nil
+}
+
+func setEventTimes(component *ics.VEvent, event db.ListInvitedEventsRow) {
+	if event.StartDate != nil {
+		setDates(component, *event.StartDate, *event.EndDate)
+		return
+	}
+	component.SetStartAt(event.StartAt)
+	component.SetEndAt(event.EndAt)
 }
 
 // setDates makes component last from firstDate to lastDate inclusive. DTEND is exclusive.

@@ -12,6 +12,8 @@ import (
 	"cubby/server/dev/apitest"
 )
 
+const truncationNoticeLine = "SUMMARY:This calendar is full. See later events in Cubby."
+
 // getFeedLines returns the unfolded content lines of member's feed.
 func getFeedLines(t *testing.T, member *apitest.Member) []string {
 	t.Helper()
@@ -178,6 +180,50 @@ func TestFeedKeepsEndedEventFor90Days(t *testing.T) {
 
 	require.NotContains(t, actual, events[0].ID.String())
 	require.Contains(t, actual, events[1].ID.String())
+}
+
+func TestFeedIncludesEventYearsAhead(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	input := apitest.NewEventInput()
+	input.Start = input.Start.AddDate(9, 0, 0)
+	event := group.CreateEvent(t, input)
+
+	actual := getFeedLines(t, group.Admin)
+
+	require.Contains(t, actual, "UID:"+event.ID.String())
+}
+
+// createFullFeedGroup returns a group with 10,000 events on March 2, and the one event that follows them a day later.
+func createFullFeedGroup(t *testing.T) (*apitest.Group, api.Event) {
+	t.Helper()
+	group := apitest.NewGroup(t)
+	input := apitest.NewEventInput()
+	group.CreateEvent(t, input)
+	group.Server.Exec(t, `INSERT INTO events SELECT copy.* FROM events, generate_series(2, 10000) number,
+		jsonb_populate_record(events, jsonb_build_object('id', md5(number::text))) copy`)
+	input.Start = input.Start.AddDate(0, 0, 1)
+	return group, group.CreateEvent(t, input)
+}
+
+func TestFullFeedOmitsEndedEventsBeforeUpcomingOnes(t *testing.T) {
+	t.Parallel()
+	group, lastEvent := createFullFeedGroup(t)
+	group.Server.Clock.Set(lastEvent.Start)
+
+	actual := getFeedLines(t, group.Admin)
+
+	require.Contains(t, actual, "UID:"+lastEvent.ID.String())
+	require.NotContains(t, actual, truncationNoticeLine)
+}
+
+func TestFullFeedStatesWhereItOmitsUpcomingEvents(t *testing.T) {
+	t.Parallel()
+	group, _ := createFullFeedGroup(t)
+
+	actual := getFeedLines(t, group.Admin)
+
+	require.Subset(t, actual, []string{truncationNoticeLine, "DTSTART:20270303T223000Z"})
 }
 
 func TestUnchangedFeedRespondsNotModified(t *testing.T) {

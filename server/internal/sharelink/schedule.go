@@ -11,10 +11,7 @@ import (
 	"cubby/server/internal/localtime"
 )
 
-const (
-	scheduleDayCount      = 366
-	maxScheduleEventCount = 200
-)
+const maxScheduleEventCount = 200
 
 // Schedule is the content of a schedule link. Its times are in the owner's time zone.
 type Schedule struct {
@@ -49,8 +46,7 @@ func (s *Service) GetSchedule(ctx context.Context, token string) (Schedule, erro
 	}
 	now := s.clock.Now().In(owner.zone)
 	rows, err := s.store.ListInvitedEvents(ctx, db.ListInvitedEventsParams{
-		UserID: owner.id, IncludePrivate: false,
-		RangeStart: now, RangeEnd: now.AddDate(0, 0, scheduleDayCount), RowLimit: maxScheduleEventCount + 1,
+		UserID: owner.id, IncludePrivate: false, RangeStart: now, Now: now, RowLimit: maxScheduleEventCount + 1,
 	})
 	if err != nil {
 		return Schedule{}, fmt.Errorf("list events of user %s: %w", owner.id, err)
@@ -66,20 +62,20 @@ func (s *Service) GetSchedule(ctx context.Context, token string) (Schedule, erro
 
 func convertScheduleEvent(row db.ListInvitedEventsRow, zone *time.Location) ScheduleEvent {
 	event := ScheduleEvent{
-		Title:       row.Event.Title,
-		Type:        api.EventType(row.Event.Type),
+		Title:       row.Title,
+		Type:        api.EventType(row.Type),
 		GroupName:   row.GroupName,
-		Location:    row.Event.Location,
-		Start:       row.Event.StartAt.In(zone),
-		End:         row.Event.EndAt.In(zone),
-		IsAllDay:    row.Event.StartDate != nil,
-		IsCancelled: isCancelled(row.Event.Status),
+		Location:    row.Location,
+		Start:       row.StartAt.In(zone),
+		End:         row.EndAt.In(zone),
+		IsAllDay:    row.StartDate != nil,
+		IsCancelled: isCancelled(row.Status),
 	}
 	if event.IsAllDay {
-		event.Start = localtime.ResolveMidnight(localtime.DateOf(*row.Event.StartDate), zone)
-		event.End = localtime.ResolveMidnight(localtime.DateOf(*row.Event.EndDate), zone)
-	} else if row.Event.ArrivalLeadMin > 0 {
-		event.Arrival = event.Start.Add(-time.Duration(row.Event.ArrivalLeadMin) * time.Minute)
+		event.Start = localtime.ResolveMidnight(localtime.DateOf(*row.StartDate), zone)
+		event.End = localtime.ResolveMidnight(localtime.DateOf(*row.EndDate), zone)
+	} else if row.ArrivalLeadMin > 0 {
+		event.Arrival = event.Start.Add(-time.Duration(row.ArrivalLeadMin) * time.Minute)
 	}
 	return event
 }

@@ -128,6 +128,18 @@ func TestSchedulePageEscapesUserText(t *testing.T) {
 	require.Equal(t, 3, strings.Count(actual, escapedMarkupText))
 }
 
+func TestSchedulePageIncludesEventYearsAhead(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	input := apitest.NewEventInput()
+	input.Start = input.Start.AddDate(9, 0, 0)
+	group.CreateEvent(t, input)
+
+	actual := getSchedulePage(t, group.Admin)
+
+	require.Contains(t, actual, "March 2036")
+}
+
 func TestSchedulePageStatesThatItIsTruncated(t *testing.T) {
 	t.Parallel()
 	group := apitest.NewGroup(t)

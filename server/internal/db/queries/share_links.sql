@@ -17,14 +17,16 @@ JOIN users u ON u.id = l.user_id
 WHERE l.token = @token AND l.kind = @kind;
 
 -- name: ListInvitedEvents :many
-SELECT sqlc.embed(e), g.name AS group_name
+-- Events that have ended come last, so that row_limit omits them first.
+SELECT e.id, e.title, e.type, e.location, e.notes, e.status, e.cancellation_reason, e.arrival_lead_min,
+  e.start_at, e.end_at, e.start_date, e.end_date, e.version, e.updated_at, g.name AS group_name
 FROM events e
 JOIN event_viewers v ON v.event_id = e.id AND v.group_id = e.group_id
 JOIN groups g ON g.id = e.group_id
 WHERE v.user_id = @user_id AND v.is_invited AND e.deleted_at IS NULL
   AND (@include_private::boolean OR NOT e.is_private)
-  AND e.end_at > @range_start AND e.start_at < @range_end
-ORDER BY e.start_at, e.id
+  AND e.end_at > @range_start
+ORDER BY e.end_at <= @now::timestamptz, e.start_at, e.id
 LIMIT @row_limit::integer;
 
 -- name: ListClaimedSlots :many
@@ -34,7 +36,5 @@ JOIN slots slot ON slot.id = c.slot_id
 JOIN sign_ups s ON s.id = slot.sign_up_id
 JOIN sign_up_viewers v ON v.sign_up_id = s.id AND v.user_id = c.user_id
 JOIN groups g ON g.id = s.group_id
-WHERE c.user_id = @user_id AND s.deleted_at IS NULL
-  AND s.end_at > @range_start AND s.start_at < @range_end
-ORDER BY s.start_at, slot.id
-LIMIT @row_limit::integer;
+WHERE c.user_id = @user_id AND s.deleted_at IS NULL AND s.end_at > @range_start
+ORDER BY s.start_at, slot.id;
