@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"io"
 	"net/http"
+	"time"
 
 	"github.com/google/uuid"
 	"gocloud.dev/blob"
@@ -15,8 +16,12 @@ import (
 	"cubby/server/internal/apperror"
 )
 
-// writeBufferBytes is the smallest part of an S3 multipart upload. A writer buffers one part at a time.
-const writeBufferBytes = 5 << 20
+const (
+	// writeBufferBytes is the smallest part of an S3 multipart upload. A writer buffers one part at a time.
+	writeBufferBytes = 5 << 20
+	// deleteTimeout bounds the cleanup after a failed upload, which outlives the context of its request.
+	deleteTimeout = 10 * time.Second
+)
 
 var errBlobStoreUnavailable = apperror.New(http.StatusServiceUnavailable, api.ErrorCodeUnavailable, "blob store is unavailable")
 
@@ -67,6 +72,8 @@ func (b blobStore) open(ctx context.Context, key string) (*blob.Reader, error) {
 
 // deleteUpload deletes the blobs of uploadID that exist.
 func (b blobStore) deleteUpload(ctx context.Context, uploadID uuid.UUID) error {
+	ctx, cancel := context.WithTimeout(ctx, deleteTimeout)
+	defer cancel()
 	for _, key := range []string{formatContentKey(uploadID), formatThumbnailKey(uploadID)} {
 		if err := b.bucket.Delete(ctx, key); err != nil && gcerrors.Code(err) != gcerrors.NotFound {
 			return wrapBlobError("delete", key, err)
