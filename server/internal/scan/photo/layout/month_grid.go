@@ -24,19 +24,36 @@ type monthGrid struct {
 
 // extractMonthGrids reads the month grids among phrases, and returns the phrases outside them.
 func (a *analyzer) extractMonthGrids(phrases []phrase) []phrase {
+	var grids []monthGrid
 	for _, found := range findLattices(phrases) {
-		grid := newMonthGrid(found, phrases)
+		grids = append(grids, newMonthGrid(found, phrases))
+	}
+	hasReadGrid := false
+	for index, grid := range grids {
 		isInside := func(p phrase) bool {
 			return image.Pt(getCenterX(p.box), getCenterY(p.box)).In(grid.bounds) && !p.isMonth()
 		}
-		if month, isFound := a.findGridMonth(grid, phrases); isFound && grid.hasRoomForText() {
+		ownPhrases := filterPhrases(phrases, func(p phrase) bool { return findNearestGrid(grids, p) == index })
+		if month, isFound := a.findGridMonth(grid, ownPhrases); isFound && grid.hasRoomForText() {
 			a.addTable(a.readGridCells(grid, month, a.splitAtColumns(filterPhrases(phrases, isInside), grid.separators)), nil)
-			// Left as a heading, the month would turn stray numbers into dates.
-			phrases = slices.DeleteFunc(phrases, phrase.isMonth)
+			hasReadGrid = true
 		}
 		phrases = slices.DeleteFunc(phrases, isInside)
 	}
+	if hasReadGrid {
+		// Left as a heading, a month would turn stray numbers into dates.
+		return slices.DeleteFunc(phrases, phrase.isMonth)
+	}
 	return phrases
+}
+
+// findNearestGrid returns the index of the grid whose top edge is nearest to heading.
+func findNearestGrid(grids []monthGrid, heading phrase) int {
+	distances := make([]int, len(grids))
+	for index, grid := range grids {
+		distances[index] = max(0, measureGapX(heading.box, grid.bounds)) + measureDistance(getCenterY(heading.box), grid.bounds.Min.Y)
+	}
+	return slices.Index(distances, slices.Min(distances))
 }
 
 // newMonthGrid tries numbers at the left, the center and the right of their cells, and keeps the
