@@ -5,10 +5,14 @@ import (
 	"errors"
 	"fmt"
 	"image"
+	// These imports register the decoders.
+	_ "image/gif"
+	_ "image/jpeg"
+	_ "image/png"
 	"io"
 
-	"github.com/disintegration/imaging"
-	_ "golang.org/x/image/webp" // Registers the WebP decoder; imaging registers JPEG, PNG, GIF, BMP and TIFF.
+	_ "golang.org/x/image/bmp"
+	_ "golang.org/x/image/webp"
 )
 
 // MaxPixelCount is the largest width × height that Decode accepts.
@@ -34,20 +38,28 @@ func CountPixels(content io.ReadSeeker) (int64, error) {
 	if pixelCount > MaxPixelCount {
 		return 0, fmt.Errorf("%w of %d: %d × %d", ErrTooManyPixels, MaxPixelCount, config.Width, config.Height)
 	}
-	if _, err := content.Seek(0, io.SeekStart); err != nil {
-		return 0, fmt.Errorf("rewind image: %w", err)
-	}
-	return pixelCount, nil
+	return pixelCount, rewind(content)
 }
 
-// Decode returns the image in content with its EXIF orientation applied. It checks the size before it decodes any pixel.
-func Decode(content io.ReadSeeker) (image.Image, error) {
+// Decode returns the image in content upright, over white, and reduced until neither side exceeds maxSide.
+// It checks the size before it decodes any pixel.
+func Decode(content io.ReadSeeker, maxSide int) (image.Image, error) {
 	if _, err := CountPixels(content); err != nil {
 		return nil, err
 	}
-	decoded, err := imaging.Decode(content, imaging.AutoOrientation(true))
+	decoded, _, err := image.Decode(content)
 	if err != nil {
 		return nil, fmt.Errorf("%w: %w", ErrMalformed, err)
 	}
-	return decoded, nil
+	if err := rewind(content); err != nil {
+		return nil, err
+	}
+	return renderImage(decoded, readOrientation(content), maxSide), nil
+}
+
+func rewind(content io.Seeker) error {
+	if _, err := content.Seek(0, io.SeekStart); err != nil {
+		return fmt.Errorf("rewind image: %w", err)
+	}
+	return nil
 }

@@ -5,14 +5,12 @@ import (
 	"errors"
 	"fmt"
 	"image"
-	"image/draw"
 	"image/jpeg"
 	"io"
 	"os"
 	"path"
 	"strings"
 
-	"github.com/disintegration/imaging"
 	"github.com/google/uuid"
 
 	"cubby/server/api"
@@ -28,8 +26,10 @@ const (
 	photoQuality     = 88
 	thumbnailMaxSide = 800
 	thumbnailQuality = 78
+	// decodedPixelCapacity admits two 12-megapixel photos at a time. A larger photo is converted alone.
+	decodedPixelCapacity = 25_000_000
 	// minDecodeWeight limits concurrent conversions to four, however small the photos are.
-	minDecodeWeight = bitmap.MaxPixelCount / 4
+	minDecodeWeight = decodedPixelCapacity / 4
 )
 
 var (
@@ -68,22 +68,21 @@ func (s *Service) convertPhoto(ctx context.Context, uploadID uuid.UUID, original
 	if err != nil {
 		return db.CreateUploadParams{}, err
 	}
-	weight := max(pixelCount, minDecodeWeight)
+	weight := min(max(pixelCount, minDecodeWeight), decodedPixelCapacity)
 	if err := s.decodedPixels.Acquire(ctx, weight); err != nil {
 		return db.CreateUploadParams{}, fmt.Errorf("wait for decoder capacity: %w", err)
 	}
 	defer s.decodedPixels.Release(weight)
 
-	decoded, err := bitmap.Decode(original)
+	photo, err := bitmap.Decode(original, photoMaxSide)
 	if err != nil {
 		return db.CreateUploadParams{}, err
 	}
-	photo := resizeOverWhite(decoded, photoMaxSide)
 	sizeBytes, err := s.writeJPEG(ctx, formatContentKey(uploadID), photo, photoQuality)
 	if err != nil {
 		return db.CreateUploadParams{}, err
 	}
-	_, err = s.writeJPEG(ctx, formatThumbnailKey(uploadID), resizeOverWhite(photo, thumbnailMaxSide), thumbnailQuality)
+	_, err = s.writeJPEG(ctx, formatThumbnailKey(uploadID), bitmap.Reduce(photo, thumbnailMaxSide), thumbnailQuality)
 	return db.CreateUploadParams{
 		Kind:        string(api.UploadKindPhoto),
 		ContentType: storedPhotoContentType,
@@ -97,19 +96,6 @@ func (s *Service) writeJPEG(ctx context.Context, key string, photo image.Image, 
 	return s.blobs.write(ctx, key, storedPhotoContentType, func(writer io.Writer) error {
 		return jpeg.Encode(writer, photo, &jpeg.Options{Quality: quality})
 	})
-}
-
-// resizeOverWhite reduces source until neither side exceeds maxSide, and makes its transparent areas white.
-func resizeOverWhite(source image.Image, maxSide int) *image.RGBA {
-	size := source.Bounds().Size()
-	if longSide := max(size.X, size.Y); longSide > maxSide {
-		size = size.Mul(maxSide).Div(longSide)
-		source = imaging.Resize(source, max(1, size.X), max(1, size.Y), imaging.CatmullRom)
-	}
-	result := image.NewRGBA(source.Bounds())
-	draw.Draw(result, result.Bounds(), image.White, image.Point{}, draw.Src)
-	draw.Draw(result, result.Bounds(), source, source.Bounds().Min, draw.Over)
-	return result
 }
 
 func convertBitmapError(err error) error {

@@ -15,7 +15,6 @@ import (
 
 	"cubby/server/api"
 	"cubby/server/internal/apperror"
-	"cubby/server/internal/bitmap"
 	"cubby/server/internal/clock"
 	"cubby/server/internal/db"
 )
@@ -38,7 +37,7 @@ func NewService(store *db.Store, bucket *blob.Bucket, clock clock.Clock) *Servic
 		store:         store,
 		blobs:         blobStore{bucket: bucket},
 		clock:         clock,
-		decodedPixels: semaphore.NewWeighted(bitmap.MaxPixelCount),
+		decodedPixels: semaphore.NewWeighted(decodedPixelCapacity),
 	}
 }
 

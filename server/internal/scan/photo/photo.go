@@ -30,7 +30,7 @@ func IsAvailable() bool {
 // dates. Its error matches ErrTooManyPixels, schedule.ErrMalformed or ctx's error where one applies.
 // The caller sets the deadline.
 func (Reader) Read(ctx context.Context, content []byte, options schedule.Options) ([]schedule.Item, error) {
-	decoded, err := bitmap.Decode(bytes.NewReader(content))
+	decoded, err := bitmap.Decode(bytes.NewReader(content), prepare.MaxSideLength)
 	if errors.Is(err, bitmap.ErrTooManyPixels) {
 		return nil, ErrTooManyPixels
 	}

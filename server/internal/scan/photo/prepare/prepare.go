@@ -12,15 +12,15 @@ import (
 const (
 	// workingPixelCount is the resolution for which the later stages' pixel constants are chosen.
 	workingPixelCount = 4_000_000
-	// maxSideLength bounds the working image of an input with an extreme aspect ratio.
-	maxSideLength = 8000
+	// MaxSideLength bounds the working image of an input with an extreme aspect ratio.
+	MaxSideLength = 8000
 	maxUpscale    = 2
 )
 
 // Normalize returns source in gray at the working resolution, with its transparent areas white.
 func Normalize(source image.Image) *image.Gray {
 	width, height := float64(source.Bounds().Dx()), float64(source.Bounds().Dy())
-	factor := min(math.Sqrt(workingPixelCount/(width*height)), maxSideLength/max(width, height), maxUpscale)
+	factor := min(math.Sqrt(workingPixelCount/(width*height)), MaxSideLength/max(width, height), maxUpscale)
 	return Scale(source, factor, factor)
 }
 
