@@ -497,7 +497,7 @@ paths:
     delete:
       operationId: deleteEvent
       tags: [events]
-      description: Deletes one date or all upcoming dates. For the creator and admins.
+      description: Deletes one date or all upcoming dates. For the creator and admins. 409 event_ended.
       parameters:
         - name: eventId
           in: path
@@ -1535,7 +1535,7 @@ paths:
     delete:
       operationId: deleteSignUp
       tags: [signups]
-      description: Deletes one date or all upcoming dates. For the creator and admins.
+      description: Deletes one date or all upcoming dates. For the creator and admins. 409 event_ended.
       parameters:
         - name: signUpId
           in: path
@@ -1585,6 +1585,28 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/SignUpSeries'}
+        default: {$ref: '#/components/responses/Error'}
+  /signup-series/{seriesId}/preview:
+    post:
+      operationId: previewSignUpSeriesUpdate
+      tags: [signups]
+      description: Returns what updateSignUpSeries would do, and saves nothing.
+      parameters:
+        - name: seriesId
+          in: path
+          required: true
+          schema: {type: string, format: uuid}
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SignUpSeriesPatch'}
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SignUpSeriesPreview'}
         default: {$ref: '#/components/responses/Error'}
   /slots/{slotId}/claim:
     put:
@@ -3143,7 +3165,7 @@ components:
           description: The complete list. An omitted slot is deleted with its claims.
     SignUpSeries:
       type: object
-      required: [id, title, repeat, isLinked, slots, upcomingDates, detachedDates, version]
+      required: [id, title, repeat, isLinked, slots, version]
       properties:
         id: {type: string, format: uuid}
         title: {type: string}
@@ -3154,13 +3176,6 @@ components:
         slots:
           type: array
           items: {$ref: '#/components/schemas/SlotInput'}
-        upcomingDates:
-          type: array
-          items: {type: string, format: date}
-          description: The dates that an edit would change.
-        detachedDates:
-          type: array
-          items: {type: string, format: date}
         version: {type: integer}
     SignUpSeriesPatch:
       type: object
@@ -3175,6 +3190,26 @@ components:
           minItems: 1
           maxItems: 50
           description: The complete list. An omitted slot is deleted with its claims.
+    SignUpOccurrencePreview:
+      type: object
+      required: [occurrenceDate, action]
+      properties:
+        occurrenceDate: {type: string, format: date}
+        action: {$ref: '#/components/schemas/OccurrenceAction'}
+    SignUpSeriesPreview:
+      type: object
+      required: [items, changedCount, deletedClaimCount]
+      properties:
+        items:
+          type: array
+          items: {$ref: '#/components/schemas/SignUpOccurrencePreview'}
+          description: The upcoming occurrences, in date order.
+        changedCount:
+          type: integer
+          description: Occurrences that are changed, added or removed.
+        deletedClaimCount:
+          type: integer
+          description: Claims on the slots and occurrences that are removed.
     ClaimInput:
       type: object
       properties:
