@@ -18,8 +18,10 @@ sql:
         initialisms: [id, url]
         # initialisms would spell a plural as IDS, so each plural column or parameter is listed here.
         rename:
+          blocked_user_ids: BlockedUserIDs
           blocker_ids: BlockerIDs
           child_ids: ChildIDs
+          commenter_ids: CommenterIDs
           event_ids: EventIDs
           group_ids: GroupIDs
           household_ids: HouseholdIDs
@@ -31,6 +33,7 @@ sql:
           post_ids: PostIDs
           previous_household_ids: PreviousHouseholdIDs
           recipient_ids: RecipientIDs
+          restricted_event_ids: RestrictedEventIDs
           retried_ids: RetriedIDs
           sent_ids: SentIDs
           series_ids: SeriesIDs

@@ -77,6 +77,7 @@ CREATE TABLE events (
     CHECK ((start_date IS NULL) = (end_date IS NULL))
 );
 CREATE INDEX ON events (group_id, end_at);
+CREATE INDEX ON events (group_id, end_at, id) WHERE invited_household_ids IS NOT NULL;
 CREATE INDEX ON events (start_at) WHERE deleted_at IS NULL AND status = 'scheduled';
 CREATE INDEX ON events (created_by);
 

@@ -21,7 +21,7 @@ CREATE TABLE messages (
     -- A deleted message keeps its row with empty text, so that a retried send does not restore it.
     deleted_at timestamptz
 );
-CREATE INDEX ON messages (thread_id, sequence DESC);
+CREATE INDEX ON messages (thread_id, sequence DESC) INCLUDE (author_id, deleted_at);
 CREATE INDEX ON messages (author_id);
 
 -- A user's read marker and mute setting for a thread.

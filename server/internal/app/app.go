@@ -115,7 +115,7 @@ func buildHub(dependencies Dependencies) *realtime.Hub {
 	hub := realtime.NewHub(dependencies.Store, dependencies.Logger)
 	hub.RegisterLoader(notification.LoadCreatedDelivery, api.RealtimeEventTypeNotificationCreated)
 	hub.RegisterLoader(post.LoadDelivery, api.RealtimeEventTypePostChanged)
-	hub.RegisterLoader(chat.LoadMessageChange, api.RealtimeEventTypeChatMessage)
+	hub.RegisterLoader(chat.LoadMessageDelivery, api.RealtimeEventTypeChatMessage)
 	hub.RegisterLoader(event.LoadEventDelivery, api.RealtimeEventTypeEventChanged)
 	hub.RegisterLoader(event.LoadRsvpDelivery, api.RealtimeEventTypeRsvpChanged)
 	hub.RegisterLoader(signup.LoadDelivery,

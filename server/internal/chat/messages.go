@@ -3,8 +3,6 @@ package chat
 import (
 	"context"
 	"fmt"
-	"math"
-	"strconv"
 	"time"
 
 	"github.com/google/uuid"
@@ -18,50 +16,7 @@ import (
 	"cubby/server/internal/realtime"
 )
 
-const messagePageSize = 30
-
 var errMessageNotFound = apperror.NotFound("message")
-
-// ListMessages returns a page of threadID's messages, newest first, without those of users that userID has blocked.
-func (s *Service) ListMessages(ctx context.Context, userID, threadID uuid.UUID, cursor *string) (api.MessageList, error) {
-	beforeSequence, err := parseMessageCursor(cursor)
-	if err != nil {
-		return api.MessageList{}, err
-	}
-	rows, err := s.store.ListMessages(ctx, db.ListMessagesParams{
-		ThreadID: threadID, UserID: userID, BeforeSequence: beforeSequence, RowLimit: messagePageSize + 1,
-	})
-	if err != nil {
-		return api.MessageList{}, fmt.Errorf("list messages of thread %s: %w", threadID, err)
-	}
-	// The query returns rows to active members only, so only an empty page needs an access check.
-	if len(rows) == 0 {
-		if _, err := getViewer(ctx, s.store.Queries, userID, threadID); err != nil {
-			return api.MessageList{}, err
-		}
-	}
-
-	list := api.MessageList{Items: make([]api.Message, min(len(rows), messagePageSize))}
-	for index := range list.Items {
-		list.Items[index] = convertMessage(db.GetMessageRow(rows[index]))
-	}
-	if len(rows) > messagePageSize {
-		list.NextCursor = new(strconv.FormatInt(list.Items[messagePageSize-1].Sequence, 10))
-	}
-	return list, nil
-}
-
-// parseMessageCursor returns the sequence below which a page starts.
-func parseMessageCursor(cursor *string) (int64, error) {
-	if cursor == nil {
-		return math.MaxInt64, nil
-	}
-	sequence, err := strconv.ParseInt(*cursor, 10, 64)
-	if err != nil {
-		return 0, apperror.Invalid("cursor", "cursor is not a nextCursor value")
-	}
-	return sequence, nil
-}
 
 // SendMessage adds messageID to threadID. Repeating the call returns the stored message, or 404 once it is deleted.
 func (s *Service) SendMessage(ctx context.Context, userID, threadID, messageID uuid.UUID, input api.MessageInput) (api.Message, error) {
@@ -140,8 +95,8 @@ func RemoveMessage(ctx context.Context, tx *db.Tx, groupID, messageID uuid.UUID,
 	return publishThreadChange(ctx, tx, groupID, threadID)
 }
 
-// LoadMessageChange is the realtime.Loader of chat.message. Members who have blocked the author do not receive it.
-func LoadMessageChange(ctx context.Context, queries *db.Queries, change realtime.Change) (realtime.Delivery, error) {
+// LoadMessageDelivery is the realtime.Loader of chat.message. Members who have blocked the author do not receive it.
+func LoadMessageDelivery(ctx context.Context, queries *db.Queries, change realtime.Change) (realtime.Delivery, error) {
 	row, err := queries.GetMessageDelivery(ctx, change.RowID)
 	if err != nil {
 		return realtime.Delivery{}, fmt.Errorf("get message %s: %w", change.RowID, err)

@@ -119,12 +119,13 @@ func TestListMessagesRejectsMalformedCursor(t *testing.T) {
 	apitest.RequireFieldError(t, response, api.ErrorCodeInvalidRequest, "cursor")
 }
 
-func TestListMessagesRunsOneStatementBesidesAuthentication(t *testing.T) {
+func TestRepeatedListMessagesRunsOneStatementBesidesAuthentication(t *testing.T) {
 	t.Parallel()
 	group, thread := createGroupWithThread(t)
 	for _, member := range group.CreateMembers(t, 5) {
 		member.SendMessage(t, thread, "Here")
 	}
+	group.Admin.ListMessages(t, thread)
 
 	statementCount := group.Server.CountStatements(func() { group.Admin.ListMessages(t, thread) })
 

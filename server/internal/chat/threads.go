@@ -10,6 +10,7 @@ import (
 	"cubby/server/api"
 	"cubby/server/internal/apperror"
 	"cubby/server/internal/clock"
+	"cubby/server/internal/contentcache"
 	"cubby/server/internal/db"
 	"cubby/server/internal/membership"
 	"cubby/server/internal/normalize"
@@ -27,11 +28,13 @@ type Service struct {
 	store    *db.Store
 	clock    clock.Clock
 	notifier *notification.Notifier
+	// messageCache is keyed by sequence, which unlike a client-generated id is never reused.
+	messageCache *contentcache.Cache[int64, api.Message]
 }
 
 // NewService returns a Service.
 func NewService(store *db.Store, clock clock.Clock, notifier *notification.Notifier) *Service {
-	return &Service{store: store, clock: clock, notifier: notifier}
+	return &Service{store: store, clock: clock, notifier: notifier, messageCache: contentcache.New[int64, api.Message]()}
 }
 
 // ListThreads returns a page of groupID's threads: the group-wide thread, then topic threads by latest activity.

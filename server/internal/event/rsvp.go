@@ -29,17 +29,14 @@ func (s *Service) SetRsvp(ctx context.Context, userID, eventID uuid.UUID, input 
 	params := db.UpsertRsvpParams{
 		EventID: eventID, UserID: userID, Answer: string(input.Answer), ChildIDs: optional.Or(input.ChildIDs, nil), Now: s.clock.Now(),
 	}
-	return db.RunInTxWithResult(ctx, s.store, func(tx *db.Tx) (event api.Event, err error) {
-		err = tx.RunPipeline(ctx,
-			func(queries *db.Queries) error {
-				return queries.LockEventForRsvp(ctx, db.LockEventForRsvpParams{EventID: eventID, UserID: userID})
-			},
-			func(queries *db.Queries) error { return upsertRsvp(ctx, queries, params) },
-			func(queries *db.Queries) (err error) {
-				event, err = loadEvent(ctx, queries, userID, eventID)
-				return err
-			},
-		)
+	return db.RunInTxWithResult(ctx, s.store, func(tx *db.Tx) (api.Event, error) {
+		if err := tx.LockEventForRsvp(ctx, db.LockEventForRsvpParams{EventID: eventID, UserID: userID}); err != nil {
+			return api.Event{}, fmt.Errorf("lock event %s: %w", eventID, err)
+		}
+		if err := upsertRsvp(ctx, tx.Queries, params); err != nil {
+			return api.Event{}, err
+		}
+		event, err := loadEvent(ctx, tx.Queries, userID, eventID)
 		if err != nil {
 			return api.Event{}, err
 		}

@@ -116,6 +116,31 @@ func TestFeedShowsOneOccurrenceOfSeriesBeyondSevenDays(t *testing.T) {
 	require.True(t, actual.HasMoreUpcoming)
 }
 
+func TestFeedShowsEveryPostOfTheLastThreeDaysBeforeUpcoming(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	createEventAt(t, group, "Game", day)
+	for range 25 {
+		createPost(t, group, api.PostInput{Text: "News"})
+	}
+
+	actual := group.Admin.GetFeed(t, group)
+
+	require.Equal(t, append(slices.Repeat([]string{"recent: News"}, 25), "upcoming: Game"), listLabels(actual))
+}
+
+func TestFeedDropsEventThatEndsWithinTheHourOfAnEarlierRequest(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	event := createEventAt(t, group, "Game", 30*time.Minute)
+	group.Server.Clock.Set(event.End.Add(-time.Second))
+	require.Len(t, group.Admin.GetFeed(t, group).Items, 1)
+
+	group.Server.Clock.Set(event.End)
+
+	require.Empty(t, group.Admin.GetFeed(t, group).Items)
+}
+
 func TestFeedPagesListEveryPostOnce(t *testing.T) {
 	t.Parallel()
 	group := apitest.NewGroup(t)
@@ -123,10 +148,8 @@ func TestFeedPagesListEveryPostOnce(t *testing.T) {
 	for index := range slices.Backward(expected) {
 		createPost(t, group, api.PostInput{Text: strconv.Itoa(index)})
 		expected[index] = "earlier: " + strconv.Itoa(index)
-		if index < 10 {
-			expected[index] = "recent: " + strconv.Itoa(index)
-		}
 	}
+	group.Server.Clock.Advance(3 * day)
 
 	require.Len(t, group.Admin.GetFeed(t, group).Items, 20)
 	require.Equal(t, expected, listAllLabels(t, group))

@@ -6,20 +6,25 @@ import (
 	"github.com/google/uuid"
 
 	"cubby/server/api"
-	"cubby/server/internal/db"
 	"cubby/server/internal/event"
 	"cubby/server/internal/post"
 	"cubby/server/internal/signup"
 )
 
 // loadItems returns the items of entries, in order. It omits an item that was deleted after its entry was read.
-func loadItems(ctx context.Context, queries *db.Queries, userID uuid.UUID, entries []entry) ([]api.FeedItem, error) {
+func (s *Service) loadItems(ctx context.Context, viewer viewer, entries []entry) ([]api.FeedItem, error) {
 	idsByKind := map[entryKind][]uuid.UUID{}
 	for _, entry := range entries {
 		idsByKind[entry.kind] = append(idsByKind[entry.kind], entry.id)
 	}
-	itemsByKey, err := loadItemsByKey(ctx, queries, userID, idsByKind)
-	if err != nil {
+	itemsByKey := make(map[itemKey]api.FeedItem, len(entries))
+	if err := s.addPosts(ctx, viewer, idsByKind[kindPost], itemsByKey); err != nil {
+		return nil, err
+	}
+	if err := s.addSignUps(ctx, viewer, idsByKind[kindSignUp], itemsByKey); err != nil {
+		return nil, err
+	}
+	if err := s.addEvents(ctx, viewer, idsByKind[kindEvent], itemsByKey); err != nil {
 		return nil, err
 	}
 
@@ -35,37 +40,32 @@ func loadItems(ctx context.Context, queries *db.Queries, userID uuid.UUID, entri
 	return items, nil
 }
 
-func loadItemsByKey(ctx context.Context, queries *db.Queries, userID uuid.UUID, idsByKind map[entryKind][]uuid.UUID) (map[itemKey]api.FeedItem, error) {
-	var posts []api.Post
-	var events []api.Event
-	var signUps []api.SignUp
-	err := queries.RunPipeline(ctx,
-		func(queries *db.Queries) (err error) {
-			posts, err = post.LoadPosts(ctx, queries, userID, idsByKind[kindPost])
-			return err
-		},
-		func(queries *db.Queries) (err error) {
-			events, err = event.LoadEvents(ctx, queries, userID, idsByKind[kindEvent])
-			return err
-		},
-		func(queries *db.Queries) (err error) {
-			signUps, err = signup.LoadSignUps(ctx, queries, userID, idsByKind[kindSignUp])
-			return err
-		},
-	)
-	if err != nil {
-		return nil, err
+func (s *Service) addPosts(ctx context.Context, viewer viewer, postIDs []uuid.UUID, items map[itemKey]api.FeedItem) error {
+	contents, err := s.postCache.Load(viewer.Version, postIDs, func(missingIDs []uuid.UUID) (map[uuid.UUID]post.Content, error) {
+		return post.LoadContents(ctx, s.store.Queries, viewer.UserID, missingIDs)
+	})
+	postViewer := post.Viewer{UserID: viewer.UserID, Role: viewer.Role, BlockedUserIDs: viewer.BlockedUserIDs}
+	for id, content := range contents {
+		items[itemKey{kindPost, id}] = api.FeedItem{Post: new(content.BuildPost(postViewer))}
 	}
+	return err
+}
 
-	items := make(map[itemKey]api.FeedItem, len(posts)+len(events)+len(signUps))
-	for index := range posts {
-		items[itemKey{kindPost, posts[index].ID}] = api.FeedItem{Post: &posts[index]}
+func (s *Service) addSignUps(ctx context.Context, viewer viewer, signUpIDs []uuid.UUID, items map[itemKey]api.FeedItem) error {
+	contents, err := s.signUpCache.Load(viewer.Version, signUpIDs, func(missingIDs []uuid.UUID) (map[uuid.UUID]signup.Content, error) {
+		return signup.LoadContents(ctx, s.store.Queries, viewer.UserID, missingIDs)
+	})
+	for id, content := range contents {
+		items[itemKey{kindSignUp, id}] = api.FeedItem{SignUp: new(content.BuildSignUp(viewer.UserID, viewer.Role))}
 	}
+	return err
+}
+
+// addEvents uses no cache, because an event includes RSVPs, which differ for each household and change often.
+func (s *Service) addEvents(ctx context.Context, viewer viewer, eventIDs []uuid.UUID, items map[itemKey]api.FeedItem) error {
+	events, err := event.LoadEvents(ctx, s.store.Queries, viewer.UserID, eventIDs)
 	for index := range events {
 		items[itemKey{kindEvent, events[index].ID}] = api.FeedItem{Event: &events[index]}
 	}
-	for index := range signUps {
-		items[itemKey{kindSignUp, signUps[index].ID}] = api.FeedItem{SignUp: &signUps[index]}
-	}
-	return items, nil
+	return err
 }

@@ -11,14 +11,13 @@ import (
 )
 
 const (
-	pageSize       = 20
-	recentWindow   = 3 * 24 * time.Hour
-	maxRecentCount = 10
+	pageSize     = 20
+	recentWindow = 3 * 24 * time.Hour
+	// maxRecentCount bounds the first page. Further posts of recentWindow follow as earlier ones.
+	maxRecentCount = 100
 	// Every item that starts within upcomingWindow is shown, and maxDistantCount later ones.
 	upcomingWindow  = 7 * 24 * time.Hour
 	maxDistantCount = 10
-	// maxCurrentEntryCount bounds the pinned and upcoming entries that one request reads.
-	maxCurrentEntryCount = 1000
 )
 
 // entryKind has the values of the kind column of ListCurrentFeedEntries.
@@ -48,8 +47,11 @@ type page struct {
 	hasMoreUpcoming bool
 }
 
-// buildFirstPage orders the sections: pinned, recent, upcoming, earlier. undatedPosts is newest first.
-func buildFirstPage(current []db.ListCurrentFeedEntriesRow, undatedPosts []db.ListUndatedPostsRow, now time.Time) page {
+// buildFirstPage orders the sections: pinned, recent, upcoming, earlier.
+func buildFirstPage(candidates candidates, now time.Time) page {
+	current := slices.DeleteFunc(slices.Clone(candidates.Current), func(row db.ListCurrentFeedEntriesRow) bool {
+		return !row.EndAt.After(now)
+	})
 	var pinned []entry
 	for len(current) > len(pinned) && current[len(pinned)].Pinned {
 		pinned = append(pinned, entry{itemKey{kindPost, current[len(pinned)].ID}, api.FeedSectionPinned})
@@ -57,16 +59,16 @@ func buildFirstPage(current []db.ListCurrentFeedEntriesRow, undatedPosts []db.Li
 	upcoming := selectUpcoming(current[len(pinned):], now)
 
 	// The page keeps at least one undated post, because the next page's cursor is that post's position.
-	recentCount := countRecent(undatedPosts, now)
+	recentCount := countRecent(candidates.UndatedPosts, now)
 	undatedCount := max(pageSize-len(pinned)-len(upcoming), recentCount, 1)
-	undatedPosts, nextCursor := db.TrimPage(undatedPosts, undatedCount, getCursor)
+	undatedPosts, nextCursor := db.TrimPage(candidates.UndatedPosts, undatedCount, getCursor)
 	recent := convertPosts(undatedPosts[:recentCount], api.FeedSectionRecent)
 	earlier := convertPosts(undatedPosts[recentCount:], api.FeedSectionEarlier)
 
 	return page{
 		entries:         slices.Concat(pinned, recent, upcoming, earlier),
 		nextCursor:      nextCursor,
-		hasMoreUpcoming: len(pinned)+len(upcoming) < len(current) || len(current) == maxCurrentEntryCount,
+		hasMoreUpcoming: len(pinned)+len(upcoming) < len(current) || len(candidates.Current) == maxCurrentEntryCount,
 	}
 }
 

@@ -4,75 +4,83 @@ package feed
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
 	"cubby/server/api"
 	"cubby/server/internal/clock"
+	"cubby/server/internal/contentcache"
 	"cubby/server/internal/db"
 	"cubby/server/internal/membership"
+	"cubby/server/internal/post"
+	"cubby/server/internal/signup"
 )
 
 // Service implements the feed resource.
 type Service struct {
 	store *db.Store
 	clock clock.Clock
+
+	candidateCache *contentcache.Cache[audienceKey, candidates]
+	postCache      *contentcache.Cache[uuid.UUID, post.Content]
+	signUpCache    *contentcache.Cache[uuid.UUID, signup.Content]
 }
 
 // NewService returns a Service.
 func NewService(store *db.Store, clock clock.Clock) *Service {
-	return &Service{store: store, clock: clock}
+	return &Service{
+		store:          store,
+		clock:          clock,
+		candidateCache: contentcache.New[audienceKey, candidates](),
+		postCache:      contentcache.New[uuid.UUID, post.Content](),
+		signUpCache:    contentcache.New[uuid.UUID, signup.Content](),
+	}
 }
 
-// GetFeed returns a page of groupID's feed as userID sees it. It takes two round trips whatever the number of items:
-// one selects the ids, and one loads the items.
+// viewer is an active member who requests the feed.
+type viewer struct {
+	db.GetFeedViewerRow
+	// hourStart is the time as of which candidates are listed, so that the requests of one hour can share them.
+	hourStart time.Time
+}
+
+// GetFeed returns a page of groupID's feed as userID sees it. The number of statements does not depend on the number
+// of items. With warm caches a first page takes two: the viewer, and the events with their RSVPs.
 func (s *Service) GetFeed(ctx context.Context, userID, groupID uuid.UUID, encodedCursor *string) (api.Feed, error) {
-	page, err := s.selectPage(ctx, userID, groupID, encodedCursor)
+	now := s.clock.Now()
+	viewer, err := s.getViewer(ctx, userID, groupID, now.Truncate(time.Hour))
 	if err != nil {
 		return api.Feed{}, err
 	}
-	items, err := loadItems(ctx, s.store.Queries, userID, page.entries)
+	page, err := s.selectPage(ctx, viewer, encodedCursor, now)
 	if err != nil {
 		return api.Feed{}, err
 	}
-	// Only an active member may see an item, so only an empty page needs a membership check.
-	if len(items) == 0 {
-		if _, err := membership.RequireActive(ctx, s.store.Queries, userID, groupID); err != nil {
-			return api.Feed{}, err
-		}
-	}
-	return api.Feed{Items: items, NextCursor: page.nextCursor, HasMoreUpcoming: page.hasMoreUpcoming}, nil
+	items, err := s.loadItems(ctx, viewer, page.entries)
+	return api.Feed{Items: items, NextCursor: page.nextCursor, HasMoreUpcoming: page.hasMoreUpcoming}, err
 }
 
-func (s *Service) selectPage(ctx context.Context, userID, groupID uuid.UUID, encodedCursor *string) (page, error) {
+func (s *Service) getViewer(ctx context.Context, userID, groupID uuid.UUID, hourStart time.Time) (viewer, error) {
+	row, err := s.store.GetFeedViewer(ctx, db.GetFeedViewerParams{GroupID: groupID, UserID: userID, Now: hourStart})
+	if db.IsNotFound(err) {
+		return viewer{}, membership.ErrGroupNotFound
+	}
+	if err != nil {
+		return viewer{}, fmt.Errorf("get viewer of group %s: %w", groupID, err)
+	}
+	return viewer{GetFeedViewerRow: row, hourStart: hourStart}, nil
+}
+
+func (s *Service) selectPage(ctx context.Context, viewer viewer, encodedCursor *string, now time.Time) (page, error) {
+	if encodedCursor == nil {
+		candidates, err := s.loadCandidates(ctx, viewer)
+		return buildFirstPage(candidates, now), err
+	}
 	cursor, err := db.ParseCursor(encodedCursor, db.DescendingStart)
 	if err != nil {
 		return page{}, err
 	}
-	var undatedPosts []db.ListUndatedPostsRow
-	listUndatedPosts := func(queries *db.Queries) (err error) {
-		undatedPosts, err = queries.ListUndatedPosts(ctx, db.ListUndatedPostsParams{
-			GroupID: groupID, UserID: userID, CursorTime: cursor.Time, CursorID: cursor.ID, RowLimit: pageSize + 1,
-		})
-		return err
-	}
-	if encodedCursor != nil {
-		if err := listUndatedPosts(s.store.Queries); err != nil {
-			return page{}, fmt.Errorf("list undated posts of group %s: %w", groupID, err)
-		}
-		return buildLaterPage(undatedPosts), nil
-	}
-
-	now := s.clock.Now()
-	var currentEntries []db.ListCurrentFeedEntriesRow
-	err = s.store.RunPipeline(ctx, listUndatedPosts, func(queries *db.Queries) (err error) {
-		currentEntries, err = queries.ListCurrentFeedEntries(ctx, db.ListCurrentFeedEntriesParams{
-			GroupID: groupID, UserID: userID, Now: now, RowLimit: maxCurrentEntryCount,
-		})
-		return err
-	})
-	if err != nil {
-		return page{}, fmt.Errorf("list first page of group %s: %w", groupID, err)
-	}
-	return buildFirstPage(currentEntries, undatedPosts, now), nil
+	undatedPosts, err := s.listUndatedPosts(ctx, viewer, cursor, pageSize+1)
+	return buildLaterPage(undatedPosts), err
 }

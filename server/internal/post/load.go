@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -13,48 +14,85 @@ import (
 	"cubby/server/internal/optional"
 )
 
-// LoadPosts returns those of postIDs that userID may see, in no particular order, with one statement.
-func LoadPosts(ctx context.Context, queries *db.Queries, userID uuid.UUID, postIDs []uuid.UUID) ([]api.Post, error) {
-	if len(postIDs) == 0 {
-		return nil, nil
+// Content is the part of a post that is the same for all its viewers.
+type Content struct {
+	// Post lacks the fields that BuildPost sets.
+	Post api.Post
+	// CommenterIDs has the author of each comment, or uuid.Nil for a deleted account.
+	CommenterIDs []uuid.UUID
+	Poll         *pollContent
+}
+
+// Viewer is what the rest of a post depends on.
+type Viewer struct {
+	UserID         uuid.UUID
+	Role           string
+	BlockedUserIDs []uuid.UUID
+}
+
+// BuildPost returns the post as viewer sees it.
+func (c Content) BuildPost(viewer Viewer) api.Post {
+	var authorID *uuid.UUID
+	if c.Post.Author != nil {
+		authorID = &c.Post.Author.ID
 	}
-	rows, err := queries.ListPostDetails(ctx, db.ListPostDetailsParams{PostIDs: postIDs, UserID: userID})
-	if err != nil {
-		return nil, fmt.Errorf("list posts: %w", err)
-	}
-	posts := make([]api.Post, len(rows))
-	for index, row := range rows {
-		posts[index] = convertPost(row, userID)
-		post := &posts[index]
-		if err := errors.Join(decodeAttachments(row.Attachments, post), decodePoll(row.Poll, post), decodeLink(row.Link, post)); err != nil {
-			return nil, fmt.Errorf("decode post %s: %w", row.PostID, err)
+	post := c.Post
+	post.CanEdit = optional.Is(authorID, viewer.UserID)
+	post.CanDelete = membership.IsAuthorOrAdmin(viewer.UserID, viewer.Role, authorID)
+	for _, commenterID := range c.CommenterIDs {
+		if !slices.Contains(viewer.BlockedUserIDs, commenterID) {
+			post.CommentCount++
 		}
 	}
-	return posts, nil
+	if c.Poll != nil {
+		post.Poll = c.Poll.buildPoll(viewer.UserID)
+	}
+	return post
+}
+
+// LoadContents returns the contents of those of postIDs that userID may see, by id, with one statement.
+func LoadContents(ctx context.Context, queries *db.Queries, userID uuid.UUID, postIDs []uuid.UUID) (map[uuid.UUID]Content, error) {
+	rows, err := queries.ListPostDetails(ctx, db.ListPostDetailsParams{PostIDs: postIDs, UserID: userID})
+	if err != nil {
+		return nil, fmt.Errorf("load %d posts: %w", len(postIDs), err)
+	}
+	contents := make(map[uuid.UUID]Content, len(rows))
+	for _, row := range rows {
+		if contents[row.PostID], err = decodeContent(row); err != nil {
+			return nil, err
+		}
+	}
+	return contents, nil
 }
 
 func loadPost(ctx context.Context, queries *db.Queries, userID, postID uuid.UUID) (api.Post, error) {
-	posts, err := LoadPosts(ctx, queries, userID, []uuid.UUID{postID})
+	rows, err := queries.ListPostDetails(ctx, db.ListPostDetailsParams{PostIDs: []uuid.UUID{postID}, UserID: userID})
 	if err != nil {
-		return api.Post{}, err
+		return api.Post{}, fmt.Errorf("load post %s: %w", postID, err)
 	}
-	if len(posts) == 0 {
+	if len(rows) == 0 {
 		return api.Post{}, errPostNotFound
 	}
-	return posts[0], nil
+	content, err := decodeContent(rows[0])
+	return content.BuildPost(Viewer{UserID: userID, Role: rows[0].Role, BlockedUserIDs: rows[0].BlockedUserIDs}), err
 }
 
-func convertPost(row db.ListPostDetailsRow, userID uuid.UUID) api.Post {
-	return api.Post{
-		ID:           row.PostID,
-		GroupID:      row.GroupID,
-		Author:       api.NewOptionalPerson(row.AuthorID, row.AuthorName, row.AuthorPhotoUploadID),
-		Text:         row.Text,
-		Pinned:       row.Pinned,
-		CommentCount: row.CommentCount,
-		CreatedAt:    row.CreatedAt,
-		EditedAt:     row.EditedAt,
-		CanEdit:      optional.Is(row.AuthorID, userID),
-		CanDelete:    membership.IsAuthorOrAdmin(userID, row.Role, row.AuthorID),
+func decodeContent(row db.ListPostDetailsRow) (Content, error) {
+	content := Content{
+		Post: api.Post{
+			ID:        row.PostID,
+			GroupID:   row.GroupID,
+			Author:    api.NewOptionalPerson(row.AuthorID, row.AuthorName, row.AuthorPhotoUploadID),
+			Text:      row.Text,
+			Pinned:    row.Pinned,
+			CreatedAt: row.CreatedAt,
+			EditedAt:  row.EditedAt,
+		},
+		CommenterIDs: row.CommenterIDs,
 	}
+	err := errors.Join(decodeAttachments(row.Attachments, &content.Post), decodeLink(row.Link, &content.Post), decodePoll(row.Poll, &content))
+	if err != nil {
+		return Content{}, fmt.Errorf("decode post %s: %w", row.PostID, err)
+	}
+	return content, nil
 }

@@ -72,9 +72,31 @@ func createPoll(ctx context.Context, tx *db.Tx, postID uuid.UUID, input *api.Pol
 	return nil
 }
 
-func decodePoll(encoded []byte, post *api.Post) error {
+// pollContent is the poll column of ListPostDetails. Its voters' ids stay on the server.
+type pollContent struct {
+	ID         uuid.UUID `json:"id"`
+	Multi      bool      `json:"multi"`
+	VoterCount int       `json:"voter_count"`
+	Options    []struct {
+		ID       uuid.UUID   `json:"id"`
+		Label    string      `json:"label"`
+		VoterIDs []uuid.UUID `json:"voter_ids"`
+	} `json:"options"`
+}
+
+func decodePoll(encoded []byte, content *Content) error {
 	if encoded == nil {
 		return nil
 	}
-	return json.Unmarshal(encoded, &post.Poll)
+	return json.Unmarshal(encoded, &content.Poll)
+}
+
+func (p *pollContent) buildPoll(userID uuid.UUID) *api.Poll {
+	options := make([]api.PollOption, len(p.Options))
+	for index, option := range p.Options {
+		options[index] = api.PollOption{
+			ID: option.ID, Label: option.Label, VoteCount: len(option.VoterIDs), IsSelected: slices.Contains(option.VoterIDs, userID),
+		}
+	}
+	return &api.Poll{ID: p.ID, Multi: p.Multi, VoterCount: p.VoterCount, Options: options}
 }

@@ -3,6 +3,7 @@ package post
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"strings"
 
@@ -90,14 +91,14 @@ func (s *Service) completeNewPost(ctx context.Context, tx *db.Tx, userID, postID
 }
 
 func loadReplayedPost(ctx context.Context, tx *db.Tx, userID, groupID, postID uuid.UUID) (api.Post, error) {
-	posts, err := LoadPosts(ctx, tx.Queries, userID, []uuid.UUID{postID})
-	if err != nil {
+	post, err := loadPost(ctx, tx.Queries, userID, postID)
+	if err != nil && !errors.Is(err, errPostNotFound) {
 		return api.Post{}, err
 	}
-	if len(posts) == 0 || posts[0].GroupID != groupID || posts[0].Author == nil || posts[0].Author.ID != userID {
+	if post.GroupID != groupID || post.Author == nil || post.Author.ID != userID {
 		return api.Post{}, apperror.ErrIDConflict
 	}
-	return posts[0], nil
+	return post, nil
 }
 
 // UpdatePost applies the given fields of patch. Only the author may edit a post.

@@ -17,6 +17,19 @@ import (
 // maxListedSignUpCount limits the sign-ups that are listed for one event, oldest first.
 const maxListedSignUpCount = 100
 
+// Content is the part of a sign-up that is the same for all its viewers.
+type Content struct {
+	// SignUp lacks the field that BuildSignUp sets.
+	SignUp api.SignUp
+}
+
+// BuildSignUp returns the sign-up as userID, who has role, sees it.
+func (c Content) BuildSignUp(userID uuid.UUID, role string) api.SignUp {
+	signUp := c.SignUp
+	signUp.CanEdit = membership.IsAuthorOrAdmin(userID, role, signUp.CreatedBy)
+	return signUp
+}
+
 // slotRow is an element of the slots column of ListSignUpDetails.
 type slotRow struct {
 	ID       uuid.UUID  `json:"id"`
@@ -67,11 +80,28 @@ func LoadSignUps(ctx context.Context, queries *db.Queries, userID uuid.UUID, sig
 	}
 	signUps := make([]api.SignUp, len(rows))
 	for index, row := range rows {
-		if signUps[index], err = buildSignUp(row, userID); err != nil {
+		content, err := decodeContent(row)
+		if err != nil {
+			return nil, err
+		}
+		signUps[index] = content.BuildSignUp(userID, row.Role)
+	}
+	return signUps, nil
+}
+
+// LoadContents returns the contents of the sign-ups among signUpIDs that userID sees, by id, with one statement.
+func LoadContents(ctx context.Context, queries *db.Queries, userID uuid.UUID, signUpIDs []uuid.UUID) (map[uuid.UUID]Content, error) {
+	rows, err := queries.ListSignUpDetails(ctx, db.ListSignUpDetailsParams{IDs: signUpIDs, UserID: userID})
+	if err != nil {
+		return nil, fmt.Errorf("load %d sign-ups: %w", len(signUpIDs), err)
+	}
+	contents := make(map[uuid.UUID]Content, len(rows))
+	for _, row := range rows {
+		if contents[row.SignUp.ID], err = decodeContent(row); err != nil {
 			return nil, err
 		}
 	}
-	return signUps, nil
+	return contents, nil
 }
 
 func loadSignUp(ctx context.Context, queries *db.Queries, userID, signUpID uuid.UUID) (api.SignUp, error) {
@@ -85,7 +115,7 @@ func loadSignUp(ctx context.Context, queries *db.Queries, userID, signUpID uuid.
 	return signUps[0], nil
 }
 
-func buildSignUp(row db.ListSignUpDetailsRow, userID uuid.UUID) (api.SignUp, error) {
+func decodeContent(row db.ListSignUpDetailsRow) (Content, error) {
 	slots, err := decodeSlots(row.Slots)
 	signUp := api.SignUp{
 		ID:         row.SignUp.ID,
@@ -101,14 +131,13 @@ func buildSignUp(row db.ListSignUpDetailsRow, userID uuid.UUID) (api.SignUp, err
 		End:        row.SignUp.EndAt,
 		Status:     api.ScheduleStatus(row.SignUp.Status),
 		Slots:      slots,
-		CanEdit:    membership.IsAuthorOrAdmin(userID, row.Role, row.SignUp.CreatedBy),
 		CreatedBy:  row.SignUp.CreatedBy,
 		Version:    row.SignUp.Version,
 	}
 	if row.SignUp.SeriesID != nil {
 		signUp.Repeat = new(recurrence.NewRule(row.Weekdays, row.UntilDate).ToAPI())
 	}
-	return signUp, err
+	return Content{SignUp: signUp}, err
 }
 
 func decodeSlots(encoded []byte) ([]api.Slot, error) {

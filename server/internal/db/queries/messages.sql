@@ -22,20 +22,25 @@ FROM messages m
 LEFT JOIN users author ON author.id = m.author_id
 WHERE m.id = @id;
 
+-- name: GetMessagePage :one
+-- Returns no row unless user_id is an active member of the thread's group. The messages' index covers the subquery.
+SELECT v.version,
+       ARRAY(SELECT m.sequence
+             FROM messages m
+             WHERE m.thread_id = @thread_id AND m.sequence < @before_sequence AND m.deleted_at IS NULL
+               AND NOT EXISTS (SELECT FROM blocks b WHERE b.user_id = @user_id AND b.blocked_user_id = m.author_id)
+             ORDER BY m.sequence DESC
+             LIMIT @row_limit::integer)::bigint[] AS sequences
+FROM threads t
+JOIN active_memberships viewer ON viewer.group_id = t.group_id
+JOIN content_versions v ON v.group_id = t.group_id
+WHERE t.id = @thread_id AND viewer.user_id = @user_id;
+
 -- name: ListMessages :many
--- Returns no row unless user_id is an active member of the thread's group.
 SELECT sqlc.embed(m), author.display_name AS author_name, author.photo_upload_id AS author_photo_upload_id
 FROM messages m
 LEFT JOIN users author ON author.id = m.author_id
-WHERE m.thread_id = @thread_id AND m.sequence < @before_sequence AND m.deleted_at IS NULL
-  AND NOT EXISTS (SELECT FROM blocks b WHERE b.user_id = @user_id AND b.blocked_user_id = m.author_id)
-  AND EXISTS (
-      SELECT FROM threads t
-      JOIN active_memberships viewer ON viewer.group_id = t.group_id
-      WHERE t.id = @thread_id AND viewer.user_id = @user_id
-  )
-ORDER BY m.sequence DESC
-LIMIT @row_limit::integer;
+WHERE m.thread_id = @thread_id AND m.sequence = ANY (@sequences::bigint[]) AND m.deleted_at IS NULL;
 
 -- name: GetMessageDelivery :one
 SELECT sqlc.embed(m), author.display_name AS author_name, author.photo_upload_id AS author_photo_upload_id,

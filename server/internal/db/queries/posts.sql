@@ -15,11 +15,8 @@ SELECT user_id FROM post_viewers WHERE post_id = @post_id;
 -- name: ListPostDetails :many
 SELECT v.post_id, v.group_id, v.role, v.text, v.pinned, v.created_at, v.edited_at,
        v.author_id, author.display_name AS author_name, author.photo_upload_id AS author_photo_upload_id,
-       (SELECT count(*)
-        FROM comments c
-        WHERE c.post_id = v.post_id
-          AND NOT EXISTS (SELECT FROM blocks b WHERE b.user_id = @user_id AND b.blocked_user_id = c.author_id)
-       )::integer AS comment_count,
+       ARRAY(SELECT b.blocked_user_id FROM blocks b WHERE b.user_id = @user_id)::uuid[] AS blocked_user_ids,
+       ARRAY(SELECT c.author_id FROM comments c WHERE c.post_id = v.post_id)::uuid[] AS commenter_ids,
        to_json(ARRAY(
            SELECT attachment
            FROM (SELECT a.id, a.link_url, a.upload_id, u.kind, u.name, u.content_type, u.size_bytes, u.width, u.height
@@ -28,18 +25,14 @@ SELECT v.post_id, v.group_id, v.role, v.text, v.pinned, v.created_at, v.edited_a
                  WHERE a.post_id = v.post_id
                  ORDER BY a.upload_id IS NULL, a.position) attachment
        ))::json AS attachments,
-       -- In the form of the API's Poll.
        (SELECT to_json(poll)
         FROM (SELECT p.id, p.multi,
-                     (SELECT count(DISTINCT votes.user_id) FROM poll_votes votes WHERE votes.poll_id = p.id) AS "voterCount",
+                     (SELECT count(DISTINCT votes.user_id) FROM poll_votes votes WHERE votes.poll_id = p.id) AS voter_count,
                      ARRAY(SELECT option
-                           FROM (SELECT o.id, o.label, votes.*
+                           FROM (SELECT o.id, o.label,
+                                        ARRAY(SELECT pv.user_id FROM poll_votes pv
+                                              WHERE pv.poll_id = o.poll_id AND pv.option_id = o.id) AS voter_ids
                                  FROM poll_options o
-                                 CROSS JOIN LATERAL (
-                                     SELECT count(*) AS "voteCount", coalesce(bool_or(pv.user_id = @user_id), false) AS "isSelected"
-                                     FROM poll_votes pv
-                                     WHERE pv.poll_id = o.poll_id AND pv.option_id = o.id
-                                 ) votes
                                  WHERE o.poll_id = p.id
                                  ORDER BY o.position) option) AS options
               FROM polls p
