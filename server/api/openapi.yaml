@@ -3,7 +3,7 @@ openapi: 3.0.3
 info:
   title: Cubby API
   version: 0.1.0
-  description: 'Lists are {items, nextCursor} with opaque keyset cursors. A resource that the caller may not see is 404. Every write is safe to retry: a PUT states the intended value, and a create accepts a client-generated id. An existing id is a replay only for the same author and parent; otherwise it is 409 id_conflict. Photo and file URLs are paths on this server and need the bearer token. Lengths count characters. Weekday 0 is Sunday.'
+  description: 'Lists are {items, nextCursor} with opaque keyset cursors. A resource that the caller may not see is 404. Every write is safe to retry: a PUT states the intended value, and a create accepts a client-generated id. Repeating that id gives the stored resource the new values, if the author and parent are the same; otherwise it is 409 id_conflict. Photo and file URLs are paths on this server and need the bearer token. Lengths count characters. Weekday 0 is Sunday.'
 security:
   - bearerAuth: []
 paths:
@@ -2166,6 +2166,11 @@ components:
         sharedInvitees:
           type: array
           items: {$ref: '#/components/schemas/SharedInvitees'}
+          maxItems: 1000
+        removedIds:
+          type: array
+          description: The ids of items that an earlier attempt may have stored and that this one omits. Their upcoming events are deleted. Any other id is ignored.
+          items: {type: string, format: uuid}
           maxItems: 1000
     SharedInvitees:
       type: object

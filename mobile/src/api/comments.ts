@@ -20,26 +20,16 @@ export function useComments(postId: string) {
   })
 }
 
-/** Repeating `body.id` with another text replaces the comment, so an edit after a lost response makes no duplicate. */
 export function useCreateComment(postId: string) {
-  return useCommentMutation(postId, async (body: Schemas['CommentInput']) => {
-    const comment = await createComment(postId, body)
-    if (comment.text === body.text) return
-    await deleteComment(comment.id)
-    await createComment(postId, body)
-  })
+  return useCommentMutation(postId, (body: Schemas['CommentInput']) =>
+    unwrapResponse(api.POST('/posts/{postId}/comments', { params: { path: { postId } }, body }))
+  )
 }
 
 export function useDeleteComment(postId: string) {
-  return useCommentMutation(postId, deleteComment)
-}
-
-function createComment(postId: string, body: Schemas['CommentInput']): Promise<Schemas['Comment']> {
-  return unwrapResponse(api.POST('/posts/{postId}/comments', { params: { path: { postId } }, body }))
-}
-
-function deleteComment(commentId: string): Promise<void> {
-  return unwrapResponse(api.DELETE('/comments/{commentId}', { params: { path: { commentId } } }))
+  return useCommentMutation(postId, (commentId: string) =>
+    unwrapResponse(api.DELETE('/comments/{commentId}', { params: { path: { commentId } } }))
+  )
 }
 
 /** The mutation resolves when the list shows its result. It also refreshes the post, for its comment count. */

@@ -23,3 +23,9 @@ export function updateReviewItems(targets: ReviewItem[], update: (item: ReviewIt
     items: items.map((item) => (targetIds.has(item.id) ? update(item) : item)),
   }))
 }
+
+/** Returns the items of the review that are not among `items`. */
+export function listOtherReviewItems(items: ReviewItem[]): ReviewItem[] {
+  const ids = new Set(items.map((item) => item.id))
+  return useScanReviewStore.getState().items.filter((item) => !ids.has(item.id))
+}

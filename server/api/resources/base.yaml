@@ -3,8 +3,9 @@ info:
   title: Cubby API
   version: 0.1.0
   description: 'Lists are {items, nextCursor} with opaque keyset cursors. A resource that the caller may not see is 404.
-    Every write is safe to retry: a PUT states the intended value, and a create accepts a client-generated id. An existing
-    id is a replay only for the same author and parent; otherwise it is 409 id_conflict. Photo and file URLs are paths on
+    Every write is safe to retry: a PUT states the intended value, and a create accepts a client-generated id. Repeating
+    that id gives the stored resource the new values, if the author and parent are the same; otherwise it is 409
+    id_conflict. Photo and file URLs are paths on
     this server and need the bearer token. Lengths count characters. Weekday 0 is Sunday.'
 security:
   - bearerAuth: []

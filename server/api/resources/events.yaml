@@ -399,6 +399,12 @@ components:
           type: array
           items: {$ref: '#/components/schemas/SharedInvitees'}
           maxItems: 1000
+        removedIds:
+          type: array
+          description: The ids of items that an earlier attempt may have stored and that this one omits. Their upcoming
+            events are deleted. Any other id is ignored.
+          items: {type: string, format: uuid}
+          maxItems: 1000
     SharedInvitees:
       type: object
       description: The invitedHouseholdIds of several items of a batch, sent once. Those items omit their own.

@@ -82,7 +82,7 @@ func (s *Service) GetThread(ctx context.Context, userID, threadID uuid.UUID) (ap
 	return convertThread(rows[0], viewer.Role), nil
 }
 
-// CreateThread adds a topic thread to groupID. Repeating input.ID returns the stored thread.
+// CreateThread adds a topic thread to groupID. Repeating input.ID gives the stored thread input.Title.
 func (s *Service) CreateThread(ctx context.Context, userID, groupID uuid.UUID, input api.ThreadInput) (api.Thread, error) {
 	title, err := normalize.RequiredText("title", input.Title)
 	if err != nil {

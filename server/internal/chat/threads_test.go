@@ -82,6 +82,17 @@ func TestCreateThreadStoresRetryOnce(t *testing.T) {
 	require.Equal(t, []string{"", "Carpool"}, listThreadTitles(t, group))
 }
 
+func TestCreateThreadReplayStoresEditedTitle(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	threadID := new(uuid.New())
+	group.Admin.Post(t, group.Path("/threads"), api.ThreadInput{ID: threadID, Title: "Carpol"})
+
+	group.Admin.Post(t, group.Path("/threads"), api.ThreadInput{ID: threadID, Title: "Carpool"})
+
+	require.Equal(t, []string{"", "Carpool"}, listThreadTitles(t, group))
+}
+
 func TestCreateThreadRejectsIDOfAnotherCreator(t *testing.T) {
 	t.Parallel()
 	group := apitest.NewGroup(t)

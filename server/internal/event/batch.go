@@ -19,7 +19,7 @@ func (s *Service) CreateEventBatch(ctx context.Context, userID, groupID uuid.UUI
 	if err != nil {
 		return api.EventList{}, err
 	}
-	list, err := s.createEvents(ctx, userID, groupID, inputs)
+	list, err := s.createEvents(ctx, userID, groupID, inputs, optional.Or(batch.RemovedIDs, nil))
 	item, isItemError := errors.AsType[*itemError](err)
 	if refusal, isRefusal := errors.AsType[*apperror.Error](err); isItemError && isRefusal {
 		return list, refusal.WithField(fmt.Sprintf("items.%d.%s", item.index, refusal.Field))

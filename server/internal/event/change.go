@@ -58,6 +58,12 @@ func (c change) changesInvitees() bool {
 
 // saveChanges stores the changes of one event or one series, which are in date order, with their consequences.
 func (s *Service) saveChanges(ctx context.Context, tx *db.Tx, write writeContext, changes []change) error {
+	return s.saveChangeSets(ctx, tx, write, [][]change{changes})
+}
+
+// saveChangeSets is saveChanges for several events or series, with one notification for all of them.
+func (s *Service) saveChangeSets(ctx context.Context, tx *db.Tx, write writeContext, changeSets [][]change) error {
+	changes := slices.Concat(changeSets...)
 	if len(changes) == 0 {
 		return nil
 	}
@@ -66,6 +72,16 @@ func (s *Service) saveChanges(ctx context.Context, tx *db.Tx, write writeContext
 	if err != nil {
 		return fmt.Errorf("list uninvited claimers of %d events: %w", len(changes), err)
 	}
+	for _, changeSet := range changeSets {
+		if err := storeChanges(ctx, tx, write, changeSet); err != nil {
+			return err
+		}
+	}
+	plans := write.planNotifications(changes, notification.TopicEventDatesAdded)
+	return s.announceChanges(ctx, tx, changes, write.addClaimerNotifications(plans, changes, claimers))
+}
+
+func storeChanges(ctx context.Context, tx *db.Tx, write writeContext, changes []change) error {
 	if err := insertAddedEvents(ctx, tx, changes); err != nil {
 		return err
 	}
@@ -78,11 +94,7 @@ func (s *Service) saveChanges(ctx context.Context, tx *db.Tx, write writeContext
 	if err := deleteClearedRsvps(ctx, tx, changes); err != nil {
 		return err
 	}
-	if err := deleteUninvitedResponses(ctx, tx, changes); err != nil {
-		return err
-	}
-	plans := write.planNotifications(changes, notification.TopicEventDatesAdded)
-	return s.announceChanges(ctx, tx, changes, write.addClaimerNotifications(plans, changes, claimers))
+	return deleteUninvitedResponses(ctx, tx, changes)
 }
 
 func insertAddedEvents(ctx context.Context, tx *db.Tx, changes []change) error {
@@ -114,6 +126,7 @@ func updateExistingEvents(ctx context.Context, tx *db.Tx, write writeContext, ch
 		event := c.after
 		rows = append(rows, db.UpdateEventsParams{
 			ID: event.ID, Now: write.now, Detached: event.Detached, Title: event.Title, Type: event.Type,
+			SeriesID: event.SeriesID, OccurrenceDate: event.OccurrenceDate,
 			StartAt: event.StartAt, EndAt: event.EndAt, StartDate: event.StartDate, EndDate: event.EndDate,
 			TimeZone: event.TimeZone, Location: event.Location, Notes: event.Notes,
 			ArrivalLeadMin: event.ArrivalLeadMin, Spots: event.Spots,
@@ -133,7 +146,7 @@ func syncSignUps(ctx context.Context, tx *db.Tx, write writeContext, changes []c
 	var addedEvents, events []db.Event
 	for _, c := range changes {
 		events = append(events, c.after)
-		if c.isAddition() {
+		if c.isAddition() && c.after.SeriesID != nil {
 			addedEvents = append(addedEvents, c.after)
 		}
 	}

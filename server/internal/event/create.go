@@ -37,19 +37,21 @@ func (e *itemError) Unwrap() error {
 
 // creation is the outcome of validating the inputs of one request.
 type creation struct {
-	series []db.InsertSeriesParams
-	events []db.Event
-	// replayedEvents are the existing events whose id an input repeats.
-	replayedEvents []db.Event
+	series  []db.InsertSeriesParams
+	events  []db.Event
+	replays []replay
 }
 
 // CreateEvent creates an event, or with input.Repeat one for each date, and notifies the invitees once.
-// Repeating the call with the same input.ID returns the existing events.
+// Repeating the call with the same input.ID gives the existing events the values of input.
 func (s *Service) CreateEvent(ctx context.Context, userID, groupID uuid.UUID, input api.EventInput) (api.EventList, error) {
-	return s.createEvents(ctx, userID, groupID, []api.EventInput{input})
+	return s.createEvents(ctx, userID, groupID, []api.EventInput{input}, nil)
 }
 
-func (s *Service) createEvents(ctx context.Context, userID, groupID uuid.UUID, inputs []api.EventInput) (api.EventList, error) {
+// createEvents also deletes the events that an earlier call of userID created with removedIDs.
+func (s *Service) createEvents(
+	ctx context.Context, userID, groupID uuid.UUID, inputs []api.EventInput, removedIDs []uuid.UUID,
+) (api.EventList, error) {
 	return db.RunInTxWithResult(ctx, s.store, func(tx *db.Tx) (api.EventList, error) {
 		if err := membership.LockActive(ctx, tx, userID, groupID); err != nil {
 			return api.EventList{}, err
@@ -58,7 +60,7 @@ func (s *Service) createEvents(ctx context.Context, userID, groupID uuid.UUID, i
 		if err != nil {
 			return api.EventList{}, err
 		}
-		existingEvents, err := tx.ListEventsByIDs(ctx, listInputIDs(inputs))
+		existingEvents, err := tx.ListEventsByIDs(ctx, append(listInputIDs(inputs), removedIDs...))
 		if err != nil {
 			return api.EventList{}, fmt.Errorf("list events with the requested ids: %w", err)
 		}
@@ -73,6 +75,9 @@ func (s *Service) createEvents(ctx context.Context, userID, groupID uuid.UUID, i
 		if err := s.saveCreation(ctx, tx, write, plan, addedTopic); err != nil {
 			return api.EventList{}, err
 		}
+		if err := s.reviseEvents(ctx, tx, write, write.addRemovals(plan.replays, existingEvents)); err != nil {
+			return api.EventList{}, err
+		}
 		return loadCreatedEvents(ctx, tx, userID, plan)
 	})
 }
@@ -80,7 +85,7 @@ func (s *Service) createEvents(ctx context.Context, userID, groupID uuid.UUID, i
 func (w writeContext) planCreation(inputs []api.EventInput, existingEvents []db.Event) (creation, error) {
 	var plan creation
 	for index, input := range inputs {
-		if err := w.addInput(&plan, input, existingEvents); err != nil {
+		if err := w.addInput(&plan, index, input, existingEvents); err != nil {
 			return creation{}, &itemError{index: index, cause: err}
 		}
 		if len(plan.events) > maxBatchEventCount {
@@ -91,14 +96,14 @@ func (w writeContext) planCreation(inputs []api.EventInput, existingEvents []db.
 	return plan, nil
 }
 
-func (w writeContext) addInput(plan *creation, input api.EventInput, existingEvents []db.Event) error {
+func (w writeContext) addInput(plan *creation, itemIndex int, input api.EventInput, existingEvents []db.Event) error {
 	existingIndex := slices.IndexFunc(existingEvents, func(event db.Event) bool { return optional.Is(input.ID, event.ID) })
 	if existingIndex >= 0 {
 		existing := existingEvents[existingIndex]
-		if existing.GroupID != w.groupID || !optional.Is(existing.CreatedBy, w.actorID) {
+		if !w.isCreatedByActor(existing) || containsReplayOf(plan.replays, existing) {
 			return apperror.ErrIDConflict
 		}
-		plan.replayedEvents = append(plan.replayedEvents, existing)
+		plan.replays = append(plan.replays, replay{event: existing, input: &input, itemIndex: itemIndex})
 		return nil
 	}
 	rows, err := w.buildDraft(input)
@@ -132,19 +137,16 @@ func (s *Service) saveCreation(ctx context.Context, tx *db.Tx, write writeContex
 }
 
 func loadCreatedEvents(ctx context.Context, tx *db.Tx, userID uuid.UUID, plan creation) (api.EventList, error) {
-	var eventIDs, replayedSeriesIDs []uuid.UUID
+	var eventIDs, replayedIDs []uuid.UUID
 	for _, event := range plan.events {
 		eventIDs = append(eventIDs, event.ID)
 	}
-	for _, event := range plan.replayedEvents {
-		eventIDs = append(eventIDs, event.ID)
-		if event.SeriesID != nil {
-			replayedSeriesIDs = append(replayedSeriesIDs, *event.SeriesID)
-		}
+	for _, r := range plan.replays {
+		replayedIDs = append(replayedIDs, r.event.ID)
 	}
-	occurrenceIDs, err := tx.ListEventIDsOfSeries(ctx, replayedSeriesIDs)
+	occurrenceIDs, err := tx.ListEventIDsCreatedWith(ctx, replayedIDs)
 	if err != nil {
-		return api.EventList{}, fmt.Errorf("list occurrences of %d series: %w", len(replayedSeriesIDs), err)
+		return api.EventList{}, fmt.Errorf("list events created with %d ids: %w", len(replayedIDs), err)
 	}
 	events, err := LoadEvents(ctx, tx.Queries, userID, append(eventIDs, occurrenceIDs...))
 	return api.EventList{Items: events}, err

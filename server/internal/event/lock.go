@@ -15,20 +15,30 @@ import (
 // lockEditableEvent locks eventID and its series for userID, who must be its creator or an admin.
 // It returns a deleted event too.
 func (s *Service) lockEditableEvent(ctx context.Context, tx *db.Tx, userID, eventID uuid.UUID) (db.Event, writeContext, error) {
-	if err := tx.LockSeriesOfEvent(ctx, db.LockSeriesOfEventParams{EventID: eventID, UserID: userID}); err != nil {
-		return db.Event{}, writeContext{}, fmt.Errorf("lock series of event %s: %w", eventID, err)
+	row, err := lockVisibleEvent(ctx, tx, userID, eventID)
+	if err != nil {
+		return db.Event{}, writeContext{}, err
 	}
-	row, err := tx.LockVisibleEvent(ctx, db.LockVisibleEventParams{ID: eventID, UserID: userID})
-	switch {
-	case db.IsNotFound(err):
-		return db.Event{}, writeContext{}, errEventNotFound
-	case err != nil:
-		return db.Event{}, writeContext{}, fmt.Errorf("lock event %s: %w", eventID, err)
-	case !membership.IsAuthorOrAdmin(userID, row.Role, row.Event.CreatedBy):
+	if !membership.IsAuthorOrAdmin(userID, row.Role, row.Event.CreatedBy) {
 		return db.Event{}, writeContext{}, membership.ErrEditorRequired
 	}
 	write, err := s.loadWriteContext(ctx, tx.Queries, userID, row.Event.GroupID)
 	return row.Event, write, err
+}
+
+// lockVisibleEvent locks the series of eventID and then the event. It returns a deleted event too.
+func lockVisibleEvent(ctx context.Context, tx *db.Tx, userID, eventID uuid.UUID) (db.LockVisibleEventRow, error) {
+	if err := tx.LockSeriesOfEvent(ctx, db.LockSeriesOfEventParams{EventID: eventID, UserID: userID}); err != nil {
+		return db.LockVisibleEventRow{}, fmt.Errorf("lock series of event %s: %w", eventID, err)
+	}
+	row, err := tx.LockVisibleEvent(ctx, db.LockVisibleEventParams{ID: eventID, UserID: userID})
+	if db.IsNotFound(err) {
+		return row, errEventNotFound
+	}
+	if err != nil {
+		return row, fmt.Errorf("lock event %s: %w", eventID, err)
+	}
+	return row, nil
 }
 
 // editEvent saves the changes that planChanges returns for eventID, which must not have ended, and returns the event.

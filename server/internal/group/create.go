@@ -19,7 +19,7 @@ import (
 )
 
 // CreateGroup creates a group with userID as its admin, their placeholder household and the group-wide thread.
-// Repeating the call with the same input.ID returns the existing group.
+// Repeating the call with the same input.ID gives the existing group the values of input.
 func (s *Service) CreateGroup(ctx context.Context, userID uuid.UUID, input api.GroupInput) (api.Group, error) {
 	name, err := normalize.RequiredText("name", input.Name)
 	if err != nil {
@@ -52,7 +52,7 @@ func insertGroup(ctx context.Context, tx *db.Tx, params db.CreateGroupParams) er
 		return fmt.Errorf("create group %s: %w", params.ID, err)
 	}
 	if insertedCount == 0 {
-		return requireReplay(ctx, tx, params)
+		return reviseGroup(ctx, tx, params)
 	}
 	threadParams := db.CreateGroupWideThreadParams{GroupID: params.ID, CreatedAt: params.CreatedAt}
 	if err := tx.CreateGroupWideThread(ctx, threadParams); err != nil {
@@ -65,13 +65,25 @@ func insertGroup(ctx context.Context, tx *db.Tx, params db.CreateGroupParams) er
 	return addMember(ctx, tx, target, api.RoleAdmin, api.MembershipStatusActive)
 }
 
-// requireReplay returns apperror.ErrIDConflict unless the same user created the existing group params.ID.
-func requireReplay(ctx context.Context, tx *db.Tx, params db.CreateGroupParams) error {
+// reviseGroup stores params in the existing group params.ID, which the same user must have created and still administer.
+func reviseGroup(ctx context.Context, tx *db.Tx, params db.CreateGroupParams) error {
 	existing, err := membership.LockGroup(ctx, tx, params.ID)
-	if err == nil && !optional.Is(existing.CreatedBy, params.CreatedBy) {
+	if err != nil {
+		return err
+	}
+	if !optional.Is(existing.CreatedBy, params.CreatedBy) {
 		return apperror.ErrIDConflict
 	}
-	return err
+	if _, err := membership.RequireAdmin(ctx, tx.Queries, params.CreatedBy, params.ID); err != nil {
+		return err
+	}
+	err = tx.UpdateGroup(ctx, db.UpdateGroupParams{
+		ID: params.ID, Name: params.Name, Description: params.Description, Privacy: params.Privacy, PhotoUploadID: params.PhotoUploadID,
+	})
+	if err != nil {
+		return fmt.Errorf("update group %s: %w", params.ID, err)
+	}
+	return realtime.Publish(ctx, tx, realtime.Change{Type: api.RealtimeEventTypeGroupChanged, GroupID: params.ID})
 }
 
 // addMember makes target's user a member of its group and household.

@@ -66,6 +66,27 @@ func TestCreateGroupReplayReturnsExistingGroup(t *testing.T) {
 	require.Equal(t, expected, actual)
 }
 
+func TestCreateGroupReplayStoresEditedName(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+
+	response := group.Admin.Post(t, "/groups", api.GroupInput{ID: &group.ID, Name: "U11 Hornets"})
+
+	require.Equal(t, "U11 Hornets", apitest.Decode[api.Group](t, response).Name)
+	require.Equal(t, 1, group.Server.CountRows(t, "groups"))
+}
+
+func TestCreateGroupReplayIsRefusedToCreatorWhoIsNoLongerAdmin(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	group.Admin.Put(t, group.Path("/members/"+group.CreateMember(t).ID.String()+"/role"), api.RoleInput{Role: api.RoleAdmin})
+	group.Admin.Put(t, group.Path("/members/"+group.Admin.ID.String()+"/role"), api.RoleInput{Role: api.RoleMember})
+
+	response := group.Admin.Post(t, "/groups", api.GroupInput{ID: &group.ID, Name: "U11 Hornets"})
+
+	apitest.RequireStatus(t, response, http.StatusForbidden)
+}
+
 func TestCreateGroupRejectsIDOfAnotherUsersGroup(t *testing.T) {
 	t.Parallel()
 	group := apitest.NewGroup(t)

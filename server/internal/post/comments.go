@@ -48,7 +48,7 @@ func (s *Service) ListComments(ctx context.Context, userID, postID uuid.UUID, en
 }
 
 // CreateComment adds a comment to postID and notifies its author and earlier commenters.
-// Repeating input.ID returns the stored comment.
+// Repeating input.ID gives the stored comment input.Text.
 func (s *Service) CreateComment(ctx context.Context, userID, postID uuid.UUID, input api.CommentInput) (api.Comment, error) {
 	text, err := normalize.RequiredText("text", input.Text)
 	if err != nil {
@@ -70,8 +70,19 @@ func (s *Service) CreateComment(ctx context.Context, userID, postID uuid.UUID, i
 		if row.Comment.PostID != postID || !optional.Is(row.Comment.AuthorID, userID) {
 			return api.Comment{}, apperror.ErrIDConflict
 		}
-		return convertComment(row, viewer), nil
+		if row.Comment.Text != text {
+			row.Comment.Text = text
+			err = reviseComment(ctx, tx, viewer, row.Comment)
+		}
+		return convertComment(row, viewer), err
 	})
+}
+
+func reviseComment(ctx context.Context, tx *db.Tx, author db.PostViewer, comment db.Comment) error {
+	if err := tx.SetCommentText(ctx, db.SetCommentTextParams{ID: comment.ID, Text: comment.Text}); err != nil {
+		return fmt.Errorf("set text of comment %s: %w", comment.ID, err)
+	}
+	return publishChange(ctx, tx, author.GroupID, author.PostID)
 }
 
 // insertComment has no effect if commentID exists.

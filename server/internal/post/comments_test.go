@@ -65,6 +65,19 @@ func TestCreateCommentStoresRetryOnce(t *testing.T) {
 	require.Equal(t, 1, group.Admin.GetPost(t, post).CommentCount)
 }
 
+func TestCreateCommentReplayStoresEditedText(t *testing.T) {
+	t.Parallel()
+	group, post := createGroupWithPost(t)
+	path, commentID := apitest.FormatPostPath(post, "/comments"), new(uuid.New())
+	group.Admin.Post(t, path, api.CommentInput{ID: commentID, Text: "See you at 5"})
+
+	group.Admin.Post(t, path, api.CommentInput{ID: commentID, Text: "See you at 6"})
+
+	comments := apitest.Decode[api.CommentList](t, group.Admin.Get(t, path)).Items
+	require.Len(t, comments, 1)
+	require.Equal(t, "See you at 6", comments[0].Text)
+}
+
 func TestCreateCommentRejectsIDOfAnotherAuthor(t *testing.T) {
 	t.Parallel()
 	group, post := createGroupWithPost(t)

@@ -3,7 +3,6 @@ package post
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"strings"
 
@@ -40,7 +39,8 @@ func (s *Service) GetPost(ctx context.Context, userID, postID uuid.UUID) (api.Po
 	return loadPost(ctx, s.store.Queries, userID, postID)
 }
 
-// CreatePost adds a post to groupID and notifies those who may see it. Repeating input.ID returns the stored post.
+// CreatePost adds a post to groupID and notifies those who may see it.
+// Repeating input.ID gives the stored post the values of input.
 func (s *Service) CreatePost(ctx context.Context, userID, groupID uuid.UUID, input api.PostInput) (api.Post, error) {
 	postID := optional.Or(input.ID, uuid.New())
 	return db.RunInTxWithResult(ctx, s.store, func(tx *db.Tx) (api.Post, error) {
@@ -54,7 +54,7 @@ func (s *Service) CreatePost(ctx context.Context, userID, groupID uuid.UUID, inp
 			return api.Post{}, fmt.Errorf("create post %s: %w", postID, err)
 		}
 		if insertedCount == 0 {
-			return loadReplayedPost(ctx, tx, userID, groupID, postID)
+			return s.revisePost(ctx, tx, userID, groupID, input)
 		}
 		if err := s.completeNewPost(ctx, tx, userID, postID, input); err != nil {
 			return api.Post{}, err
@@ -88,17 +88,6 @@ func (s *Service) completeNewPost(ctx context.Context, tx *db.Tx, userID, postID
 		return fmt.Errorf("list viewers of post %s: %w", postID, err)
 	}
 	return s.notifier.Notify(ctx, tx, buildNotification(notification.TopicPostCreated, viewer, viewerIDs))
-}
-
-func loadReplayedPost(ctx context.Context, tx *db.Tx, userID, groupID, postID uuid.UUID) (api.Post, error) {
-	post, err := loadPost(ctx, tx.Queries, userID, postID)
-	if err != nil && !errors.Is(err, errPostNotFound) {
-		return api.Post{}, err
-	}
-	if post.GroupID != groupID || post.Author == nil || post.Author.ID != userID {
-		return api.Post{}, apperror.ErrIDConflict
-	}
-	return post, nil
 }
 
 // UpdatePost applies the given fields of patch. Only the author may edit a post.

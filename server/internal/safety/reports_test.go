@@ -88,6 +88,19 @@ func TestRepeatedReportEmailsSupportOnce(t *testing.T) {
 	require.Contains(t, emails[0].Text, "Buy now")
 }
 
+func TestRepeatedReportStoresEditedNote(t *testing.T) {
+	t.Parallel()
+	fixture := createReportFixture(t)
+	report := fixture.createReport(t, fixture.reporter, api.ReportTargetTypePost, fixture.post.ID)
+
+	fixture.reporter.Post(t, fixture.Path("/reports"), api.ReportInput{
+		ID: &report.ID, TargetType: report.TargetType, TargetID: report.TargetID, Reason: report.Reason, Note: new("Fourth time"),
+	})
+
+	report.Note = "Fourth time"
+	require.Equal(t, []api.Report{report}, fixture.listReports(t, fixture.Admin))
+}
+
 func TestReportIsStoredWithoutSupportAddress(t *testing.T) {
 	t.Parallel()
 	group := apitest.NewGroup(t)

@@ -26,7 +26,7 @@ type draft struct {
 }
 
 // CreateSignUp creates a sign-up, or one for each date of a series, and notifies its viewers once.
-// Repeating the call with the same input.ID returns the existing sign-ups.
+// Repeating the call with the same input.ID gives the existing sign-ups the values of input.
 func (s *Service) CreateSignUp(ctx context.Context, userID, groupID uuid.UUID, input api.SignUpInput) (api.SignUpList, error) {
 	return db.RunInTxWithResult(ctx, s.store, func(tx *db.Tx) (api.SignUpList, error) {
 		if err := membership.LockActive(ctx, tx, userID, groupID); err != nil {
@@ -35,8 +35,13 @@ func (s *Service) CreateSignUp(ctx context.Context, userID, groupID uuid.UUID, i
 		write := s.newWriteContext(userID, groupID)
 		firstID := optional.Or(input.ID, uuid.New())
 		rows, err := listReplayedSignUps(ctx, tx, write, firstID)
-		if err == nil && len(rows) == 0 {
+		if err != nil {
+			return api.SignUpList{}, err
+		}
+		if len(rows) == 0 {
 			rows, err = s.createSignUps(ctx, tx, write, firstID, input)
+		} else {
+			rows, err = s.reviseSignUps(ctx, tx, write, findSignUp(rows, firstID), input)
 		}
 		if err != nil {
 			return api.SignUpList{}, err
@@ -69,8 +74,8 @@ func (s *Service) createSignUps(ctx context.Context, tx *db.Tx, write writeConte
 	}
 	rows.signUps[0].ID = firstID
 	if rows.series != nil {
-		if _, err := tx.InsertSeries(ctx, []db.InsertSeriesParams{db.InsertSeriesParams(*rows.series)}); err != nil {
-			return nil, fmt.Errorf("insert sign-up series: %w", err)
+		if err := tx.StoreSeries(ctx, *rows.series, nil); err != nil {
+			return nil, err
 		}
 		if err := replaceSeriesSlots(ctx, tx, rows.series.ID, slots); err != nil {
 			return nil, err

@@ -124,6 +124,7 @@ func updateSignUps(ctx context.Context, tx *db.Tx, signUps []db.SignUp, now time
 	for index, signUp := range signUps {
 		rows[index] = db.UpdateSignUpsParams{
 			ID: signUp.ID, Now: now, Detached: signUp.Detached, Title: signUp.Title, Status: signUp.Status,
+			SeriesID: signUp.SeriesID, OccurrenceDate: signUp.OccurrenceDate, EventID: signUp.EventID,
 			EventDate: signUp.EventDate, TimeZone: signUp.TimeZone, StartAt: signUp.StartAt, EndAt: signUp.EndAt,
 			DeletedAt: signUp.DeletedAt, IsRemovedByRule: signUp.IsRemovedByRule,
 		}

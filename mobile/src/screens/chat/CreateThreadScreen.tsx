@@ -1,6 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { randomUUID } from 'expo-crypto'
-import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
@@ -10,6 +8,7 @@ import { Card } from '@/components/Card'
 import { FormScreen } from '@/components/form/FormScreen'
 import { createRequiredTextSchema } from '@/components/form/schemas'
 import { TextField } from '@/components/form/TextField'
+import { useNewResourceId } from '@/hooks/useNewResourceId'
 import type { RootScreenProps } from '@/navigation/types'
 
 const threadSchema = z.object({ title: createRequiredTextSchema(60) })
@@ -18,8 +17,7 @@ export function CreateThreadScreen({ navigation, route }: RootScreenProps<'Creat
   const { t } = useTranslation('chat')
   const createThread = useCreateThread(route.params.groupId)
   const form = useForm({ defaultValues: { title: '' }, resolver: zodResolver(threadSchema) })
-  // A retry after a lost response repeats the id, so it cannot create a second thread.
-  const [threadId] = useState(randomUUID)
+  const threadId = useNewResourceId()
 
   async function saveThread({ title }: z.infer<typeof threadSchema>) {
     await createThread.mutateAsync({ id: threadId, title })

@@ -25,7 +25,7 @@ async function saveConflictingEdit() {
 describe('EventFormScreen', () => {
   beforeEach(() => setCurrentTime())
 
-  it('sends the same id again after a lost response', async () => {
+  it('sends an edit after a lost response with the same id', async () => {
     fakeApi.dropConnection('post', '/groups/{groupId}/events')
     renderForm()
     fireEvent.changeText(screen.getByLabelText('Title'), 'Practice')
@@ -33,30 +33,13 @@ describe('EventFormScreen', () => {
     await screen.findByText(/^Can’t reach Cubby/)
     fakeApi.respond('post', '/groups/{groupId}/events', { items: [createEventFixture()] })
 
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Scrimmage')
     pressSave()
     await waitUntilClosed()
 
     const [firstRequest, secondRequest] = fakeApi.listRequests('post', '/groups/{groupId}/events')
     expect(firstRequest?.body).toHaveProperty('id')
-    expect(secondRequest?.body).toEqual(firstRequest?.body)
-  })
-
-  it('tells the user when the server kept the values of a save whose response was lost', async () => {
-    fakeApi.dropConnection('post', '/groups/{groupId}/events')
-    const { device } = renderForm()
-    fireEvent.changeText(screen.getByLabelText('Title'), 'Practice')
-    pressSave()
-    await screen.findByText(/^Can’t reach Cubby/)
-    const savedBody = fakeApi.listRequests('post', '/groups/{groupId}/events')[0]?.body as object
-    fakeApi.respond('post', '/groups/{groupId}/events', { items: [createEventFixture(savedBody)] })
-
-    fireEvent.changeText(screen.getByLabelText('Title'), 'Scrimmage')
-    pressSave()
-    await waitUntilClosed()
-
-    expect(device.showAlert).toHaveBeenCalledWith(
-      expect.objectContaining({ title: 'Your latest changes weren’t applied' })
-    )
+    expect(secondRequest?.body).toEqual({ ...(firstRequest?.body as object), title: 'Scrimmage' })
   })
 
   it('invites only the user’s household for "Only my family"', async () => {

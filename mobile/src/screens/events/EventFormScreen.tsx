@@ -1,6 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native'
-import { randomUUID } from 'expo-crypto'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useCreateEvent, useEvent } from '@/api/events'
@@ -9,10 +7,9 @@ import type { Schemas } from '@/api/types'
 import { NewEventForm } from '@/components/eventForm/NewEventForm'
 import { Notice } from '@/components/Notice'
 import { QueryBoundary } from '@/components/QueryBoundary'
-import { useIgnoredEditAlert } from '@/hooks/useIgnoredEditAlert'
+import { useNewResourceId } from '@/hooks/useNewResourceId'
 import type { RootParamList, RootScreenProps } from '@/navigation/types'
 import { buildEventInput, createBlankEventValues, type EventFormValues } from '@/schedule/eventValues'
-import { hasIgnoredEventEdit } from '@/schedule/ignoredEdits'
 import { showSnackbar } from '@/stores/snackbarStore'
 
 import { EditEventForm } from './EditEventForm'
@@ -27,18 +24,13 @@ function CreateEvent({ groupId, date, isAfterEmptyScan }: RootParamList['EventFo
   const { t } = useTranslation(['events', 'scan'])
   const navigation = useNavigation()
   const createEvent = useCreateEvent(groupId)
-  const showIgnoredEditAlert = useIgnoredEditAlert()
-  // One id for all attempts, so that a retry after a lost response creates no second event.
-  const [id] = useState(randomUUID)
+  const id = useNewResourceId()
 
   async function saveEvent(values: EventFormValues) {
-    const isRetry = createEvent.isError
-    const input = { ...buildEventInput(values), id }
-    const { items } = await createEvent.mutateAsync(input)
+    const { items } = await createEvent.mutateAsync({ ...buildEventInput(values), id })
     // Scan stays below this form for another attempt, which a save makes unnecessary.
     navigation.dispatch(StackActions.pop(isAfterEmptyScan ? 2 : 1))
     showSnackbar({ message: t('form.added', { count: items.length }) })
-    if (isRetry && hasIgnoredEventEdit([input], items)) await showIgnoredEditAlert()
   }
 
   return (

@@ -1,12 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { randomUUID } from 'expo-crypto'
-import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { useCreateGroup } from '@/api/groups'
 import { FormScreen } from '@/components/form/FormScreen'
 import { useUploadPhoto } from '@/components/form/photoValue'
+import { useNewResourceId } from '@/hooks/useNewResourceId'
 import { openGroupTab } from '@/navigation/navigationRef'
 
 import { GroupFields } from './GroupFields'
@@ -16,8 +15,7 @@ export function CreateGroupScreen() {
   const { t } = useTranslation('groups')
   const createGroup = useCreateGroup()
   const uploadPhoto = useUploadPhoto()
-  // One id for all attempts, so that a retry after a lost response creates no second group.
-  const [groupId] = useState(randomUUID)
+  const groupId = useNewResourceId()
   const form = useForm<GroupValues>({
     resolver: zodResolver(groupSchema),
     defaultValues: { name: '', description: '', privacy: 'inviteOnly', photo: null },

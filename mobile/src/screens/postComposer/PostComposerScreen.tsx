@@ -1,16 +1,14 @@
-import { randomUUID } from 'expo-crypto'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useCreatePost, usePost, useUpdatePost } from '@/api/posts'
 import type { Schemas } from '@/api/types'
 import { GroupBoundary } from '@/components/GroupBoundary'
 import { QueryBoundary } from '@/components/QueryBoundary'
-import { useIgnoredEditAlert } from '@/hooks/useIgnoredEditAlert'
+import { useNewResourceId } from '@/hooks/useNewResourceId'
 import type { RootScreenProps } from '@/navigation/types'
 
 import { PostForm } from './PostForm'
-import { buildPostInput, buildPostPatch, hasSameContent, hasSamePollAndPin, type PostValues } from './postValues'
+import { buildPostInput, buildPostPatch } from './postValues'
 
 export function PostComposerScreen({ route }: RootScreenProps<'PostComposer'>) {
   const { groupId, postId } = route.params
@@ -24,22 +22,14 @@ export function PostComposerScreen({ route }: RootScreenProps<'PostComposer'>) {
 
 function NewPostForm({ group }: { group: Schemas['Group'] }) {
   const createPost = useCreatePost(group.id)
-  // One id for all attempts, so that a retry after a lost response creates no second post.
-  const [id] = useState(randomUUID)
-  const updatePost = useUpdatePost(id)
-  const showIgnoredEditAlert = useIgnoredEditAlert()
+  const id = useNewResourceId()
 
-  async function savePost(values: PostValues, uploadIds: string[]) {
-    const isRetry = !createPost.isIdle
-    const input = buildPostInput(values, uploadIds)
-    const post = await createPost.mutateAsync({ ...input, id })
-    if (!isRetry) return
-    // The response is the post of an earlier attempt if that one reached the server.
-    if (!hasSameContent(post, input)) await updatePost.mutateAsync(buildPostPatch(values, uploadIds, post))
-    if (!hasSamePollAndPin(post, input)) await showIgnoredEditAlert()
-  }
-
-  return <PostForm group={group} onSave={savePost} />
+  return (
+    <PostForm
+      group={group}
+      onSave={(values, uploadIds) => createPost.mutateAsync({ ...buildPostInput(values, uploadIds), id })}
+    />
+  )
 }
 
 function EditPostForm({ group, postId }: { group: Schemas['Group']; postId: string }) {

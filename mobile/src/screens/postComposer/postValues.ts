@@ -4,7 +4,6 @@ import { getErrorCodeMessage } from '@/api/errors'
 import type { Schemas } from '@/api/types'
 import { createTextSchema } from '@/components/form/schemas'
 import { i18n } from '@/i18n'
-import { isSameValue } from '@/schedule/changedFields'
 
 const MAX_TEXT_LENGTH = 4000
 export const MAX_LINK_COUNT = 10
@@ -81,20 +80,6 @@ export function buildPostPatch(values: PostValues, uploadIds: string[], post: Sc
   // A post whose linked event was deleted has no `link`. Sending null would widen its audience to the whole group.
   const hasLink = Boolean(values.scheduleLink ?? post.link)
   return { ...buildContent(values, uploadIds), ...(hasLink && { eventId, signUpId }) }
-}
-
-/** Compares the parts that a patch can change. */
-export function hasSameContent(post: Schemas['Post'], input: Schemas['PostInput']): boolean {
-  const uploadIds = post.attachments.flatMap(({ uploadId }) => uploadId ?? [])
-  const saved = buildPostInput(createPostValues(post), uploadIds)
-  return (['text', 'uploadIds', 'links', 'eventId', 'signUpId'] as const).every((field) =>
-    isSameValue(saved[field], input[field])
-  )
-}
-
-export function hasSamePollAndPin({ poll, pinned }: Schemas['Post'], input: Schemas['PostInput']): boolean {
-  const savedPoll = poll && { options: poll.options.map(({ label }) => label), multi: poll.multi }
-  return pinned === input.pinned && isSameValue(savedPoll, input.poll)
 }
 
 function buildContent({ text, links }: PostValues, uploadIds: string[]) {

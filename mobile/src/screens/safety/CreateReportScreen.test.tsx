@@ -46,3 +46,17 @@ it('keeps the note when the request fails', async () => {
   await screen.findByText(getErrorMessage(new NetworkError(undefined)))
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Third time today')
 })
+
+it('sends an edit after a lost response with the same id', async () => {
+  fakeApi.dropConnection('post', REPORTS_PATH)
+  await submitReport('Third time today')
+  await screen.findByText(getErrorMessage(new NetworkError(undefined)))
+  fakeApi.respond('post', REPORTS_PATH, undefined)
+
+  await submitReport('Fourth time today')
+
+  await screen.findByText('Report sent. Thank you.')
+  const [first, second] = fakeApi.listRequests('post', REPORTS_PATH).map(({ body }) => body as object)
+  expect(second).toEqual({ ...first, note: 'Fourth time today' })
+  expect(first).toHaveProperty('id')
+})

@@ -13,6 +13,7 @@ import { TextField } from '@/components/form/TextField'
 import { ListCard } from '@/components/ListCard'
 import { Notice } from '@/components/Notice'
 import { SectionLabel } from '@/components/SectionLabel'
+import { useNewResourceId } from '@/hooks/useNewResourceId'
 import { i18n } from '@/i18n'
 import type { RootScreenProps } from '@/navigation/types'
 import { showSnackbar } from '@/stores/snackbarStore'
@@ -28,11 +29,12 @@ export function CreateReportScreen({ navigation, route }: RootScreenProps<'Creat
   const { t } = useTranslation('safety')
   const { groupId, targetType, targetId } = route.params
   const createReport = useCreateReport(groupId)
+  const id = useNewResourceId()
   const form = useForm({ defaultValues: { note: '' }, resolver: zodResolver(reportSchema) })
   const { field: reasonField, fieldState: reasonState } = useController({ control: form.control, name: 'reason' })
 
   async function sendReport(values: z.infer<typeof reportSchema>) {
-    await createReport.mutateAsync({ targetType, targetId, ...values })
+    await createReport.mutateAsync({ id, targetType, targetId, ...values })
     navigation.goBack()
     showSnackbar({ message: t('report.sent') })
   }

@@ -103,14 +103,17 @@ describe('ScanReviewScreen', () => {
     expect(bodies).toMatchObject([expectedBody, expectedBody])
   })
 
-  it('tells the user when the server kept the values of an earlier save', async () => {
-    const { device, items } = await renderReview({ isAppointment: true })
+  it('names an item that was removed after a lost response', async () => {
+    const { items } = await renderReview({ title: 'Spring Cup' }, {})
+    inviteAllFamilies()
+    fakeApi.dropConnection('post', BATCH_PATH)
+    fireEvent.press(getSaveButton())
+    await screen.findByText(/^Can’t reach Cubby/)
 
-    await saveReview([createEventFixture({ id: items[0]?.id, title: 'Earlier title' })])
+    pressButton('Remove Spring Cup')
 
-    expect(device.showAlert).toHaveBeenCalledWith(
-      expect.objectContaining({ title: 'Your latest changes weren’t applied' })
-    )
+    const [, retryBody] = await saveReview()
+    expect(retryBody).toMatchObject({ items: [{ id: items[1]?.id }], removedIds: [items[0]?.id] })
   })
 
   it('names the item that the server refused', async () => {

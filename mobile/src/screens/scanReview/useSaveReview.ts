@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next'
 import { ApiError, getErrorMessage } from '@/api/errors'
 import { useCreateEventBatch } from '@/api/events'
 import { useDiscardConfirmation } from '@/components/form/useDiscardConfirmation'
-import { useIgnoredEditAlert } from '@/hooks/useIgnoredEditAlert'
 import { formatShortDate } from '@/i18n/format'
 import { buildEventBatch } from '@/schedule/eventBatch'
 import { buildEventInput } from '@/schedule/eventValues'
-import { hasIgnoredEventEdit } from '@/schedule/ignoredEdits'
 import type { ReviewItem } from '@/schedule/reviewItems'
+import { listOtherReviewItems } from '@/stores/scanReviewStore'
 import { showSnackbar } from '@/stores/snackbarStore'
 
 interface SaveReview {
@@ -23,7 +22,6 @@ interface SaveReview {
 export function useSaveReview(groupId: string, items: ReviewItem[]): SaveReview {
   const { t } = useTranslation(['scan', 'events'])
   const navigation = useNavigation()
-  const showIgnoredEditAlert = useIgnoredEditAlert()
   const createBatch = useCreateEventBatch(groupId)
   const [errorMessage, setErrorMessage] = useState<string>()
   const isSavedRef = useRef(false)
@@ -39,14 +37,15 @@ export function useSaveReview(groupId: string, items: ReviewItem[]): SaveReview 
 
   async function save() {
     const inputs = items.map(({ id, values }) => ({ ...buildEventInput(values), id }))
+    // An earlier attempt may have stored items that the user has since removed or filtered out.
+    const removedIds = listOtherReviewItems(items).map(({ id }) => id)
     setErrorMessage(undefined)
     try {
-      const { items: events } = await createBatch.mutateAsync(buildEventBatch(inputs))
+      const { items: events } = await createBatch.mutateAsync({ ...buildEventBatch(inputs), removedIds })
       if (isSavedRef.current) return
       isSavedRef.current = true
       navigation.goBack()
       showSnackbar({ message: t('events:form.added', { count: events.length }) })
-      if (hasIgnoredEventEdit(inputs, events)) await showIgnoredEditAlert()
     } catch (error) {
       setErrorMessage(formatError(error))
     }

@@ -1,7 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useNavigation } from '@react-navigation/native'
-import { randomUUID } from 'expo-crypto'
-import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
@@ -9,8 +7,7 @@ import { useCreateSignUp } from '@/api/signUps'
 import { Card } from '@/components/Card'
 import { FormScreen } from '@/components/form/FormScreen'
 import { TextField } from '@/components/form/TextField'
-import { useIgnoredEditAlert } from '@/hooks/useIgnoredEditAlert'
-import { hasIgnoredSignUpEdit } from '@/schedule/ignoredEdits'
+import { useNewResourceId } from '@/hooks/useNewResourceId'
 import { showSnackbar } from '@/stores/snackbarStore'
 
 import { SignUpDateFields } from './SignUpDateFields'
@@ -34,21 +31,16 @@ export function NewSignUpForm({ groupId, eventId, date }: NewSignUpFormProps) {
   const { t } = useTranslation(['signUps', 'common'])
   const navigation = useNavigation()
   const createSignUp = useCreateSignUp(groupId)
-  const showIgnoredEditAlert = useIgnoredEditAlert()
-  // One id for all attempts, so that a retry after a lost response creates no second sign-up.
-  const [id] = useState(randomUUID)
+  const id = useNewResourceId()
   const form = useForm<SignUpFormValues>({
     defaultValues: createBlankSignUpValues({ date, eventId }),
     resolver: zodResolver(createSignUpSchema()),
   })
 
   async function saveSignUp(values: SignUpFormValues) {
-    const isRetry = createSignUp.isError
-    const input = { ...buildSignUpInput(values), id }
-    const { items } = await createSignUp.mutateAsync(input)
+    const { items } = await createSignUp.mutateAsync({ ...buildSignUpInput(values), id })
     navigation.goBack()
     showSnackbar({ message: t('form.added', { count: items.length }) })
-    if (isRetry && hasIgnoredSignUpEdit(input, items)) await showIgnoredEditAlert()
   }
 
   return (

@@ -3,6 +3,9 @@ INSERT INTO comments (id, post_id, author_id, text, created_at)
 VALUES (@id, @post_id, @author_id::uuid, @text, @created_at)
 ON CONFLICT (id) DO NOTHING;
 
+-- name: SetCommentText :exec
+UPDATE comments SET text = @text WHERE id = @id;
+
 -- name: GetComment :one
 SELECT sqlc.embed(c), author.display_name AS author_name, author.photo_upload_id AS author_photo_upload_id
 FROM comments c

@@ -66,8 +66,11 @@ SELECT * FROM active_memberships WHERE group_id = @group_id ORDER BY user_id;
 -- name: ListEventsByIDs :many
 SELECT * FROM events WHERE id = ANY (@ids::uuid[]);
 
--- name: ListEventIDsOfSeries :many
-SELECT id FROM events WHERE series_id = ANY (@series_ids::uuid[]);
+-- name: ListEventIDsCreatedWith :many
+-- Returns these ids and those of the other occurrences of their series.
+SELECT unnest(@ids::uuid[])::uuid AS id
+UNION
+SELECT e.id FROM events e JOIN events first ON first.series_id = e.series_id WHERE first.id = ANY (@ids::uuid[]);
 
 -- name: InsertEvents :copyfrom
 -- The columns are in table order, so that an Event converts to InsertEventsParams.
@@ -80,7 +83,7 @@ VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $
 
 -- name: UpdateEvents :batchexec
 UPDATE events
-SET detached = @detached, title = @title, type = @type,
+SET series_id = @series_id, occurrence_date = @occurrence_date, detached = @detached, title = @title, type = @type,
     start_set_at = CASE WHEN start_at = @start_at THEN start_set_at ELSE @now::timestamptz END,
     start_at = @start_at, end_at = @end_at, start_date = @start_date, end_date = @end_date, time_zone = @time_zone,
     location = @location, notes = @notes, arrival_lead_min = @arrival_lead_min, spots = @spots,

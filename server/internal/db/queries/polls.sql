@@ -4,6 +4,9 @@ INSERT INTO poll_options (id, poll_id, label, position)
 SELECT gen_random_uuid(), poll.id, item.label, item.position
 FROM poll, unnest(@labels::text[]) WITH ORDINALITY AS item (label, position);
 
+-- name: DeletePoll :exec
+DELETE FROM polls WHERE post_id = @post_id;
+
 -- name: DeletePollVotes :exec
 DELETE FROM poll_votes WHERE poll_id = @poll_id AND user_id = @user_id;
 

@@ -4,6 +4,13 @@ INSERT INTO reports (id, group_id, reporter_id, reported_user_id, target_type, t
 VALUES (@id, @group_id, @reporter_id::uuid, @reported_user_id, @target_type, @target_id, @excerpt, @reason, @note, @created_at)
 ON CONFLICT DO NOTHING;
 
+-- name: ReviseUnresolvedReport :one
+-- Returns no row if the report already has this reason and note.
+UPDATE reports SET reason = @reason, note = @note
+WHERE group_id = @group_id AND target_id = @target_id AND target_type = @target_type AND reporter_id = @reporter_id::uuid
+  AND resolution IS NULL AND (reason <> @reason OR note <> @note)
+RETURNING id;
+
 -- name: GetReport :one
 SELECT sqlc.embed(r), g.name AS group_name FROM reports r JOIN groups g ON g.id = r.group_id WHERE r.id = @id;
 

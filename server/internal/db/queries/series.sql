@@ -30,7 +30,8 @@ ORDER BY e.occurrence_date;
 
 -- name: UpdateSeries :exec
 UPDATE series
-SET weekdays = @weekdays, until_date = @until_date, title = @title, type = @type,
+SET event_series_id = @event_series_id, weekdays = @weekdays, start_date = @start_date, until_date = @until_date,
+    time_zone = @time_zone, title = @title, type = @type, is_all_day = @is_all_day,
     start_minute = @start_minute, duration_min = @duration_min, location = @location, notes = @notes,
     arrival_lead_min = @arrival_lead_min, spots = @spots,
     invited_household_ids = @invited_household_ids, is_private = @is_private, version = version + 1

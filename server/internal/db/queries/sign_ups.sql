@@ -68,7 +68,8 @@ VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $
 
 -- name: UpdateSignUps :batchexec
 UPDATE sign_ups
-SET detached = @detached, title = @title, event_date = @event_date, time_zone = @time_zone,
+SET series_id = @series_id, occurrence_date = @occurrence_date, detached = @detached, event_id = @event_id,
+    title = @title, event_date = @event_date, time_zone = @time_zone,
     start_at = @start_at, end_at = @end_at, status = @status,
     deleted_at = @deleted_at, is_removed_by_rule = @is_removed_by_rule,
     version = version + 1, updated_at = @now

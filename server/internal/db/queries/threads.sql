@@ -1,8 +1,8 @@
 -- name: CreateTopicThread :execrows
--- Counts one row for a new id and for a replay, and none for an id of another creator or group.
+-- Counts one row for a new id and for a replay, which sets the title, and none for an id of another creator or group.
 INSERT INTO threads AS t (id, group_id, title, created_by, created_at)
 VALUES (@id, @group_id, @title, @created_by::uuid, @created_at)
-ON CONFLICT (id) DO UPDATE SET title = t.title
+ON CONFLICT (id) DO UPDATE SET title = excluded.title
 WHERE t.group_id = excluded.group_id AND t.created_by = excluded.created_by AND NOT t.is_group_wide;
 
 -- name: GetThreadViewer :one
