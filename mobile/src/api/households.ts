@@ -25,10 +25,11 @@ export function useMyHousehold(groupId: string) {
 }
 
 /** Initial values for a household form, from the user's previous group or account. */
-export function useHouseholdSuggestion() {
+export function useHouseholdSuggestion(isEnabled = true) {
   return useQuery({
     queryKey: queryKeys.householdSuggestion(),
     queryFn: () => unwrapResponse(api.GET('/me/household-suggestion')),
+    enabled: isEnabled,
     gcTime: 0,
   })
 }

@@ -2,12 +2,13 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
 
 import { TEST_GROUP_ID } from '@/testing/accountFixtures'
 import { fakeApi } from '@/testing/fakeApi'
-import { createHouseholdFixture } from '@/testing/groupFixtures'
+import { createHouseholdFixture, respondWithGroup } from '@/testing/groupFixtures'
 import { renderScreen } from '@/testing/renderScreen'
 
 import { EditHouseholdScreen } from './EditHouseholdScreen'
 
-async function renderForm() {
+async function renderForm({ isHouseholdComplete = true } = {}) {
+  respondWithGroup({ isHouseholdComplete })
   fakeApi.respond('get', '/groups/{groupId}/household', createHouseholdFixture())
   const { queryClient } = renderScreen('EditHousehold', EditHouseholdScreen, { groupId: TEST_GROUP_ID })
   await screen.findByLabelText('Family name')
@@ -40,4 +41,12 @@ it("keeps typed text when the other adult's change arrives", async () => {
   await receiveOtherAdultChange()
 
   expect(screen.getByLabelText('Family name')).toHaveDisplayValue('The Garcías')
+})
+
+it("prefills a creator's household from the previous group", async () => {
+  fakeApi.respond('get', '/me/household-suggestion', { name: 'Nair family', children: [{ name: 'Anaya' }] })
+
+  await renderForm({ isHouseholdComplete: false })
+
+  await waitFor(() => expect(screen.getByLabelText('Child 1’s first name')).toHaveDisplayValue('Anaya'))
 })

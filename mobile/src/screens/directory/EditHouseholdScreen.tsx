@@ -4,7 +4,8 @@ import { useEffect, useEffectEvent } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { useMyHousehold, useUpdateMyHousehold } from '@/api/households'
+import { useGroup } from '@/api/groups'
+import { useHouseholdSuggestion, useMyHousehold, useUpdateMyHousehold } from '@/api/households'
 import type { Schemas } from '@/api/types'
 import { FormScreen } from '@/components/form/FormScreen'
 import { HouseholdFields } from '@/components/household/HouseholdFields'
@@ -38,17 +39,21 @@ function EditHouseholdForm({ groupId, household }: { groupId: string; household:
   const { t } = useTranslation('directory')
   const navigation = useNavigation()
   const updateHousehold = useUpdateMyHousehold(groupId)
+  // A group's creator starts with a placeholder household.
+  const isPlaceholder = useGroup(groupId).data?.isHouseholdComplete === false
+  const suggestion = useHouseholdSuggestion(isPlaceholder).data
+  const initialHousehold = isPlaceholder && suggestion ? suggestion : household
   const form = useForm<HouseholdValues>({
     resolver: zodResolver(householdSchema),
-    defaultValues: createHouseholdValues(household),
+    defaultValues: createHouseholdValues(initialHousehold),
   })
   const { isDirty } = form.formState
-  const followHousehold = useEffectEvent((latestHousehold: Schemas['Household']) => {
+  const followHousehold = useEffectEvent((latestHousehold: Schemas['HouseholdInput']) => {
     if (!isDirty) form.reset(createHouseholdValues(latestHousehold))
   })
 
   // The first render may use a cached household that the other adult has changed since.
-  useEffect(() => followHousehold(household), [household])
+  useEffect(() => followHousehold(initialHousehold), [initialHousehold])
 
   async function saveHousehold(values: HouseholdValues) {
     await updateHousehold.mutateAsync(createHouseholdInput(values))
