@@ -1,9 +1,10 @@
-import { createEventFixture, createSeriesFixture } from '@/testing/scheduleFixtures'
+import { createEventFixture, createSeriesFixture, setCurrentTime } from '@/testing/scheduleFixtures'
 
 import {
   buildEventChanges,
   buildEventInput,
   buildSeriesChanges,
+  createBlankEventValues,
   createEventValues,
   createSeriesValues,
   shiftEnd,
@@ -64,5 +65,13 @@ describe('buildSeriesChanges', () => {
     const base = createSeriesValues(createSeriesFixture({ startTime: '01:00', durationMin: 180 }), event)
 
     expect(buildSeriesChanges(base, { ...base, endTime: new Date('2027-03-14T05:00') })).toEqual({ durationMin: 240 })
+  })
+})
+
+describe('createBlankEventValues', () => {
+  it('skips a whole hour that is about to pass', () => {
+    setCurrentTime('2027-03-04T14:58:00-05:00')
+
+    expect(createBlankEventValues().startTime).toEqual(new Date('2027-03-04T16:00:00-05:00'))
   })
 })

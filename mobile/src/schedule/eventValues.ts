@@ -9,6 +9,7 @@ import { buildRepeatRule, createRepeatValues, type RepeatValues } from './repeat
 
 const DEFAULT_DURATION_MIN = 60
 const DEFAULT_START_HOUR = 9
+const MIN_DEFAULT_LEAD_MIN = 30
 const MINUTES_PER_HOUR = 60
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR
 
@@ -57,8 +58,13 @@ export function createEventValues(draft: EventDraft, repeat?: Schemas['RepeatRul
 /** Returns a blank form that starts at the next full hour, or in the morning of a later `date`. */
 export function createBlankEventValues(date?: string): EventFormValues {
   const isLaterDate = date !== undefined && dayjs(date).isAfter(dayjs(), 'day')
-  const start = isLaterDate ? dayjs(date).hour(DEFAULT_START_HOUR) : dayjs().add(1, 'hour').startOf('hour')
+  const start = isLaterDate ? dayjs(date).hour(DEFAULT_START_HOUR) : getNextStart()
   return createEventValues({ start: start.toISOString() })
+}
+
+/** Returns the first whole hour that is far enough ahead not to pass while the user fills in the form. */
+function getNextStart(): dayjs.Dayjs {
+  return dayjs().add(MIN_DEFAULT_LEAD_MIN, 'minute').add(1, 'hour').startOf('hour')
 }
 
 /** Returns the defaults of `series` on the date of its occurrence `event`. The times are in the series' own zone. */
