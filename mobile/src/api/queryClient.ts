@@ -29,7 +29,22 @@ export function createQueryClient(): QueryClient {
 
 /** Marks the queries under each of `keys` as stale, and resolves when those on screen have refetched. */
 export async function invalidateQueryKeys(queryClient: QueryClient, ...keys: QueryKey[]): Promise<void> {
-  await Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })))
+  await Promise.all(keys.map((queryKey) => invalidateQueryKey(queryClient, queryKey)))
+}
+
+/** invalidateQueries joins a first fetch in flight, whose response may predate the change, so that one is repeated. */
+async function invalidateQueryKey(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey, fetchStatus: 'fetching', predicate: (query) => query.state.data === undefined })
+
+  await Promise.all([
+    queryClient.invalidateQueries({ queryKey }),
+    ...loadingQueries.map(async (query) => {
+      await Promise.allSettled([query.promise])
+      await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true })
+    }),
+  ])
 }
 
 /** Applies `update` to the queries under `queryKey` and keeps their staleness. `update` returns undefined to skip. */

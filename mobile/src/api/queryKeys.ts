@@ -7,6 +7,7 @@ const createKey = (root: string, ...parts: unknown[]): QueryKey => [root, ...par
  * feeds of all groups.
  */
 export const queryKeys = {
+  all: (): QueryKey => [],
   serverConfig: () => createKey('serverConfig'),
   me: () => createKey('me'),
   notifications: () => createKey('notifications'),

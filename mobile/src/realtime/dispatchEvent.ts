@@ -1,5 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query'
 
+import { invalidateQueryKeys } from '@/api/queryClient'
+import { queryKeys } from '@/api/queryKeys'
+
 import { chatHandlers } from './handlers/chatHandlers'
 import { eventHandlers } from './handlers/eventHandlers'
 import { groupHandlers } from './handlers/groupHandlers'
@@ -9,7 +12,7 @@ import { signUpHandlers } from './handlers/signUpHandlers'
 import type { RealtimeEvent, RealtimeHandlers } from './types'
 
 const featureHandlers: RealtimeHandlers[] = [
-  { resync: (_event, queryClient) => queryClient.invalidateQueries() },
+  { resync: (_event, queryClient) => invalidateQueryKeys(queryClient, queryKeys.all()) },
   groupHandlers,
   eventHandlers,
   signUpHandlers,
