@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test'
 
-import { appUrl, chromiumPath, clockServer, mainServer, type DevServer } from './e2e/support/environment'
+import { appUrl, chromiumPath, clockServer, mainServer, testTimeZone, type DevServer } from './e2e/support/environment'
 import type { TestOptions } from './e2e/support/test'
 
 function createServerEntry({ port, url, databaseUrl }: DevServer, flags: string) {
@@ -26,7 +26,7 @@ export default defineConfig<TestOptions>({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-US',
-    timezoneId: 'America/New_York',
+    timezoneId: testTimeZone,
     permissions: ['clipboard-read', 'clipboard-write'],
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
@@ -45,7 +45,7 @@ export default defineConfig<TestOptions>({
     },
   ],
   webServer: [
-    createServerEntry(mainServer, '-fake-scan-reader'),
+    createServerEntry(mainServer, `-fake-scan-reader -seed-time-zone ${testTimeZone}`),
     // This server reads photos with Tesseract where it is installed.
     createServerEntry(clockServer, '-no-seed'),
     {

@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto'
+
 import type { Page } from '@playwright/test'
 
 import { createUniqueEmail, TEST_PASSWORD, type Backend } from './support/backend'
@@ -58,12 +60,13 @@ test('signing in without a connection shows "Try again"', async ({ backend, open
 })
 
 test('a new phone number creates an account with the texted code and a name', async ({ backend, openApp }) => {
+  const lineNumber = randomInt(1000, 10_000)
   const page = await openApp()
   await page.getByRole('radio', { name: 'Phone' }).click()
-  await page.getByLabel('Phone number').fill('(202) 555-0177')
+  await page.getByLabel('Phone number').fill(`(202) 555-${lineNumber}`)
   await page.getByRole('button', { name: 'Text me a code' }).click()
 
-  await enterSentCode(page, backend, 'sms', '+12025550177')
+  await enterSentCode(page, backend, 'sms', `+1202555${lineNumber}`)
   await page.getByRole('button', { name: 'Continue' }).click()
   await page.getByRole('textbox', { name: 'Your name' }).fill('Marcus Okafor')
   await page.getByRole('button', { name: 'Create account' }).click()

@@ -23,7 +23,11 @@ async function parseFeed(user: TestUser) {
 
 test('a year of weekly events parses to the same instants as the API reports', async ({ backend }) => {
   const { admin, groupId } = await createOrganizedGroup(backend)
-  await backend.createEvent(admin, groupId, { start: getLocalTime(1, '17:30'), repeat: createWeeklyRule(1, 50) })
+  await backend.createEvent(admin, groupId, {
+    start: `${getLocalDate(2)}T17:30:00-05:00`,
+    timeZone: 'America/New_York',
+    repeat: createWeeklyRule(2, 50),
+  })
   const { events } = await listSchedule(admin)
 
   const entries = await parseFeed(admin)

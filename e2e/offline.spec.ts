@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
 
-import { TEST_PASSWORD, unwrapResponse, type Backend, type Schemas } from './support/backend'
+import { getTimeFromNow, TEST_PASSWORD, unwrapResponse, type Backend, type Schemas } from './support/backend'
 import {
   getPushBanner,
   getVisibleText,
@@ -59,7 +59,8 @@ test('a cold start with no network shows the feed, schedule, directory and chat 
   backend,
   openApp,
 }) => {
-  const { admin, group, member } = await createEventFixture(backend)
+  // Schedule opens on the current month, which may not contain tomorrow.
+  const { admin, group, member } = await createEventFixture(backend, { start: getTimeFromNow(120) })
   const { items: threads } = await unwrapResponse(
     admin.api.GET('/groups/{groupId}/threads', { params: { path: { groupId: group.id } } })
   )

@@ -1,5 +1,6 @@
 import { TEST_PASSWORD, unwrapResponse, type Schemas, type TestUser } from './support/backend'
 import { openTab, pickFiles, pressDialogButton } from './support/device'
+import { testTimeZone } from './support/environment'
 import { expect, test as base } from './support/test'
 
 /** `page` starts on the Profile tab of `user`, the admin of `group`. */
@@ -36,7 +37,7 @@ test("a launch sends the device's time zone", async ({ page, user }) => {
 
   await page.reload()
 
-  await expect.poll(async () => (await getMe(user)).timeZone).toBe('America/New_York')
+  await expect.poll(async () => (await getMe(user)).timeZone).toBe(testTimeZone)
 })
 
 test('choosing Spanish translates the app, lasts across a restart and reaches the server', async ({ page, user }) => {

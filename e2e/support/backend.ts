@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto'
 import createClient, { type Client } from 'openapi-fetch'
 
 import type { components, paths } from '../../mobile/src/api/schema.gen'
+import { testTimeZone } from './environment'
 
 export type Schemas = components['schemas']
 export type TestUser = Schemas['User'] & { email: string; token: string; api: Client<paths> }
 
 export const TEST_PASSWORD = 'correct horse battery'
-export const TEST_TIME_ZONE = 'America/New_York'
 
 /** Resolves to the body of a successful response, and otherwise rejects with the server's error. */
 export async function unwrapResponse<Data>(
@@ -37,7 +37,7 @@ export class Backend {
   }
 
   async createUser(displayName = 'Dana Whitfield', email = createUniqueEmail()): Promise<TestUser> {
-    const body = { displayName, email, password: TEST_PASSWORD, timeZone: TEST_TIME_ZONE }
+    const body = { displayName, email, password: TEST_PASSWORD, timeZone: testTimeZone }
     return this.createTestUser(email, await unwrapResponse(this.anonymousApi.POST('/auth/signup', { body })))
   }
 
@@ -83,7 +83,7 @@ export class Backend {
       title: 'Practice',
       type: 'practice',
       start: getTimeFromNow(24 * 60),
-      timeZone: TEST_TIME_ZONE,
+      timeZone: testTimeZone,
     } as const
     const { items } = await unwrapResponse(
       user.api.POST('/groups/{groupId}/events', { params: { path: { groupId } }, body: { ...defaults, ...input } })

@@ -24,6 +24,18 @@ function findChromium(): string | undefined {
     .find((candidate) => existsSync(candidate))
 }
 
+/** Returns a zone without daylight saving time in which the current hour is 12. */
+function getMiddayTimeZone(): string {
+  const offsetHours = 12 - new Date().getUTCHours()
+  // The sign of an Etc zone is the opposite of its UTC offset.
+  return offsetHours === 0 ? 'UTC' : `Etc/GMT${offsetHours > 0 ? '-' : '+'}${Math.abs(offsetHours)}`
+}
+
+/**
+ * The zone of every device and event. A run starts at midday in it, so that no result depends on the time of day and
+ * no test crosses midnight. The workers inherit the variable from the runner.
+ */
+export const testTimeZone = (process.env.E2E_TIME_ZONE ??= getMiddayTimeZone())
 export const mainServer = describeServer(basePort)
 export const appUrl = `http://localhost:${basePort + 1}`
 export const clockServer = describeServer(basePort + 2)

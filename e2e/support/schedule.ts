@@ -1,13 +1,14 @@
 import type { Page } from '@playwright/test'
 
-import { TEST_TIME_ZONE, unwrapResponse, type Backend, type Schemas, type TestUser } from './backend'
+import { unwrapResponse, type Backend, type Schemas, type TestUser } from './backend'
 import { pickDateOrTime } from './device'
+import { testTimeZone } from './environment'
 
 const DAY_MS = 24 * 60 * 60 * 1000
 
 /** Returns the calendar date ("2027-03-06") and the time of day ("17:30") of `instant` in the tests' time zone. */
 export function splitLocalTime(instant: Date | string): { date: string; time: string } {
-  const text = new Date(instant).toLocaleString('sv-SE', { timeZone: TEST_TIME_ZONE })
+  const text = new Date(instant).toLocaleString('sv-SE', { timeZone: testTimeZone })
   return { date: text.slice(0, 10), time: text.slice(11, 16) }
 }
 
@@ -19,11 +20,10 @@ export function getLocalDate(dayCount: number): string {
 /** Returns the instant of the daytime `time` ("17:30") on the date that is `dayCount` days after today. */
 export function getLocalTime(dayCount: number, time: string): string {
   const date = getLocalDate(dayCount)
-  const zoneText = new Date(`${date}T12:00Z`).toLocaleString('en-US', {
-    timeZone: TEST_TIME_ZONE,
-    timeZoneName: 'longOffset',
-  })
-  return new Date(`${date}T${time}${zoneText.slice(-6)}`).toISOString()
+  const reference = new Date(`${date}T12:00Z`)
+  const localReference = splitLocalTime(reference)
+  const offsetMs = Date.parse(`${localReference.date}T${localReference.time}Z`) - reference.getTime()
+  return new Date(Date.parse(`${date}T${time}Z`) - offsetMs).toISOString()
 }
 
 /** Returns the rule of `dateCount` weekly dates, of which the first is `dayCount` days after today. */
@@ -74,7 +74,7 @@ export async function createSignUp(
   const defaults = {
     title: 'Game day snacks',
     eventDate: getLocalDate(1),
-    timeZone: TEST_TIME_ZONE,
+    timeZone: testTimeZone,
     slots: [{ label: 'Orange slices', capacity: 1 }],
   }
   const { items } = await unwrapResponse(
