@@ -6,15 +6,12 @@ import { fixedColors } from '@/constants/colors'
 /** Each drawing uses a 160 by 128 canvas and inherits a translucent white stroke and fill. */
 const drawings = {
   group: (
-    <G transform="rotate(-14 100 70)" stroke="none">
-      <Rect x={44} y={30} width={40} height={40} rx={12} />
-      <Rect x={44} y={78} width={40} height={40} rx={12} />
-      <Rect x={92} y={78} width={40} height={40} rx={12} />
-      <Rect x={140} y={78} width={40} height={40} rx={12} />
-      <Rect x={140} y={30} width={40} height={40} rx={12} />
-      <Rect x={92} y={-18} width={40} height={40} rx={12} />
-      <Rect x={92} y={126} width={40} height={40} rx={12} />
-      <Circle cx={112} cy={50} r={20} />
+    <G transform="rotate(-14 90 100)" stroke="none">
+      <Rect x={40} y={56} width={36} height={36} rx={11} />
+      <Circle cx={101} cy={74} r={18} />
+      <Rect x={40} y={99} width={36} height={36} rx={11} />
+      <Rect x={83} y={99} width={36} height={36} rx={11} />
+      <Rect x={126} y={99} width={36} height={36} rx={11} />
     </G>
   ),
   game: (

@@ -10,6 +10,8 @@ import { countDaysFromToday, formatDate, formatLongDate, type DateInput } from '
 import { Text } from './Text'
 
 const WEEKDAY_RANGE_DAYS = 7
+/** A longer label is set smaller, so that all tiles have one width. */
+const MAX_LABEL_LENGTH = 4
 const TUESDAY_INDEX = 2
 const MARCH_INDEX = 2
 
@@ -28,6 +30,7 @@ export function DateTile({ date, tone = 'primary' }: DateTileProps) {
   // Intl abbreviates both Tuesday and March to "mar" in Spanish, so the tile has its own labels for them.
   const weekday = dayjs(date).day() === TUESDAY_INDEX ? t('tile.tuesday') : formatDate(date, { weekday: 'short' })
   const month = dayjs(date).month() === MARCH_INDEX ? t('tile.march') : formatDate(date, { month: 'short' })
+  const label = showsWeekday ? weekday : month
 
   return (
     <View
@@ -36,8 +39,13 @@ export function DateTile({ date, tone = 'primary' }: DateTileProps) {
       aria-label={formatLongDate(date)}
       style={[styles.tile, { backgroundColor: colors[background] }]}
     >
-      <Text variant="label" color={foreground} maxFontSizeMultiplier={compactMaxFontScale} style={styles.label}>
-        {showsWeekday ? weekday : month}
+      <Text
+        variant="label"
+        color={foreground}
+        maxFontSizeMultiplier={compactMaxFontScale}
+        style={label.length > MAX_LABEL_LENGTH && styles.longLabel}
+      >
+        {label}
       </Text>
       <Text variant="title" color={foreground} maxFontSizeMultiplier={compactMaxFontScale} style={styles.day}>
         {dayjs(date).date()}
@@ -53,10 +61,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: 56,
     minHeight: 58,
-    paddingHorizontal: 2,
+    paddingHorizontal: 4,
     paddingVertical: 6,
     borderRadius: radii.tile,
   },
-  label: { letterSpacing: 0 },
+  longLabel: { fontSize: 11, letterSpacing: 0 },
   day: { fontSize: 22, lineHeight: 27 },
 })

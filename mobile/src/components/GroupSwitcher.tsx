@@ -59,7 +59,13 @@ export function GroupSwitcher() {
         colors={[colors.transparentSurface, colors.surface]}
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 0 }}
-        style={styles.fade}
+        style={[styles.fade, styles.endFade]}
+      />
+      <LinearGradient
+        colors={[colors.surface, colors.transparentSurface]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 0 }}
+        style={[styles.fade, styles.startFade]}
       />
     </View>
   )
@@ -87,7 +93,9 @@ function useCenteredChip(groupId: string | null) {
 
 const styles = StyleSheet.create({
   switcher: { flex: 1 },
-  chips: { gap: spacing.sm, paddingLeft: spacing.xs, paddingRight: spacing.xl },
+  chips: { gap: spacing.sm, paddingLeft: spacing.md, paddingRight: spacing.xl },
   chip: { maxWidth: 190 },
-  fade: { position: 'absolute', top: 0, right: 0, bottom: 0, width: spacing.xl, pointerEvents: 'none' },
+  fade: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'none' },
+  startFade: { left: 0, width: spacing.md },
+  endFade: { right: 0, width: spacing.xl },
 })

@@ -20,6 +20,8 @@ export function RsvpButtons({ event, rsvp, isPending, setRsvp }: RsvpState & { e
 
   return (
     <>
+      {/* Above the buttons it takes the position that was pressed, which is on the screen. */}
+      <InlineRefusal targetId={event.id} />
       <View role="radiogroup" aria-label={t('replyTo', { title: event.title })} style={styles.row}>
         {ANSWERS.map((answer) => {
           const isSelected = answer === rsvp?.answer
@@ -36,7 +38,6 @@ export function RsvpButtons({ event, rsvp, isPending, setRsvp }: RsvpState & { e
           )
         })}
       </View>
-      <InlineRefusal targetId={event.id} />
     </>
   )
 }

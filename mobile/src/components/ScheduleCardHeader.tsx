@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   tileRow: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
   text: { flex: 1 },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: 2 },
   title: { flexGrow: 1, flexShrink: 1 },
   cancelled: { textDecorationLine: 'line-through' },
   line: { flexDirection: 'row', gap: spacing.xs },

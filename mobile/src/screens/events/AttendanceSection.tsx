@@ -16,6 +16,7 @@ import { SkeletonCard } from '@/components/Skeleton'
 import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
 import { compactMaxFontScale, radii, spacing } from '@/constants/layout'
+import { useIsOnline } from '@/hooks/useIsOnline'
 import { createStyles } from '@/hooks/useTheme'
 import { formatList } from '@/i18n/format'
 import { isOpen } from '@/schedule/events'
@@ -34,6 +35,7 @@ interface AttendanceRow {
 /** Who answered what. For admins only. */
 export function AttendanceSection({ event }: { event: Schemas['Event'] }) {
   const { t } = useTranslation('events')
+  const isOnline = useIsOnline()
   const { data: attendance, error, refetch } = useAttendance(event.id)
 
   return (
@@ -45,7 +47,9 @@ export function AttendanceSection({ event }: { event: Schemas['Event'] }) {
           {isOpen(event) && <RsvpRequest eventId={event.id} attendance={attendance} />}
         </Card>
       )}
-      {!attendance && error && <Notice kind="error" message={getErrorMessage(error)} onPress={() => void refetch()} />}
+      {!attendance && error && (
+        <Notice kind={isOnline ? 'error' : 'offline'} message={getErrorMessage(error)} onPress={() => void refetch()} />
+      )}
       {!attendance && !error && <SkeletonCard leading="avatar" hasButtons />}
     </>
   )

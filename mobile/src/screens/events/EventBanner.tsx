@@ -25,7 +25,8 @@ const eventHues: Record<Schemas['EventType'], IdentityColors> = {
 export function EventBanner({ event, isPending }: { event: Schemas['Event']; isPending: boolean }) {
   const { t } = useTranslation('events')
   const { gradient } = isOpen(event) ? eventHues[event.type] : identityHues.slate
-  const caption = [t(`types.${event.type}`), formatCountdown(event)].filter(Boolean).join(' · ')
+  const typeName = t(event.type === 'other' ? 'detail.title' : `types.${event.type}`)
+  const caption = [typeName, formatCountdown(event)].filter(Boolean).join(' · ')
 
   return (
     <LinearGradient colors={gradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.banner}>

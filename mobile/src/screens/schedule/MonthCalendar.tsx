@@ -111,7 +111,7 @@ function WeekdayRow() {
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: spacing.xs },
-  header: { flexDirection: 'row', alignItems: 'center' },
+  header: { flexDirection: 'row', alignItems: 'center', marginVertical: 2 },
   title: {
     flex: 1,
     flexDirection: 'row',

@@ -40,7 +40,7 @@ export function SlotCard({ signUp, slot }: SlotCardProps) {
           {slot.label}
         </Text>
         {claim.isPending && <Badge label={t('common:pending')} icon="clock" tone="neutral" />}
-        {(openCount !== 0 || !canClaim) && (
+        {!claim.isPending && (openCount !== 0 || !canClaim) && (
           <Text variant="secondary">{t('slot.count', { taken: claim.claimCount, capacity: slot.capacity })}</Text>
         )}
         {canClaim && openCount <= 0 && (
@@ -55,14 +55,6 @@ export function SlotCard({ signUp, slot }: SlotCardProps) {
       </View>
       <InlineRefusal targetId={slot.id} style={styles.refusal} />
       {claim.isClaimed && <MyClaim signUp={signUp} slot={slot} claim={claim} />}
-      {claim.otherClaims.map((otherClaim) => (
-        <ClaimRow
-          key={otherClaim.user.id}
-          slot={slot}
-          claim={otherClaim}
-          canRemove={signUp.canEdit && isOpen(signUp)}
-        />
-      ))}
       {canClaim && openCount > 0 && (
         <ListRow
           title={t('slot.open', { count: openCount })}
@@ -74,6 +66,14 @@ export function SlotCard({ signUp, slot }: SlotCardProps) {
           action={<Button label={t('slot.claim')} aria-label={claimLabel} onPress={() => claim.claimSlot()} />}
         />
       )}
+      {claim.otherClaims.map((otherClaim) => (
+        <ClaimRow
+          key={otherClaim.user.id}
+          slot={slot}
+          claim={otherClaim}
+          canRemove={signUp.canEdit && isOpen(signUp)}
+        />
+      ))}
     </Card>
   )
 }
