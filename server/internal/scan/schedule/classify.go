@@ -54,7 +54,10 @@ func MentionsAppointment(text string) bool {
 var noEventPattern = regexp.MustCompile(
 	`\bBYE\b|(?i:(^|\t|\bvs\.? )bye(\t|$)|\bbye week\b|\b(cancell?ed|postponed|cancelad[oa]s?|descanso|no (games?|practices?|match))\b)`)
 
+// replacementPattern matches the words with which an event refers to the one that it replaces.
+var replacementPattern = regexp.MustCompile(`(?i)\bmake[- ]?up (of|for) (the )?(cancell?ed|postponed)\b|\bpostponed from\b`)
+
 // MentionsNoEvent reports whether text says that nothing takes place, as in a BYE or canceled row.
 func MentionsNoEvent(text string) bool {
-	return noEventPattern.MatchString(text)
+	return noEventPattern.MatchString(replacementPattern.ReplaceAllString(text, ""))
 }

@@ -37,8 +37,10 @@ var timeRewriteRules = []rewriteRule{
 var (
 	dateSerialPattern  = regexp.MustCompile(`^[3-6]\d{4}(\.\d+)?$`)
 	dayFractionPattern = regexp.MustCompile(`^0[.,]\d+$`)
-	dayNumberPattern   = regexp.MustCompile(`^\d\d?$`)
-	durationPattern    = regexp.MustCompile(`(?i)^(?:(\d\d?):(\d\d)(?::00)?|(?:(\d\d?(?:\.\d+)?) ?h[a-z]*)? ?(?:(\d{1,4}) ?(?:m[a-z]*)?)?)$`)
+	// midnightSuffixPattern matches the time that spreadsheets and databases append to a date that has none.
+	midnightSuffixPattern = regexp.MustCompile(`(?i)[ T](0?0:00(:00(\.0+)?)?|12:00:00 ?AM)$`)
+	dayNumberPattern      = regexp.MustCompile(`^\d\d?$`)
+	durationPattern       = regexp.MustCompile(`(?i)^(?:(\d\d?):(\d\d)(?::00)?|(?:(\d\d?(?:\.\d+)?) ?h[a-z]*)? ?(?:(\d{1,4}) ?(?:m[a-z]*)?)?)$`)
 )
 
 // normalizeCell truncates cell, collapses its white space and unifies Unicode spellings.
@@ -51,7 +53,7 @@ func normalizeDateCell(cell string) string {
 	if date, ok := formatDateSerial(cell, false); ok {
 		return date
 	}
-	return applyRewriteRules(cell, dateRewriteRules)
+	return applyRewriteRules(midnightSuffixPattern.ReplaceAllString(cell, ""), dateRewriteRules)
 }
 
 func normalizeTimeCell(cell string) string {

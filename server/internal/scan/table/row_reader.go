@@ -27,7 +27,8 @@ func (r *rowReader) readRow(current row) ([]schedule.Item, error) {
 		r.parser = r.parser.WithMonth(months[0])
 	}
 	current, titleTime := r.extractTitleTime(current)
-	mentions := r.parser.FindMentions(joinNonEmpty("; ", current.getStartText(), titleTime))
+	startText := joinNonEmpty("; ", current.getStartText(), titleTime)
+	mentions := r.parser.FindMentions(startText)
 	times := dateparse.FilterMentions(mentions, dateparse.KindTime)
 	dates, err := r.findDates(current, mentions, len(times) > 0)
 	if err != nil || len(dates) == 0 || !current.isEvent() {
@@ -41,11 +42,27 @@ func (r *rowReader) readRow(current row) ([]schedule.Item, error) {
 
 	var items []schedule.Item
 	for _, date := range expandWeekdays(dates, mentions) {
-		item := r.buildItem(current, date, times)
-		item.IsAllDayGuessed = hasUnreadableTime && !current.isAllDay()
-		items = append(items, item)
+		for _, eventTimes := range splitListedTimes(startText, times) {
+			item := r.buildItem(current, date, eventTimes)
+			item.IsAllDayGuessed = hasUnreadableTime && !current.isAllDay()
+			items = append(items, item)
+		}
 	}
 	return items, nil
+}
+
+var timeListConnectorPattern = regexp.MustCompile(`(?i)^\s*(,|&|\+|,? ?and|y)\s*$`)
+
+// splitListedTimes returns the times of each event in startText. Only a list such as "9am & 1pm" has several events.
+func splitListedTimes(startText string, times []dateparse.Mention) [][]dateparse.Mention {
+	var groups [][]dateparse.Mention
+	start := 0
+	for index := 1; index < len(times); index++ {
+		if timeListConnectorPattern.MatchString(startText[times[index-1].End:times[index].Start]) {
+			groups, start = append(groups, times[start:index]), index
+		}
+	}
+	return append(groups, times[start:])
 }
 
 // containsDate reports whether a cell of a Start column holds a calendar date or a month, as opposed to "tonight".
@@ -111,7 +128,8 @@ func (r *rowReader) findDates(current row, mentions []dateparse.Mention, hasTime
 		r.previousDates = nil
 	}
 	isFootnote := slices.ContainsFunc(mentions, func(mention dateparse.Mention) bool { return mention.Role == dateparse.RoleNonEvent })
-	if containsDigit(dateCell) && !isFootnote {
+	isSpreadsheetError := strings.HasPrefix(dateCell, "#")
+	if (containsDigit(dateCell) || isSpreadsheetError) && !isFootnote {
 		return nil, &CellError{RowNumber: current.number, Value: dateCell, Expected: "a date such as 2027-03-06"}
 	}
 	return nil, nil
@@ -147,7 +165,7 @@ func (r *rowReader) selectTime(current row, startTimes, endTimes []dateparse.Men
 	if len(startTimes) == 0 || current.isAllDay() {
 		return nil
 	}
-	// A date cell exported as "2027-03-06 00:00" precedes the time column's value.
+	// A date cell exported as "2027-03-06T00:00:00Z" precedes the time column's value.
 	start := startTimes[0]
 	if start.Time.SinceMidnight() == 0 {
 		start = startTimes[len(startTimes)-1]

@@ -53,6 +53,12 @@ func TestReadDelimited(t *testing.T) {
 		{"BYE, canceled and undated rows", "Date,Time,Opponent,Status\nMar 6,,BYE,\nMar 13,9am,Eels,Cancelled\nTBD,9am,Crabs,\nMar 20,TBD,Seals,",
 			[]string{"2027-03-20 | vs Seals"}},
 		{"times as words", "Date,Time\nMar 6,Noon\nMar 7,mediodía", []string{"2027-03-06 12:00", "2027-03-07 12:00"}},
+		{"dates exported with midnight", "Date,Time,Event\n3/16/2027 0:00,,Fair\n3/17/2027 12:00:00 AM,,Trip\n2027-03-18T00:00:00,9am,Swim",
+			[]string{"2027-03-16 | Fair", "2027-03-17 | Trip", "2027-03-18 09:00 | Swim"}},
+		{"a doubleheader", "Date,Time,Opponent\nMar 6,9:00 AM & 1:00 PM,Seals",
+			[]string{"2027-03-06 09:00 | vs Seals", "2027-03-06 13:00 | vs Seals"}},
+		{"replacements of postponed games", "Date,Event\nMar 6,Make-up of postponed game\nMar 7,Final (postponed from Feb 27)",
+			[]string{"2027-03-06 | Make-up of postponed game", "2027-03-07 | Final (postponed from Feb 27)"}},
 		{"decimal durations", "Date,Time,Length (hours)\nMar 6,9am,1.5", []string{"2027-03-06 09:00-10:30"}},
 		{"decomposed accents and full-width digits", "Di\u0301a,Evento\n６ de marzo,Gala", []string{"2027-03-06 | Gala"}},
 		{"a bare quote", "Date,Event\nMar 6,12\" ball clinic", []string{"2027-03-06 | 12\" ball clinic"}},
@@ -104,6 +110,7 @@ func TestReadDelimitedNamesUnreadableCell(t *testing.T) {
 	t.Parallel()
 	for text, expected := range map[string]string{
 		"Date,Event\nMar 6,Clinic\n2/30/2027,Gala": `row 3: cannot read "2/30/2027"`,
+		"Date,Event\n#REF!,Gala":                   `row 2: cannot read "#REF!"`,
 		"Date,Time\nMar 6,25:99":                   `row 2: cannot read "25:99"`,
 		"Date,Event\nMar 6,\"Clinic\nMar 7,Gala":   "record on line 2",
 	} {
