@@ -25,10 +25,10 @@ const (
 )
 
 var (
-	errInvalidSource = apperror.Invalid(uploadIDField, "exactly one of uploadId and text is required")
-	errFileTooLarge  = apperror.BadRequest(api.ErrorCodeImportTooLarge, uploadIDField, schedule.ErrFileTooLarge.Error())
-	errPhotosOff     = apperror.FeatureDisabled("photo reading")
-	errTooManyScans  = apperror.New(http.StatusTooManyRequests, api.ErrorCodeRateLimited,
+	errInvalidSource        = apperror.Invalid(uploadIDField, "exactly one of uploadId and text is required")
+	errFileTooLarge         = apperror.BadRequest(api.ErrorCodeImportTooLarge, uploadIDField, schedule.ErrFileTooLarge.Error())
+	errPhotoReadingDisabled = apperror.FeatureDisabled("photo reading")
+	errTooManyScans         = apperror.New(http.StatusTooManyRequests, api.ErrorCodeRateLimited,
 		fmt.Sprintf("user already has %d scans that are being read", maxReadingScanCount))
 )
 
@@ -97,7 +97,7 @@ func (s *Service) validateUpload(ctx context.Context, tx *db.Tx, userID uuid.UUI
 	}
 	isPhoto = upload.IsPhoto(rows[0].Kind)
 	if isPhoto && s.photoReader == nil {
-		return false, errPhotosOff
+		return false, errPhotoReadingDisabled
 	}
 	if !isPhoto && rows[0].SizeBytes > schedule.MaxFileBytes {
 		return false, errFileTooLarge

@@ -23,7 +23,7 @@ import (
 const maxReadingDuration = 2 * time.Minute
 
 // ScanReader reads the events in a photo.
-type ScanReader = document.PhotoReader //nolint:revive // The name matches the other dependencies, such as PushSender.
+type ScanReader = document.PhotoReader
 
 // Service implements the scans resource.
 type Service struct {

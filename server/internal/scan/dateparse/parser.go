@@ -76,7 +76,7 @@ func (p *Parser) setDates(mention *Mention, raw rawMention) {
 	mention.IsDateOrderGuessed = p.isDateOrderGuessed && date.isOrderAmbiguous()
 	switch {
 	case raw.kind == KindMonth && date.year == 0:
-		mention.Date = placeInSeason(time.Month(date.month), 1, localtime.Date{Year: p.seasonStart.Year, Month: p.seasonStart.Month, Day: 1})
+		mention.Date = resolveInSeason(time.Month(date.month), 1, localtime.Date{Year: p.seasonStart.Year, Month: p.seasonStart.Month, Day: 1})
 	case date.isRelative:
 		mention.Date = p.resolveRelativeDate(date)
 	case date.month == 0:
@@ -100,7 +100,7 @@ func (p *Parser) resolveDate(date rawDate) localtime.Date {
 	case p.hasMonthYear && month == p.month.Month:
 		return localtime.Date{Year: p.month.Year, Month: month, Day: day}
 	default:
-		return placeInSeason(month, day, p.seasonStart)
+		return resolveInSeason(month, day, p.seasonStart)
 	}
 }
 
@@ -110,7 +110,7 @@ func (p *Parser) resolveEndDate(date rawDate, start localtime.Date) localtime.Da
 	if date.month == 0 {
 		month = start.Month
 	}
-	end := placeInSeason(month, day, start)
+	end := resolveInSeason(month, day, start)
 	if date.year != 0 {
 		end.Year = date.year
 	}

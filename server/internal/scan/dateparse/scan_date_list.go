@@ -100,7 +100,7 @@ func scanDayInSameMonth(position cursor, previous rawDate) (rawDate, cursor, boo
 	return date, next, true
 }
 
-// isSpanOfFewDays tells "March 22 - 26 Spring Break" from "March 2 - 30 Oak Lane".
+// isSpanOfFewDays distinguishes "March 22 - 26 Spring Break" from "March 2 - 30 Oak Lane".
 func isSpanOfFewDays(position cursor, dayCount int) bool {
 	const maxDayCount = 14
 	return position.peek(-1).is("-") && dayCount <= maxDayCount

@@ -12,8 +12,8 @@ import (
 // future. At 3, a single date is read as past for up to three months.
 const pastDayCost = 3
 
-// placeInSeason returns the first date on or after seasonStart with the given month and day.
-func placeInSeason(month time.Month, day int, seasonStart localtime.Date) localtime.Date {
+// resolveInSeason returns the first date on or after seasonStart with the given month and day.
+func resolveInSeason(month time.Month, day int, seasonStart localtime.Date) localtime.Date {
 	date := localtime.Date{Year: seasonStart.Year, Month: month, Day: day}
 	if month < seasonStart.Month || month == seasonStart.Month && day < seasonStart.Day {
 		date.Year++
@@ -57,7 +57,7 @@ func (e evidence) findSeasonBounds(anchor localtime.Date, isDayFirst bool) (firs
 	for _, date := range e.dates {
 		if date.year == 0 {
 			month, day := date.getMonthAndDay(isDayFirst)
-			dates = append(dates, placeInSeason(month, day, anchor))
+			dates = append(dates, resolveInSeason(month, day, anchor))
 		}
 	}
 	if len(dates) == 0 {

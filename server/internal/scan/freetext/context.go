@@ -14,9 +14,9 @@ func StatesSharedTime(sentence string) bool {
 	return sharedTimePattern.MatchString(sentence)
 }
 
-// applyContext corrects segments by what the rest of the document says, before they are gathered.
+// applyContext corrects segments by what the rest of the document says, before they are collected.
 func applyContext(segments []segment) []segment {
-	resolveStrayWeekdays(segments)
+	resolveDetachedWeekdays(segments)
 	ignorePeriodHeadings(segments)
 	segments = mergeDateLists(segments)
 	mergeRepeatedDate(segments)
@@ -28,9 +28,9 @@ func (s segment) hasCalendarDate() bool {
 	return slices.ContainsFunc(s.dates, func(date mention) bool { return !date.IsRelative })
 }
 
-// resolveStrayWeekdays keeps only the time of "Saturday 7pm" when it is set apart from its date,
+// resolveDetachedWeekdays keeps only the time of "Saturday 7pm" when it is set apart from its date,
 // that is, when it has no title and a date of the document falls on that weekday.
-func resolveStrayWeekdays(segments []segment) {
+func resolveDetachedWeekdays(segments []segment) {
 	var isDatedWeekday [7]bool
 	for _, current := range segments {
 		if current.hasCalendarDate() {
@@ -121,7 +121,7 @@ func shareTimes(segments []segment) {
 		targets := segments
 		if !StatesSharedTime(source.text) {
 			targets = takeBlock(segments[index+1:], source.blockIndex)
-			isHeading := !slices.ContainsFunc(takeBlock(reverse(segments[max(0, index-maxHeadingLineCount):index]), source.blockIndex), segment.isAnchor)
+			isHeading := !slices.ContainsFunc(takeBlock(reverseSegments(segments[max(0, index-maxHeadingLineCount):index]), source.blockIndex), segment.isAnchor)
 			if !isHeading || len(targets) < 2 || !isUntimedAnchor(targets[0]) || !isUntimedAnchor(targets[1]) {
 				continue
 			}

@@ -6,7 +6,7 @@ import (
 	"slices"
 )
 
-// entry is one event on one or more dates, gathered from neighboring segments.
+// entry is one event on one or more dates, collected from neighboring segments.
 type entry struct {
 	description
 	dates             []mention
@@ -30,48 +30,23 @@ func (e *entry) merge(other segment) {
 	}
 }
 
-// record is an anchor with the segments between it and its neighboring anchors.
-type record struct {
-	before []segment
-	anchor segment
-	after  []segment
-}
-
-func splitRecords(segments []segment) []record {
-	var records []record
-	start := 0
-	for index, current := range segments {
-		if !current.isAnchor() {
-			continue
-		}
-		if len(records) > 0 {
-			records[len(records)-1].after = segments[start:index]
-		}
-		records, start = append(records, record{before: segments[start:index], anchor: current}), index+1
-	}
-	if len(records) > 0 {
-		records[len(records)-1].after = segments[start:]
-	}
-	return records
-}
-
-// gatherEntries returns the events of a document. subject is the title of last resort.
-func gatherEntries(segments []segment, subject string) []entry {
+// collectEntries returns the events of a document. subject is the title of last resort.
+func collectEntries(segments []segment, subject string) []entry {
 	records := splitRecords(segments)
 	if len(records) == 0 {
 		return nil
 	}
-	titlesFollowDates := doTitlesFollowDates(records)
+	areTitlesAfterDates := hasTitlesAfterDates(records)
 	documentTitle := cmp.Or(subject, findDocumentTitle(records[0].before))
 
 	var entries []entry
 	for _, current := range records {
-		if agenda := current.gatherAgenda(); len(agenda) > 0 && (len(records) > 1 || current.listsAgenda()) {
+		if agenda := current.collectAgenda(); len(agenda) > 0 && (len(records) > 1 || current.listsAgenda()) {
 			entries = append(entries, agenda...)
 		} else if len(records) == 1 {
-			entries = append(entries, current.gatherOnlyEntry(documentTitle))
+			entries = append(entries, current.collectOnlyEntry(documentTitle))
 		} else {
-			entries = append(entries, current.gatherEntry(titlesFollowDates))
+			entries = append(entries, current.collectEntry(areTitlesAfterDates))
 		}
 	}
 	for index := range entries {
@@ -80,9 +55,9 @@ func gatherEntries(segments []segment, subject string) []entry {
 	return entries
 }
 
-// doTitlesFollowDates is true when the last date has a title after it, unless that date's block
+// hasTitlesAfterDates is true when the last date has a title after it, unless that date's block
 // begins with a title, as a card does.
-func doTitlesFollowDates(records []record) bool {
+func hasTitlesAfterDates(records []record) bool {
 	last := records[len(records)-1]
 	before := last.listBeforeInBlock()
 	isCard := len(records) > 1 && records[len(records)-2].anchor.blockIndex != last.anchor.blockIndex && len(listNearbyTitles(before)) > 0
@@ -97,9 +72,9 @@ func (r record) createEntry() entry {
 	return result
 }
 
-// gatherAgenda returns one entry for each timed line under the anchor's date, or nil when the
+// collectAgenda returns one entry for each timed line under the anchor's date, or nil when the
 // lines describe a single event.
-func (r record) gatherAgenda() []entry {
+func (r record) collectAgenda() []entry {
 	var entries []entry
 	hasOwnTime := len(r.anchor.times) > 0
 	if hasOwnTime {
@@ -125,29 +100,29 @@ func (r record) gatherAgenda() []entry {
 	return entries
 }
 
-// listsAgenda tells a program from a flyer that mentions a second time, such as "Raffle at 7pm".
+// listsAgenda distinguishes a program from a flyer that mentions a second time, such as "Raffle at 7pm".
 func (r record) listsAgenda() bool {
 	timed := slices.DeleteFunc(slices.Clone(r.after), func(current segment) bool { return len(current.times) == 0 })
 	return len(timed) > 2 || !slices.ContainsFunc(timed, func(current segment) bool { return current.title == "" || !current.startsWithTime })
 }
 
-// gatherOnlyEntry reads a flyer, an invitation or a card, where every line is about one event.
-func (r record) gatherOnlyEntry(documentTitle string) entry {
+// collectOnlyEntry reads a flyer, an invitation or a card, where every line is about one event.
+func (r record) collectOnlyEntry(documentTitle string) entry {
 	result := r.createEntry()
 	result.title = cmp.Or(result.title, documentTitle)
-	r.mergeDetails(&result, slices.Concat(r.after, reverse(r.before)))
+	r.mergeDetails(&result, slices.Concat(r.after, reverseSegments(r.before)))
 	return result
 }
 
-// gatherEntry reads one event of a list, where only nearby lines belong to it.
-func (r record) gatherEntry(titlesFollowDates bool) entry {
+// collectEntry reads one event of a list, where only nearby lines belong to it.
+func (r record) collectEntry(areTitlesAfterDates bool) entry {
 	result := r.createEntry()
 	before, after := r.listBeforeInBlock(), r.listAfterInBlock()
 	if result.title == "" && len(result.times) == 0 && len(before)+len(after) == 0 {
-		before, after = reverse(r.before), r.after
+		before, after = reverseSegments(r.before), r.after
 	}
 	titles := slices.Concat(listNearbyTitles(before), listNearbyTitles(after))
-	if titlesFollowDates {
+	if areTitlesAfterDates {
 		titles = slices.Concat(listNearbyTitles(after), listNearbyTitles(before))
 	}
 	if result.title == "" && len(after) > 0 && len(after[0].times) > 0 && !after[0].isProse && !after[0].isArrival {
@@ -159,7 +134,7 @@ func (r record) gatherEntry(titlesFollowDates bool) entry {
 	r.mergeDetails(&result, after)
 	if result.title == "" && r.anchor.isProse {
 		// An article's heading names the event that its sentences describe.
-		if headings := listNearbyTitles(reverse(r.before)); len(headings) > 0 {
+		if headings := listNearbyTitles(reverseSegments(r.before)); len(headings) > 0 {
 			result.title = headings[0].title
 		}
 	}
@@ -198,22 +173,6 @@ func completeAddress(current description, segments []segment) string {
 	return current.location
 }
 
-func (r record) listAfterInBlock() []segment {
-	return takeBlock(r.after, r.anchor.blockIndex)
-}
-
-// listBeforeInBlock returns the nearest segment first.
-func (r record) listBeforeInBlock() []segment {
-	return takeBlock(reverse(r.before), r.anchor.blockIndex)
-}
-
-func takeBlock(segments []segment, blockIndex int) []segment {
-	if end := slices.IndexFunc(segments, func(current segment) bool { return current.blockIndex != blockIndex }); end >= 0 {
-		return segments[:end]
-	}
-	return segments
-}
-
 func listNearbyTitles(segments []segment) []segment {
 	const maxDistance = 3
 	return slices.DeleteFunc(slices.Clone(segments[:min(len(segments), maxDistance)]), func(current segment) bool {
@@ -233,10 +192,4 @@ func findDocumentTitle(segments []segment) string {
 		}
 	}
 	return title
-}
-
-func reverse(segments []segment) []segment {
-	reversed := slices.Clone(segments)
-	slices.Reverse(reversed)
-	return reversed
 }

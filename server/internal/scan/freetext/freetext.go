@@ -51,8 +51,8 @@ func Read(text string, options schedule.Options) ([]schedule.Item, error) {
 		return nil, err
 	}
 	restoreClosures(segments)
-	subject := describe(envelope.subject, parser.FindMentions(envelope.subject)).title
-	items, err := buildItems(gatherEntries(applyContext(segments), subject), options)
+	subject := parseDescription(envelope.subject, parser.FindMentions(envelope.subject)).title
+	items, err := buildItems(collectEntries(applyContext(segments), subject), options)
 	if err != nil {
 		return nil, err
 	}

@@ -122,9 +122,9 @@ func (s *segment) expand(bounds []mention, today localtime.Date, hasTime bool) b
 	first, last, isDateList := findBounds(bounds)
 	isOpenEnded := last.IsZero()
 	isSpanCaption := !repeat.IsExplicit && !hasTime
-	isMereAdjective := len(repeat.Weekdays) == 0 && (first.IsZero() || isOpenEnded && bounds[0].Role != dateparse.RoleFrom)
+	isAdjective := len(repeat.Weekdays) == 0 && (first.IsZero() || isOpenEnded && bounds[0].Role != dateparse.RoleFrom)
 	isUnsupported := isOpenEnded && (!hasTime || !repeat.IsExplicit && first.IsZero())
-	if isDateList || isSpanCaption || isMereAdjective || isUnsupported {
+	if isDateList || isSpanCaption || isAdjective || isUnsupported {
 		s.isIgnored = len(s.dates) == 0 && len(s.times) > 0
 		if s.isIgnored {
 			s.times = nil

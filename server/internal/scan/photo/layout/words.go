@@ -23,8 +23,8 @@ func removeNoise(words []ocr.Word) []ocr.Word {
 	return slices.DeleteFunc(slices.Clone(words), func(word ocr.Word) bool {
 		isShort := !digitPattern.MatchString(word.Text) && !letterRunPattern.MatchString(word.Text)
 		mayBePartOfTime := meridiemPattern.MatchString(word.Text) || connectorPattern.MatchString(word.Text)
-		isDoubtful := isShort && word.Confidence < minShortWordConfidence && !mayBePartOfTime
-		return word.Box.Empty() || word.TextHeight <= 0 || word.Text == "" || isDoubtful || symbolNoisePattern.MatchString(word.Text)
+		hasLowConfidence := isShort && word.Confidence < minShortWordConfidence && !mayBePartOfTime
+		return word.Box.Empty() || word.TextHeight <= 0 || word.Text == "" || hasLowConfidence || symbolNoisePattern.MatchString(word.Text)
 	})
 }
 
@@ -42,7 +42,7 @@ func groupWords(words []ocr.Word) [][]ocr.Word {
 			groups[index] = append(groups[index], word)
 		}
 	}
-	return slices.DeleteFunc(groups, isStrayMark)
+	return slices.DeleteFunc(groups, isNoise)
 }
 
 func isNextWord(previous, word ocr.Word) bool {
@@ -51,8 +51,8 @@ func isNextWord(previous, word ocr.Word) bool {
 	return !word.StartsCell && sharesLine(previous.Box, word.Box) && 10*larger <= 17*smaller && float64(gap) <= maxWordGap*float64(smaller)
 }
 
-// isStrayMark reports whether group is a bullet, an icon or artwork that was read as a few letters.
-func isStrayMark(group []ocr.Word) bool {
+// isNoise reports whether group is a bullet, an icon or artwork that was read as a few letters.
+func isNoise(group []ocr.Word) bool {
 	const minConfidence, minLoneWordConfidence, minShortConfidence = 45, 60, 80
 	if len(group) == 1 && len(group[0].Text) <= 2 && group[0].Confidence < minLoneWordConfidence {
 		return true

@@ -58,7 +58,7 @@ func Recognize(ctx context.Context, segments []segment.Segment) ([]Word, error) 
 	if err := addReadings(ctx, lines, firstScales); err != nil {
 		return nil, err
 	}
-	if err := addReadings(ctx, selectDoubtfulLines(lines), retryScales); err != nil {
+	if err := addReadings(ctx, selectLinesToRetry(lines), retryScales); err != nil {
 		return nil, err
 	}
 	readings := make([]reading, len(lines))
@@ -68,12 +68,12 @@ func Recognize(ctx context.Context, segments []segment.Segment) ([]Word, error) 
 	return mergeReadings(readings), nil
 }
 
-// selectDoubtfulLines returns the lines whose first reading is doubtful, those with digits first.
-func selectDoubtfulLines(lines []*line) []*line {
+// selectLinesToRetry returns the lines whose first reading has low confidence, those with digits first.
+func selectLinesToRetry(lines []*line) []*line {
 	var withDigits, withoutDigits []*line
 	for _, current := range lines {
 		switch first := current.readings[0]; {
-		case !first.isDoubtful():
+		case !first.hasLowConfidence():
 		case slices.ContainsFunc(first, hasDigit):
 			withDigits = append(withDigits, current)
 		default:

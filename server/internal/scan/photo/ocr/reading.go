@@ -8,7 +8,7 @@ import (
 )
 
 const (
-	// A reading is doubtful when a word falls below goodConfidence, or a number below goodNumberConfidence.
+	// A reading is retried when a word falls below goodConfidence, or a number below goodNumberConfidence.
 	goodConfidence       = 80
 	goodNumberConfidence = 92
 	// minLineConfidence is the mean confidence below which a line is treated as artwork.
@@ -20,7 +20,7 @@ const (
 // reading is the words that one recognition of a line gave.
 type reading []Word
 
-func (r reading) isDoubtful() bool {
+func (r reading) hasLowConfidence() bool {
 	return len(r) == 0 || slices.ContainsFunc(r, func(word Word) bool {
 		return word.Confidence < goodConfidence || hasDigit(word) && word.Confidence < goodNumberConfidence
 	})
