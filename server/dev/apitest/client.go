@@ -5,7 +5,6 @@ import (
 	"encoding/json"
 	"io"
 	"net/http"
-	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -39,6 +38,22 @@ func (s *Server) NewClient(token string) *Client {
 func (c *Client) Get(t testing.TB, path string) *Response {
 	t.Helper()
 	return c.Send(t, http.MethodGet, path, nil)
+}
+
+// GetWithHeader sends a GET request with one additional header.
+func (c *Client) GetWithHeader(t testing.TB, path, name, value string) *Response {
+	t.Helper()
+	request := c.NewRequest(t, http.MethodGet, path, http.NoBody)
+	request.Header.Set(name, value)
+	return c.Do(t, request)
+}
+
+// GetText requires a 200 response from path and returns its body.
+func (c *Client) GetText(t testing.TB, path string) string {
+	t.Helper()
+	response := c.Get(t, path)
+	RequireStatus(t, response, http.StatusOK)
+	return string(response.Body)
 }
 
 // Post sends a POST request.
@@ -135,24 +150,4 @@ func RequireFieldError(t testing.TB, response *Response, expectedCode api.ErrorC
 	t.Helper()
 	actual := RequireErrorCode(t, response, http.StatusBadRequest, expectedCode)
 	require.Equal(t, &expectedField, actual.Field, actual.Message)
-}
-
-// SendConcurrently calls send for each item at the same moment, and returns the number of responses with each status.
-func SendConcurrently[T any](items []T, send func(item T) *Response) map[int]int {
-	var requests sync.WaitGroup
-	var mutex sync.Mutex
-	start := make(chan struct{})
-	statusCounts := map[int]int{}
-	for _, item := range items {
-		requests.Go(func() {
-			<-start
-			status := send(item).Status
-			mutex.Lock()
-			defer mutex.Unlock()
-			statusCounts[status]++
-		})
-	}
-	close(start)
-	requests.Wait()
-	return statusCounts
 }

@@ -1,6 +1,7 @@
 package apitest
 
 import (
+	"sync"
 	"testing"
 	"time"
 
@@ -29,4 +30,24 @@ func (s *Server) SendDuringTransaction(t testing.TB, send func() *Response, stat
 	require.Eventually(t, isBlocked, waitTimeout, lockPollInterval)
 	require.NoError(t, tx.Commit(t.Context()))
 	return <-responses
+}
+
+// SendConcurrently calls send for each item at the same moment, and returns the number of responses with each status.
+func SendConcurrently[T any](items []T, send func(item T) *Response) map[int]int {
+	var requests sync.WaitGroup
+	var mutex sync.Mutex
+	start := make(chan struct{})
+	statusCounts := map[int]int{}
+	for _, item := range items {
+		requests.Go(func() {
+			<-start
+			status := send(item).Status
+			mutex.Lock()
+			defer mutex.Unlock()
+			statusCounts[status]++
+		})
+	}
+	close(start)
+	requests.Wait()
+	return statusCounts
 }

@@ -1,14 +1,10 @@
 package apitest
 
 import (
-	"bytes"
-	"image"
-	"image/png"
 	"net/http"
 	"testing"
 
 	"github.com/google/uuid"
-	"github.com/stretchr/testify/require"
 
 	"cubby/server/api"
 )
@@ -55,12 +51,4 @@ func (g *Group) CreateContent(t testing.TB, author *Member) Content {
 	)
 	RequireStatus(t, author.Put(t, "/slots/"+content.SignUp.Slots[0].ID.String()+"/claim", api.ClaimInput{}), http.StatusOK)
 	return content
-}
-
-// UploadPhoto uploads a small PNG as u.
-func (u *User) UploadPhoto(t testing.TB) api.Upload {
-	t.Helper()
-	var content bytes.Buffer
-	require.NoError(t, png.Encode(&content, image.NewGray(image.Rect(0, 0, 8, 8))))
-	return u.CreateUpload(t, "photo.png", content.Bytes())
 }

@@ -11,9 +11,7 @@ func (s *Server) FindTablesContaining(t testing.TB, text string) []string {
 	t.Helper()
 	var matches []string
 	for _, tableName := range QueryColumn[string](t, s, "SELECT tablename::text FROM pg_tables WHERE schemaname = 'public'") {
-		query := "SELECT EXISTS (SELECT FROM " + pgx.Identifier{
-			tableName,
-		}.Sanitize() + " r WHERE strpos(lower(r::text), lower($1)) > 0)"
+		query := "SELECT EXISTS (SELECT FROM " + pgx.Identifier{tableName}.Sanitize() + " r WHERE strpos(lower(r::text), lower($1)) > 0)"
 		if QueryColumn[bool](t, s, query, text)[0] {
 			matches = append(matches, tableName)
 		}

@@ -51,6 +51,10 @@ func Decode(content io.ReadSeeker, maxSide int) (image.Image, error) {
 	if err != nil {
 		return nil, fmt.Errorf("%w: %w", ErrMalformed, err)
 	}
+	// The frame of a GIF has a size of its own.
+	if decoded.Bounds().Empty() {
+		return nil, fmt.Errorf("%w: frame has no pixels", ErrMalformed)
+	}
 	if err := rewind(content); err != nil {
 		return nil, err
 	}

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"image"
 	"image/color"
+	"image/gif"
 	"image/jpeg"
 	"image/png"
 	"slices"
@@ -51,6 +52,19 @@ func TestDecodeRejectsTruncatedImage(t *testing.T) {
 	_, err := bitmap.Decode(bytes.NewReader(content[:len(content)/2]), maxSide)
 
 	require.ErrorIs(t, err, bitmap.ErrMalformed)
+}
+
+func TestDecodeRejectsGIFWithEmptyFrame(t *testing.T) {
+	t.Parallel()
+	var content bytes.Buffer
+	frame := image.NewPaletted(image.Rectangle{}, color.Palette{color.Black})
+	require.NoError(t, gif.EncodeAll(&content, &gif.GIF{
+		Image: []*image.Paletted{frame}, Delay: []int{0}, Config: image.Config{Width: 8, Height: 8},
+	}))
+
+	_, err := bitmap.Decode(bytes.NewReader(content.Bytes()), maxSide)
+
+	require.ErrorContains(t, err, "frame has no pixels")
 }
 
 // encodeOrientedJPEG returns a white 200 × 120 JPEG with a black top left quarter and the EXIF orientation exifValue.
