@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"image"
+
 	// These imports register the decoders.
 	_ "image/gif"
 	_ "image/jpeg"

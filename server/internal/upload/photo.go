@@ -9,6 +9,7 @@ import (
 	"io"
 	"os"
 	"path"
+	"runtime/debug"
 	"strings"
 
 	"github.com/google/uuid"
@@ -73,6 +74,10 @@ func (s *Service) convertPhoto(ctx context.Context, uploadID uuid.UUID, original
 		return db.CreateUploadParams{}, fmt.Errorf("wait for decoder capacity: %w", err)
 	}
 	defer s.decodedPixels.Release(weight)
+	if pixelCount > minDecodeWeight {
+		// The collector would otherwise leave these pixels resident while the next photo is decoded.
+		defer debug.FreeOSMemory()
+	}
 
 	photo, err := bitmap.Decode(original, photoMaxSide)
 	if err != nil {
