@@ -109,7 +109,7 @@ test('join', async ({ backend, openApp }) => {
   })
   const page = await openApp({ user: member, url: classGroup.inviteUrl })
   await captureText(page, 'Ask to join', 'groups-join')
-  await page.getByText('Is your partner already in this group?').scrollIntoViewIfNeeded()
+  await page.getByRole('switch', { name: 'Share email' }).scrollIntoViewIfNeeded()
   await captureScreen(page, 'groups-join-contact')
 
   const householdInvite = await unwrapResponse(
