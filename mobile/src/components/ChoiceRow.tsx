@@ -1,9 +1,4 @@
-import { View } from 'react-native'
-
-import { radii, spacing } from '@/constants/layout'
-import { createStyles } from '@/hooks/useTheme'
-
-import { Icon } from './Icon'
+import { ChoiceIndicator } from './ChoiceIndicator'
 import { ListRow, type ListRowProps } from './ListRow'
 
 interface ChoiceRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'leading'> {
@@ -14,26 +9,7 @@ interface ChoiceRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
 
 /** A row with a radio button or a checkbox. */
 export function ChoiceRow({ role = 'radio', isSelected, ...props }: ChoiceRowProps) {
-  const styles = useStyles()
-  const indicator = (
-    <View style={[styles.indicator, styles[role], isSelected && styles.selected]}>
-      {isSelected && <Icon name="check" size={15} color="onPrimary" />}
-    </View>
-  )
+  const indicator = <ChoiceIndicator shape={role} isSelected={isSelected} />
 
   return <ListRow role={role} aria-checked={isSelected} trailing={indicator} {...props} />
 }
-
-const useStyles = createStyles((colors) => ({
-  indicator: {
-    width: 24,
-    height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1.5,
-    borderColor: colors.secondaryText,
-  },
-  radio: { borderRadius: radii.pill },
-  checkbox: { borderRadius: spacing.sm },
-  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
-}))

@@ -22,12 +22,21 @@ interface ComposerBarProps {
   onSend: (text: string) => void
   /** Replaces the send button with a spinner. */
   isSending?: boolean
+  autoFocus?: boolean
   /** Shown above the text box. */
   children?: ReactNode
 }
 
 /** The text box and send button of a message or a comment. Its screen keeps it above the keyboard. */
-export function ComposerBar({ label, value, onChangeText, onSend, isSending = false, children }: ComposerBarProps) {
+export function ComposerBar({
+  label,
+  value,
+  onChangeText,
+  onSend,
+  isSending = false,
+  autoFocus,
+  children,
+}: ComposerBarProps) {
   const { t } = useTranslation()
   const styles = useStyles()
   const colors = useColors()
@@ -45,6 +54,7 @@ export function ComposerBar({ label, value, onChangeText, onSend, isSending = fa
           value={value}
           onChangeText={onChangeText}
           multiline
+          autoFocus={autoFocus}
           maxFontSizeMultiplier={defaultMaxFontScale}
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.primary}

@@ -88,6 +88,19 @@ export function SkeletonList({ count = 4, ...props }: SkeletonCardProps & { coun
   )
 }
 
+/** The placeholder of a ListCard. */
+export function SkeletonListCard({ count = 4, leading }: Pick<SkeletonCardProps, 'leading'> & { count?: number }) {
+  return (
+    <SkeletonScreen>
+      <Card>
+        {Array.from({ length: count }, (_, index) => (
+          <SkeletonRow key={index} leading={leading} />
+        ))}
+      </Card>
+    </SkeletonScreen>
+  )
+}
+
 const styles = StyleSheet.create({
   screen: { flexShrink: 1, gap: spacing.md, padding: screenMargin, overflow: 'hidden' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

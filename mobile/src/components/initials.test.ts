@@ -9,3 +9,7 @@ it.each([
 ])('abbreviates "$name" to $expected', ({ name, expected }) => {
   expect(getInitials(name)).toBe(expected)
 })
+
+it.each(['Familia García', 'La familia García', 'The Garcías'])('skips the generic prefix of "%s"', (name) => {
+  expect(getInitials(name, 1)).toBe('G')
+})

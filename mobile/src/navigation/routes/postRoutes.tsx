@@ -8,7 +8,7 @@ import { Stack } from '../Stack'
 import type { RoutesTranslate } from '../types'
 
 export type PostParamList = {
-  PostDetail: { postId: string }
+  PostDetail: { postId: string; isCommenting?: boolean }
   /** Edits `postId`, or without it creates a post. */
   PostComposer: { groupId: string; postId?: string }
   PhotoViewer: { photos: Schemas['Attachment'][]; initialIndex: number }

@@ -10,6 +10,7 @@ import { Touchable } from '@/components/Touchable'
 import { getIdentityColors } from '@/constants/identityColors'
 import { compactMaxFontScale, radii, spacing } from '@/constants/layout'
 import { useCurrentTime } from '@/hooks/useCurrentTime'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 import { useIsVisiblyPending } from '@/hooks/useIsVisiblyPending'
 import { createStyles } from '@/hooks/useTheme'
 import { formatDayHeading, formatTime } from '@/i18n/format'
@@ -27,12 +28,13 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
   const styles = useStyles()
   const { message, isOwn, isQueued, isFirstOfDay, isFirstOfRun, isLastOfRun } = props
   const isPending = useIsVisiblyPending(isQueued)
+  const hasLargeText = useHasLargeText()
 
   return (
     <View testID="message-row" style={isFirstOfRun ? styles.firstOfRun : styles.restOfRun}>
       {isFirstOfDay && <DaySeparator time={message.createdAt} />}
       <View style={[styles.row, isOwn && styles.ownRow]}>
-        {!isOwn && (
+        {!isOwn && !hasLargeText && (
           <View style={styles.avatar}>
             {isLastOfRun && <AuthorAvatar author={message.author} size={AVATAR_SIZE} />}
           </View>
@@ -48,6 +50,7 @@ function MessageBubble({ isPending, ...props }: MessageRowProps & { isPending: b
   const { t } = useTranslation(['chat', 'common'])
   const styles = useStyles()
   const showMenu = useMessageMenu(props)
+  const hasLargeText = useHasLargeText()
   const { message, isOwn, isFirstOfRun } = props
   const isFilled = isOwn && !isPending
   const name = isOwn ? t('common:you') : getAuthorName(message.author)
@@ -59,7 +62,13 @@ function MessageBubble({ isPending, ...props }: MessageRowProps & { isPending: b
       accessible={false}
       tabIndex={-1}
       onLongPress={showMenu}
-      style={[styles.bubble, isOwn ? styles.ownBubble : styles.otherBubble, isPending && styles.pendingBubble]}
+      style={[
+        styles.bubble,
+        isOwn ? styles.ownBubble : styles.otherBubble,
+        !isFirstOfRun && (isOwn ? styles.ownContinuation : styles.otherContinuation),
+        isPending && styles.pendingBubble,
+        hasLargeText && styles.wideBubble,
+      ]}
     >
       {!isOwn && isFirstOfRun && <MessageByline message={message} />}
       <LinkifiedText
@@ -77,9 +86,10 @@ function MessageBubble({ isPending, ...props }: MessageRowProps & { isPending: b
 
 function MessageByline({ message: { author, createdAt } }: { message: DisplayedMessage }) {
   const styles = useStyles()
+  const hasLargeText = useHasLargeText()
 
   return (
-    <View style={styles.byline}>
+    <View style={!hasLargeText && styles.byline}>
       <Text
         variant="captionStrong"
         color={author && getIdentityColors(author.id).text}
@@ -136,6 +146,9 @@ const useStyles = createStyles((colors) => ({
   },
   otherBubble: { borderBottomLeftRadius: TAIL_RADIUS, borderColor: colors.surface, backgroundColor: colors.surface },
   ownBubble: { borderBottomRightRadius: TAIL_RADIUS, borderColor: colors.primary, backgroundColor: colors.primary },
+  otherContinuation: { borderTopLeftRadius: TAIL_RADIUS },
+  ownContinuation: { borderTopRightRadius: TAIL_RADIUS },
+  wideBubble: { maxWidth: '92%' },
   pendingBubble: { borderStyle: 'dashed', backgroundColor: colors.primaryContainer },
   byline: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   name: { flexShrink: 1 },

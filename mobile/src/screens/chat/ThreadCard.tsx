@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import type { Schemas } from '@/api/types'
 import { Card } from '@/components/Card'
@@ -8,10 +8,11 @@ import { GroupAvatar } from '@/components/GroupAvatar'
 import { Icon } from '@/components/Icon'
 import { Text } from '@/components/Text'
 import { UnreadBadge } from '@/components/UnreadBadge'
+import { fixedColors } from '@/constants/colors'
 import { getIdentityColors } from '@/constants/identityColors'
 import { compactMaxFontScale, radii, spacing } from '@/constants/layout'
 import { useCurrentTime } from '@/hooks/useCurrentTime'
-import { createStyles } from '@/hooks/useTheme'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 import { formatTimeAgo } from '@/i18n/format'
 import { useUserId } from '@/stores/sessionStore'
 
@@ -21,9 +22,10 @@ const TILE_SIZE = 48
 
 export function ThreadCard({ thread, group }: { thread: Schemas['Thread']; group: Schemas['Group'] }) {
   const { t } = useTranslation('chat')
-  const styles = useStyles()
+
   const navigation = useNavigation()
   const userId = useUserId()
+  const hasLargeText = useHasLargeText()
   // Renders the card each minute, which keeps `timeAgo` current.
   useCurrentTime()
   const { lastMessage, unreadCount, isMuted } = thread
@@ -33,29 +35,28 @@ export function ThreadCard({ thread, group }: { thread: Schemas['Thread']; group
   const timeAgo = lastMessage && formatTimeAgo(lastMessage.createdAt)
   const labelParts = [title, isUnread && t('unread', { count: unreadCount }), isMuted && t('muted'), preview, timeAgo]
 
+  const timeText = !!timeAgo && (
+    <Text variant="caption" maxFontSizeMultiplier={compactMaxFontScale}>
+      {timeAgo}
+    </Text>
+  )
+
   return (
     <Card
       aria-label={labelParts.filter(Boolean).join('. ')}
       onPress={() => navigation.navigate('Thread', { threadId: thread.id })}
       style={styles.card}
     >
-      {thread.isGroupWide ? (
-        <GroupAvatar group={group} size={TILE_SIZE} />
-      ) : (
-        <View style={styles.tile}>
-          <Icon name="hash" size={22} color={getIdentityColors(thread.id).text} />
-        </View>
-      )}
+      {!hasLargeText &&
+        (thread.isGroupWide ? <GroupAvatar group={group} size={TILE_SIZE} /> : <TopicTile threadId={thread.id} />)}
       <View style={styles.text}>
-        <View style={styles.line}>
-          <Text variant="cardTitle" numberOfLines={2} style={styles.text}>
+        <View style={styles.titleLine}>
+          <Text variant="cardTitle" numberOfLines={hasLargeText ? undefined : 2} style={styles.text}>
             {title}
           </Text>
-          <Text variant="caption" maxFontSizeMultiplier={compactMaxFontScale}>
-            {timeAgo}
-          </Text>
+          {!hasLargeText && timeText}
         </View>
-        <View style={styles.line}>
+        <View style={styles.previewLine}>
           <Text
             variant="secondary"
             color={isUnread && !isMuted ? 'bodyText' : undefined}
@@ -67,21 +68,31 @@ export function ThreadCard({ thread, group }: { thread: Schemas['Thread']; group
           {isMuted && <Icon name="bell-off" size={16} />}
           {isUnread && <UnreadBadge count={unreadCount} />}
         </View>
+        {hasLargeText && timeText}
       </View>
     </Card>
   )
 }
 
-const useStyles = createStyles((colors) => ({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 14 },
+function TopicTile({ threadId }: { threadId: string }) {
+  return (
+    <View style={[styles.tile, { backgroundColor: getIdentityColors(threadId).fill }]}>
+      <Icon name="hash" size={22} style={styles.tileIcon} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'flex-start', paddingVertical: 14 },
   tile: {
     width: TILE_SIZE,
     height: TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.tile,
-    backgroundColor: colors.background,
   },
-  text: { flex: 1 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-}))
+  tileIcon: { color: fixedColors.white },
+  text: { flex: 1, minWidth: 0 },
+  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm, marginBottom: 2 },
+  previewLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+})

@@ -6,9 +6,10 @@ export function getThreadTitle(thread: Schemas['Thread']): string {
   return thread.isGroupWide ? i18n.t('chat:everyone') : thread.title
 }
 
-/** "Priya Nair: See you there", on one line. */
+/** "Priya: See you there", on one line. A full name could fill the preview. */
 export function formatThreadPreview({ lastMessage }: Schemas['Thread'], userId: string | undefined): string {
   if (!lastMessage) return i18n.t('chat:noMessages')
-  const name = lastMessage.author?.id === userId ? i18n.t('you') : getAuthorName(lastMessage.author)
+  const { author } = lastMessage
+  const name = author?.id === userId ? i18n.t('you') : (author?.displayName.split(/\s/)[0] ?? getAuthorName(author))
   return `${name}: ${lastMessage.text.replace(/\s+/g, ' ')}`
 }

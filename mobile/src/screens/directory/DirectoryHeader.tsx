@@ -6,7 +6,7 @@ import type { Schemas } from '@/api/types'
 import { Button } from '@/components/Button'
 import { Notice } from '@/components/Notice'
 import { SectionLabel } from '@/components/SectionLabel'
-import { spacing } from '@/constants/layout'
+import { compactMaxFontScale, spacing } from '@/constants/layout'
 import { ReportsNotice } from '@/screens/safety/ReportsNotice'
 
 interface DirectoryHeaderProps {
@@ -40,10 +40,18 @@ export function DirectoryHeader({ group, householdCount }: DirectoryHeaderProps)
               icon="user-plus"
               variant="text"
               size="compact"
+              maxFontScale={compactMaxFontScale}
               onPress={() => navigation.navigate('Invite', { groupId: group.id })}
             />
           )}
-          <Button label={t('members:title')} icon="users" variant="text" size="compact" onPress={openMembers} />
+          <Button
+            label={t('members:title')}
+            icon="users"
+            variant="text"
+            size="compact"
+            maxFontScale={compactMaxFontScale}
+            onPress={openMembers}
+          />
         </View>
       </View>
     </View>
@@ -53,5 +61,5 @@ export function DirectoryHeader({ group, householdCount }: DirectoryHeaderProps)
 const styles = StyleSheet.create({
   notice: { marginTop: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', maxWidth: '100%' },
-  count: { flexGrow: 1, marginTop: 0 },
+  count: { flexGrow: 1, marginVertical: spacing.sm },
 })

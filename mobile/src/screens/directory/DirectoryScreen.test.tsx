@@ -43,6 +43,14 @@ it('offers only Email for a household that shares no phone', async () => {
   expect(screen.queryByRole('button', { name: /^(Call|Message)/ })).toBeNull()
 })
 
+it('copies an email on a long press, without its line break hints', async () => {
+  const { device } = await renderDirectory(createHouseholdFixture({ email: 'lucia@example.com' }))
+
+  await userEvent.longPress(screen.getByText(/@example\.com/))
+
+  expect(device.copyText).toHaveBeenCalledWith('lucia@example.com')
+})
+
 it("hides the unshared phone of the user's own household", async () => {
   await renderDirectory(createHouseholdFixture({ id: 'household-1', phone: '+14155550132', sharePhone: false }))
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import type { Schemas } from '@/api/types'
 import { Avatar } from '@/components/Avatar'
@@ -11,10 +11,16 @@ import type { IconName } from '@/components/Icon'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
 import { useDeviceServices } from '@/device/DeviceServicesContext'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
+import { formatEmail } from '@/i18n/email'
 import { formatList } from '@/i18n/format'
 import { formatPhone } from '@/i18n/phone'
+import { showSnackbar } from '@/stores/snackbarStore'
 
 type Household = Schemas['Household']
+
+/** The least window width, divided by the font scale, at which three contact buttons with icons fit in one row. */
+const MIN_WIDTH_WITH_ICONS = 375
 
 interface HouseholdCardProps {
   household: Household
@@ -24,13 +30,20 @@ interface HouseholdCardProps {
 
 export function HouseholdCard({ household, onEdit }: HouseholdCardProps) {
   const { t } = useTranslation(['directory', 'common'])
+  const hasLargeText = useHasLargeText()
+  const device = useDeviceServices()
   const { id, name, adults, children, phone, email } = household
   const adultNames = formatList(adults.map((adult) => adult.displayName))
+
+  async function copyContact(text: string) {
+    await device.copyText(text)
+    showSnackbar({ message: t('copied') })
+  }
 
   return (
     <Card role="group" aria-label={name}>
       <View style={styles.summary}>
-        <Avatar id={id} name={name} maxInitials={1} size={46} />
+        {!hasLargeText && <Avatar id={id} name={name} maxInitials={1} size={46} />}
         <View style={styles.details}>
           <View style={styles.titleRow}>
             <Text variant="cardTitle" style={styles.shrinking}>
@@ -40,8 +53,8 @@ export function HouseholdCard({ household, onEdit }: HouseholdCardProps) {
           </View>
           <DetailLine icon="smile" text={formatList(children.map((child) => child.name))} />
           <DetailLine icon="user" text={adultNames === name ? undefined : adultNames} />
-          <DetailLine icon="phone" text={phone && formatPhone(phone)} />
-          <DetailLine icon="mail" text={email} />
+          {!!phone && <DetailLine icon="phone" text={formatPhone(phone)} onLongPress={() => copyContact(phone)} />}
+          {!!email && <DetailLine icon="mail" text={formatEmail(email)} onLongPress={() => copyContact(email)} />}
         </View>
       </View>
       {onEdit ? (
@@ -53,12 +66,12 @@ export function HouseholdCard({ household, onEdit }: HouseholdCardProps) {
   )
 }
 
-function DetailLine({ icon, text }: { icon: IconName; text?: string }) {
+function DetailLine({ icon, text, onLongPress }: { icon: IconName; text?: string; onLongPress?: () => void }) {
   if (!text) return null
   return (
     <View style={styles.detailLine}>
       <FirstLineIcon name={icon} textVariant="secondary" />
-      <Text variant="secondary" selectable style={styles.shrinking}>
+      <Text variant="secondary" onLongPress={onLongPress} style={styles.detailText}>
         {text}
       </Text>
     </View>
@@ -68,13 +81,15 @@ function DetailLine({ icon, text }: { icon: IconName; text?: string }) {
 function ContactButtons({ household: { name, phone, email } }: { household: Household }) {
   const { t } = useTranslation('directory')
   const device = useDeviceServices()
+  const { width, fontScale } = useWindowDimensions()
+  const hasIcons = width / fontScale >= MIN_WIDTH_WITH_ICONS
 
   function renderButton(label: string, icon: IconName, url: string) {
     return (
       <Button
         label={label}
         aria-label={t('contactLabel', { action: label, name })}
-        icon={icon}
+        icon={hasIcons ? icon : undefined}
         variant="tonal"
         size="compact"
         onPress={() => device.openUrl(url)}
@@ -104,6 +119,7 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, marginBottom: 2 },
   shrinking: { flexShrink: 1, maxWidth: '100%' },
   detailLine: { flexDirection: 'row', gap: 6 },
+  detailText: { flex: 1, minWidth: 0 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { minWidth: '31.5%' },
+  button: { flexGrow: 1, minWidth: '28%' },
 })

@@ -9,6 +9,7 @@ import { Icon } from '@/components/Icon'
 import { Text } from '@/components/Text'
 import { UnreadBadge } from '@/components/UnreadBadge'
 import { spacing } from '@/constants/layout'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 import { createStyles } from '@/hooks/useTheme'
 
 interface GroupCardProps {
@@ -21,6 +22,7 @@ interface GroupCardProps {
 export function GroupCard({ group, isActive, onPress }: GroupCardProps) {
   const { t } = useTranslation(['groups', 'common'])
   const styles = useStyles()
+  const hasLargeText = useHasLargeText()
   const isPending = group.status === 'pending'
   const hasUnread = group.unreadCount > 0
   const details = isPending
@@ -37,7 +39,7 @@ export function GroupCard({ group, isActive, onPress }: GroupCardProps) {
       onPress={onPress}
       style={[styles.card, isActive && styles.active]}
     >
-      <GroupAvatar group={{ ...group, photoUrl: group.thumbnailUrl }} size={56} />
+      {!hasLargeText && <GroupAvatar group={{ ...group, photoUrl: group.thumbnailUrl }} size={56} />}
       <View style={styles.text}>
         <Text variant="cardTitle">{group.name}</Text>
         {isPending ? (
@@ -47,7 +49,7 @@ export function GroupCard({ group, isActive, onPress }: GroupCardProps) {
         )}
       </View>
       {hasUnread && <UnreadBadge count={group.unreadCount} />}
-      <Icon name="chevron-right" />
+      {!hasLargeText && <Icon name="chevron-right" />}
     </Card>
   )
 }

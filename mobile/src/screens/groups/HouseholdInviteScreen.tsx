@@ -36,7 +36,7 @@ function HouseholdInvite({ group }: { group: Schemas['Group'] }) {
       {({ code, url, expiresAt }) => (
         <Screen>
           <ScrollScreen>
-            <InviteCard title={t('adult.cardTitle')} code={code} url={url} />
+            <InviteCard groupId={group.id} title={t('adult.cardTitle')} code={code} url={url} />
             <Notice message={t('adult.explanation')} />
           </ScrollScreen>
           <ScreenFooter note={t('adult.expiry', { date: formatMonthDay(expiresAt) })}>

@@ -1,13 +1,17 @@
+import { LinearGradient } from 'expo-linear-gradient'
 import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import type Svg from 'react-native-svg'
 
+import { BannerArt } from '@/components/BannerArt'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { Icon } from '@/components/Icon'
 import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
+import { fixedColors } from '@/constants/colors'
+import { getIdentityColors } from '@/constants/identityColors'
 import { radii, spacing } from '@/constants/layout'
 import { useDeviceServices } from '@/device/DeviceServicesContext'
 import { createStyles } from '@/hooks/useTheme'
@@ -16,14 +20,19 @@ import { showSnackbar } from '@/stores/snackbarStore'
 import { formatInviteCode } from './inviteCode'
 import { InviteQrCode } from './InviteQrCode'
 
+/** The height of the QR code that lies over the banner. */
+const QR_CODE_OVERLAP = 96
+
 interface InviteCardProps {
+  /** Selects the color of the banner. */
+  groupId: string
   title: string
   code: string
   url: string
 }
 
 /** An invite as a QR code, a typed code and a link. */
-export function InviteCard({ title, code, url }: InviteCardProps) {
+export function InviteCard({ groupId, title, code, url }: InviteCardProps) {
   const { t } = useTranslation('groups')
   const styles = useStyles()
   const device = useDeviceServices()
@@ -44,14 +53,20 @@ export function InviteCard({ title, code, url }: InviteCardProps) {
 
   return (
     <Card>
-      <View>
-        <Text variant="title" role="heading" isCentered>
+      <LinearGradient
+        colors={getIdentityColors(groupId).gradient}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={styles.banner}
+      >
+        <BannerArt name="group" />
+        <Text variant="title" role="heading" isCentered style={styles.bannerText}>
           {title}
         </Text>
-        <Text variant="secondary" isCentered>
+        <Text variant="secondary" isCentered style={styles.bannerText}>
           {t('invite.scan')}
         </Text>
-      </View>
+      </LinearGradient>
       <View accessible role="img" aria-label={t('invite.qrCode')} style={styles.qrCode}>
         <InviteQrCode ref={qrCodeRef} url={url} />
       </View>
@@ -60,7 +75,9 @@ export function InviteCard({ title, code, url }: InviteCardProps) {
         onPress={() => copyText(code, t('invite.codeCopied'))}
         style={styles.codeBox}
       >
-        <Text variant="label">{t('invite.code')}</Text>
+        <Text variant="label" isCentered>
+          {t('invite.code')}
+        </Text>
         <View style={styles.codeRow}>
           <Text variant="title" color="primary" isCentered style={styles.code}>
             {formatInviteCode(code)}
@@ -91,6 +108,17 @@ export function InviteCard({ title, code, url }: InviteCardProps) {
 }
 
 const useStyles = createStyles((colors) => ({
+  banner: {
+    gap: 2,
+    margin: -spacing.lg,
+    marginBottom: -QR_CODE_OVERLAP - spacing.md,
+    padding: spacing.lg,
+    paddingBottom: QR_CODE_OVERLAP + spacing.lg,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    overflow: 'hidden',
+  },
+  bannerText: { color: fixedColors.white },
   qrCode: {
     alignSelf: 'center',
     borderRadius: radii.card,
@@ -108,5 +136,5 @@ const useStyles = createStyles((colors) => ({
   codeRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   code: { flexShrink: 1, letterSpacing: 2 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: 140 },
+  button: { flexGrow: 1, minWidth: 140, maxWidth: '100%' },
 }))

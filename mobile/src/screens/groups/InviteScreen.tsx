@@ -51,7 +51,7 @@ function GroupInvite({ group }: { group: Schemas['Group'] }) {
   return (
     <Screen>
       <ScrollScreen>
-        <InviteCard title={name} code={code} url={url} />
+        <InviteCard groupId={group.id} title={name} code={code} url={url} />
         <Button
           label={t('invite.reset')}
           icon="rotate-ccw"

@@ -23,7 +23,7 @@ export function JoinConfirmScreen({ navigation, route }: RootScreenProps<'JoinCo
   if (hasErrorCode(inviteQuery.error, 'invalid_invite')) {
     return (
       <ScrollScreen>
-        <EmptyState illustration="error" title={t('join.invalidTitle')} message={t('join.invalidMessage')}>
+        <EmptyState illustration="search" title={t('join.invalidTitle')} message={t('join.invalidMessage')}>
           <Button label={t('join.enterCode')} onPress={() => navigation.replace('JoinWithCode')} />
         </EmptyState>
       </ScrollScreen>

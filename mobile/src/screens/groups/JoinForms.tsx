@@ -57,8 +57,8 @@ function HouseholdForm({ code, invite, suggestion }: JoinFormProps & { suggestio
       {...footerProps}
     >
       <InviteBanner invite={invite} />
-      <HouseholdFields control={form.control} />
       <Notice message={t('join.secondAdultHint')} />
+      <HouseholdFields control={form.control} />
     </FormScreen>
   )
 }

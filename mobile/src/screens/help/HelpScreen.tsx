@@ -9,6 +9,7 @@ import { ScrollScreen } from '@/components/Screen'
 import { SectionLabel } from '@/components/SectionLabel'
 import { useDeviceServices } from '@/device/DeviceServicesContext'
 import { useSendDiagnosticReport } from '@/diagnostics/useSendDiagnosticReport'
+import { formatEmail } from '@/i18n/email'
 import { formatPhone } from '@/i18n/phone'
 import { useOpenLegalPage } from '@/screens/auth/TermsNotice'
 
@@ -67,20 +68,27 @@ function ContactSection() {
           <ListRow
             icon="mail"
             title={t('emailUs')}
-            subtitle={supportEmail}
+            subtitle={formatEmail(supportEmail)}
             onPress={() => device.openUrl(`mailto:${supportEmail}`)}
           />
         )}
         {!!supportPhone && (
           <ListRow
             icon="phone"
+            tone="practice"
             title={t('callUs')}
             subtitle={formatPhone(supportPhone)}
             onPress={() => device.openUrl(`tel:${supportPhone.replace(/[^\d+]/g, '')}`)}
           />
         )}
         {sendReport && (
-          <ListRow icon="activity" title={t('report.send')} subtitle={t('report.detail')} onPress={sendReport} />
+          <ListRow
+            icon="activity"
+            tone="tournament"
+            title={t('report.send')}
+            subtitle={t('report.detail')}
+            onPress={sendReport}
+          />
         )}
       </ListCard>
     </>

@@ -10,6 +10,7 @@ import { Text } from '@/components/Text'
 import { radii, spacing } from '@/constants/layout'
 import type { SheetAction } from '@/device/DeviceServices'
 import { useDeviceServices } from '@/device/DeviceServicesContext'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 import { createStyles } from '@/hooks/useTheme'
 import { useUserId } from '@/stores/sessionStore'
 
@@ -25,13 +26,14 @@ export function MemberRow({ member, actions, isFirst, isLast }: MemberRowProps) 
   const { t } = useTranslation(['members', 'common'])
   const styles = useStyles()
   const device = useDeviceServices()
+  const hasLargeText = useHasLargeText()
   const isSelf = useUserId() === member.user.id
   const name = member.user.displayName
 
   return (
     <View style={[styles.container, isFirst && styles.first, isLast && styles.last]}>
       <View style={styles.row}>
-        <PersonAvatar person={member.user} />
+        {!hasLargeText && <PersonAvatar person={member.user} />}
         <View style={styles.text}>
           <View style={styles.titleRow}>
             <Text variant="bodyStrong" style={styles.name}>

@@ -92,3 +92,12 @@ it('lets the sole member delete the group', async () => {
   await waitForGroupPicker()
   expect(fakeApi.listRequests('delete', '/groups/{groupId}')).toHaveLength(1)
 })
+
+it('scrolls the explanation of a promotion with its list of members', async () => {
+  await renderMembers({ role: 'admin', adminCount: 1, memberCount: 2 })
+
+  await userEvent.press(screen.getByRole('button', { name: 'Leave group' }))
+
+  const list = screen.getAllByLabelText('Choose a new organizer').find(({ props }) => props.role === 'radiogroup')
+  expect(list).toContainElement(screen.getByText(/You’re the only organizer/))
+})

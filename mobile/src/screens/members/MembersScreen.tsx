@@ -11,7 +11,7 @@ import { ListRow } from '@/components/ListRow'
 import { QueryBoundary } from '@/components/QueryBoundary'
 import { Screen, useContentPadding } from '@/components/Screen'
 import { SectionLabel } from '@/components/SectionLabel'
-import { SkeletonList } from '@/components/Skeleton'
+import { SkeletonListCard } from '@/components/Skeleton'
 import { spacing } from '@/constants/layout'
 import { useRefreshControl } from '@/hooks/useRefreshControl'
 import type { RootScreenProps } from '@/navigation/types'
@@ -37,7 +37,7 @@ function MemberList({ group }: { group: Schemas['Group'] }) {
   const listMemberActions = useMemberActions(group)
 
   return (
-    <QueryBoundary query={membersQuery} skeleton={<SkeletonList leading="avatar" count={6} />}>
+    <QueryBoundary query={membersQuery} skeleton={<SkeletonListCard leading="avatar" count={6} />}>
       {(members) => {
         const activeMembers = members.filter((member) => member.status === 'active')
         return (

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList } from 'react-native'
+import { FlatList, StyleSheet, View } from 'react-native'
 
 import { getErrorMessage } from '@/api/errors'
 import { useMembers, useSetMemberRole } from '@/api/members'
@@ -13,6 +13,7 @@ import { QueryBoundary } from '@/components/QueryBoundary'
 import { SearchField } from '@/components/SearchField'
 import { Sheet } from '@/components/Sheet'
 import { Text } from '@/components/Text'
+import { spacing } from '@/constants/layout'
 import { createSearchMatcher } from '@/i18n/search'
 
 const MIN_SEARCHABLE_COUNT = 8
@@ -41,6 +42,16 @@ export function PromoteAdminSheet({ group, isVisible, onClose, onPromoted }: Pro
       setMemberRole.mutate({ userId: selectedUserId, role: 'admin' }, { onSuccess: () => onPromoted() })
   }
 
+  // The header scrolls with the list, because in large text it is taller than the sheet.
+  const header = (
+    <View style={styles.header}>
+      <Text variant="secondary">{t('lastAdmin.message', { name: group.name })}</Text>
+      {candidates.length >= MIN_SEARCHABLE_COUNT && (
+        <SearchField label={t('lastAdmin.search')} value={search} onChangeText={setSearch} />
+      )}
+    </View>
+  )
+
   const footer = (
     <>
       {setMemberRole.error && <Notice kind="error" message={getErrorMessage(setMemberRole.error)} />}
@@ -62,10 +73,6 @@ export function PromoteAdminSheet({ group, isVisible, onClose, onPromoted }: Pro
       footer={footer}
       hasList={membersQuery.data !== undefined}
     >
-      <Text variant="secondary">{t('lastAdmin.message', { name: group.name })}</Text>
-      {candidates.length >= MIN_SEARCHABLE_COUNT && (
-        <SearchField label={t('lastAdmin.search')} value={search} onChangeText={setSearch} />
-      )}
       <QueryBoundary query={membersQuery}>
         {() => (
           <FlatList
@@ -82,6 +89,7 @@ export function PromoteAdminSheet({ group, isVisible, onClose, onPromoted }: Pro
                 onPress={() => setSelectedUserId(user.id)}
               />
             )}
+            ListHeaderComponent={header}
             ListEmptyComponent={<Text variant="secondary">{t('lastAdmin.noMatch')}</Text>}
             windowSize={5}
             keyboardShouldPersistTaps="handled"
@@ -91,3 +99,5 @@ export function PromoteAdminSheet({ group, isVisible, onClose, onPromoted }: Pro
     </Sheet>
   )
 }
+
+const styles = StyleSheet.create({ header: { gap: spacing.md, marginBottom: spacing.sm } })

@@ -1,15 +1,16 @@
 import { useQueryClient } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import type { Schemas } from '@/api/types'
 import { Card } from '@/components/Card'
 import type { IconName } from '@/components/Icon'
 import { IconTile } from '@/components/IconTile'
 import { Text } from '@/components/Text'
+import { UnreadBadge } from '@/components/UnreadBadge'
 import type { Tone } from '@/constants/colors'
-import { radii, spacing } from '@/constants/layout'
-import { createStyles } from '@/hooks/useTheme'
+import { spacing } from '@/constants/layout'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 import { formatTimeAgo } from '@/i18n/format'
 import { openNotificationTarget } from '@/push/openNotificationTarget'
 
@@ -29,10 +30,12 @@ const appearances: Record<Schemas['NotificationKind'], { name: IconName; tone: T
 
 export function NotificationRow({ notification, isNew }: { notification: Schemas['Notification']; isNew: boolean }) {
   const { t } = useTranslation('notifications')
-  const styles = useStyles()
+
   const queryClient = useQueryClient()
+  const hasLargeText = useHasLargeText()
   const { title, body, kind, sentAt } = notification
   const timeAgo = formatTimeAgo(sentAt)
+  const timeText = <Text variant="caption">{timeAgo}</Text>
 
   return (
     <Card
@@ -40,24 +43,24 @@ export function NotificationRow({ notification, isNew }: { notification: Schemas
       onPress={() => openNotificationTarget(notification, queryClient)}
       style={styles.card}
     >
-      <IconTile {...(appearances[kind] ?? appearances.reminder)} />
+      {!hasLargeText && <IconTile {...(appearances[kind] ?? appearances.reminder)} />}
       <View style={styles.text}>
         <View style={styles.heading}>
-          <Text variant="captionStrong" numberOfLines={1} style={styles.text}>
+          <Text variant="captionStrong" numberOfLines={hasLargeText ? 2 : 1} style={styles.text}>
             {title}
           </Text>
-          <Text variant="caption">{timeAgo}</Text>
-          {isNew && <View style={styles.dot} />}
+          {!hasLargeText && timeText}
+          {isNew && <UnreadBadge />}
         </View>
         <Text variant={isNew ? 'bodyStrong' : 'body'}>{body}</Text>
+        {hasLargeText && timeText}
       </View>
     </Card>
   )
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  text: { flex: 1 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  dot: { width: 9, height: 9, borderRadius: radii.pill, backgroundColor: colors.highlight },
-}))
+  text: { flex: 1, minWidth: 0 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: 2 },
+})

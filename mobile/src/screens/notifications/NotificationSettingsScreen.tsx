@@ -10,6 +10,7 @@ import { Notice } from '@/components/Notice'
 import { QueryBoundary } from '@/components/QueryBoundary'
 import { ScrollScreen } from '@/components/Screen'
 import { SectionLabel } from '@/components/SectionLabel'
+import { SkeletonListCard } from '@/components/Skeleton'
 import { SwitchRow } from '@/components/SwitchRow'
 import type { RootScreenProps } from '@/navigation/types'
 import { PushDisabledNotice } from '@/push/PushDisabledNotice'
@@ -29,7 +30,7 @@ export function NotificationSettingsScreen({ route }: RootScreenProps<'Notificat
   const preferencesQuery = useNotificationPreferences(groupId)
 
   return (
-    <QueryBoundary query={preferencesQuery}>
+    <QueryBoundary query={preferencesQuery} skeleton={<SkeletonListCard />}>
       {(preferences) => <PreferenceList groupId={groupId} savedPreferences={preferences} />}
     </QueryBoundary>
   )

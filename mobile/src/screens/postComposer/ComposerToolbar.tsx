@@ -5,7 +5,8 @@ import { IconTile } from '@/components/IconTile'
 import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
 import type { Tone } from '@/constants/colors'
-import { compactMaxFontScale, spacing } from '@/constants/layout'
+import { spacing, titleMaxFontScale } from '@/constants/layout'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 
 export interface ComposerTool {
   label: string
@@ -17,6 +18,8 @@ export interface ComposerTool {
 
 /** The row of buttons that add something to a post. */
 export function ComposerToolbar({ tools }: { tools: ComposerTool[] }) {
+  const hasLargeText = useHasLargeText()
+
   return (
     <View style={styles.toolbar}>
       {tools.map(({ label, icon, tone, isDisabled, onPress }) => (
@@ -27,10 +30,10 @@ export function ComposerToolbar({ tools }: { tools: ComposerTool[] }) {
             Keyboard.dismiss()
             onPress()
           }}
-          style={[styles.tool, isDisabled && styles.disabled]}
+          style={[styles.tool, hasLargeText && styles.wideTool, isDisabled && styles.disabled]}
         >
           <IconTile name={icon} tone={tone} />
-          <Text variant="badge" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={compactMaxFontScale}>
+          <Text variant="badge" isCentered maxFontSizeMultiplier={titleMaxFontScale}>
             {label}
           </Text>
         </Touchable>
@@ -40,7 +43,8 @@ export function ComposerToolbar({ tools }: { tools: ComposerTool[] }) {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', marginHorizontal: -spacing.sm },
-  tool: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginHorizontal: -spacing.sm },
+  tool: { width: '20%', alignItems: 'center', gap: spacing.xs },
+  wideTool: { width: '33%' },
   disabled: { opacity: 0.4 },
 })

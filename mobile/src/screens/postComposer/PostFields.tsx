@@ -1,12 +1,14 @@
 import { useState } from 'react'
 import { useController, useFieldArray, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
 
 import type { Schemas } from '@/api/types'
 import { Card } from '@/components/Card'
 import { TextField } from '@/components/form/TextField'
 import { IconButton } from '@/components/IconButton'
 import { Text } from '@/components/Text'
+import { defaultMaxFontScale } from '@/constants/layout'
 import { ScheduleLinkRow } from '@/screens/posts/ScheduleLinkRow'
 
 import { AttachmentDraftList } from './AttachmentDraftList'
@@ -18,7 +20,8 @@ import { ScheduleLinkSheet } from './ScheduleLinkSheet'
 import type { AttachmentDrafts } from './useAttachmentDrafts'
 import { useAttachmentPickers } from './useAttachmentPickers'
 
-const textInputStyle = { minHeight: 132 }
+/** Five lines of text at the default text size. */
+const TEXT_MIN_HEIGHT = 132
 
 interface PostFieldsProps {
   control: Control<PostValues>
@@ -30,6 +33,7 @@ interface PostFieldsProps {
 
 export function PostFields({ control, attachments, group, isEditing }: PostFieldsProps) {
   const { t } = useTranslation('posts')
+  const fontScale = Math.min(useWindowDimensions().fontScale, defaultMaxFontScale)
   const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false)
   const { pickPhotos, pickFiles } = useAttachmentPickers(attachments)
   const links = useFieldArray({ control, name: 'links' })
@@ -67,7 +71,7 @@ export function PostFields({ control, attachments, group, isEditing }: PostField
           placeholder={t(hasPoll ? 'composer.pollPlaceholder' : 'composer.placeholder')}
           multiline
           autoFocus={!isEditing}
-          style={textInputStyle}
+          style={{ minHeight: TEXT_MIN_HEIGHT * fontScale }}
         />
         <ComposerToolbar tools={tools} />
         <AttachmentDraftList attachments={attachments} />

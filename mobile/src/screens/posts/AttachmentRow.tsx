@@ -7,6 +7,7 @@ import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
 import type { Tone } from '@/constants/colors'
 import { radii, spacing } from '@/constants/layout'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 import { createStyles } from '@/hooks/useTheme'
 
 interface AttachmentRowProps {
@@ -22,14 +23,17 @@ interface AttachmentRowProps {
 /** The outlined row of a file, a web link, or a linked event or sign-up. */
 export function AttachmentRow({ icon, tone, title, subtitle, trailing, onPress }: AttachmentRowProps) {
   const styles = useStyles()
+  const hasLargeText = useHasLargeText()
+  // The icon of a failed upload is its only mark, so it stays in large text.
+  const hasIcon = !hasLargeText || tone === 'error'
   const content = (
     <>
-      <IconTile name={icon} tone={tone} />
+      {hasIcon && <IconTile name={icon} tone={tone} />}
       <View style={styles.text}>
-        <Text variant="button" color="headingText" numberOfLines={2}>
+        <Text variant="button" color="headingText" numberOfLines={hasLargeText ? 3 : 2}>
           {title}
         </Text>
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption" numberOfLines={hasLargeText ? 2 : 1}>
           {subtitle}
         </Text>
       </View>

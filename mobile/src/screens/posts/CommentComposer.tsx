@@ -6,13 +6,22 @@ import { getErrorMessage } from '@/api/errors'
 import { ComposerBar } from '@/components/ComposerBar'
 import { Notice } from '@/components/Notice'
 import { Text } from '@/components/Text'
+import { compactMaxFontScale } from '@/constants/layout'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { completeDraft, setDraftText, useDraft } from '@/stores/draftStore'
 
+interface CommentComposerProps {
+  postId: string
+  autoFocus?: boolean
+  onSent: () => void
+}
+
 /** Keeps the text until the server has saved the comment. */
-export function CommentComposer({ postId, onSent }: { postId: string; onSent: () => void }) {
+export function CommentComposer({ postId, autoFocus, onSent }: CommentComposerProps) {
   const { t } = useTranslation('posts')
   const isOnline = useIsOnline()
+  const hasLargeText = useHasLargeText()
   const draft = useDraft(postId)
   const comments = useComments(postId).data
   const { mutate: createComment, reset: resetError, error, isPending } = useCreateComment(postId)
@@ -39,15 +48,23 @@ export function CommentComposer({ postId, onSent }: { postId: string; onSent: ()
 
   return (
     <ComposerBar
-      label={t('comments.placeholder')}
+      label={t(hasLargeText ? 'comments.add' : 'comments.placeholder')}
+      autoFocus={autoFocus}
       value={draft?.text ?? ''}
       onChangeText={(text) => setDraftText(postId, text)}
       onSend={sendComment}
       isSending={isPending}
     >
-      {error && <Notice kind="error" message={getErrorMessage(error)} onDismiss={resetError} />}
+      {error && (
+        <Notice
+          kind="error"
+          message={getErrorMessage(error)}
+          maxFontScale={compactMaxFontScale}
+          onDismiss={resetError}
+        />
+      )}
       {!isOnline && !error && (
-        <Text variant="caption" isCentered>
+        <Text variant="caption" isCentered maxFontSizeMultiplier={compactMaxFontScale}>
           {t('comments.needsConnection')}
         </Text>
       )}

@@ -12,6 +12,7 @@ import { radii, spacing } from '@/constants/layout'
 import type { SheetAction } from '@/device/DeviceServices'
 import { useDeviceServices } from '@/device/DeviceServicesContext'
 import { useConfirmedAction } from '@/hooks/useConfirmedAction'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 import { useSafetyActions } from '@/hooks/useSafetyActions'
 import { createStyles } from '@/hooks/useTheme'
 
@@ -26,15 +27,16 @@ interface CommentRowProps {
 export const CommentRow = memo(function CommentRow({ comment, groupId }: CommentRowProps) {
   const { t } = useTranslation('posts')
   const styles = useStyles()
+  const hasLargeText = useHasLargeText()
   const showMenu = useCommentMenu({ comment, groupId })
   const name = getAuthorName(comment.author)
 
   return (
     <View style={styles.row}>
-      <AuthorAvatar author={comment.author} size={32} />
+      {!hasLargeText && <AuthorAvatar author={comment.author} size={32} />}
       <View style={styles.bubble}>
-        <View style={styles.header}>
-          <Text variant="captionStrong" color="headingText" numberOfLines={1} style={styles.name}>
+        <View style={[styles.header, !hasLargeText && styles.headerRow]}>
+          <Text variant="captionStrong" color="headingText" numberOfLines={hasLargeText ? 2 : 1} style={styles.name}>
             {name}
           </Text>
           <Text variant="caption" numberOfLines={1} style={styles.time}>
@@ -84,7 +86,8 @@ const useStyles = createStyles((colors) => ({
     borderTopLeftRadius: 6,
     backgroundColor: colors.surface,
   },
-  header: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm, marginRight: spacing.xxl },
+  header: { marginRight: spacing.xxl },
+  headerRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   name: { flexShrink: 1 },
   time: { flexShrink: 0 },
   menuButton: { position: 'absolute', top: -2, right: 0 },

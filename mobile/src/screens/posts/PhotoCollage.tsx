@@ -7,7 +7,7 @@ import { RemoteImage } from '@/components/RemoteImage'
 import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
 import { fixedColors } from '@/constants/colors'
-import { radii } from '@/constants/layout'
+import { radii, spacing } from '@/constants/layout'
 import { createStyles } from '@/hooks/useTheme'
 
 type Photo = Schemas['Attachment']
@@ -29,9 +29,13 @@ const columnLayouts: Record<number, number[][]> = {
   ],
 }
 
-/** Up to four thumbnails. The last one counts the remaining photos, and each opens the viewer. */
-export function PhotoCollage({ photos }: { photos: Photo[] }) {
+/**
+ * Up to four of the post's thumbnails, as the first child of a Card, whose padding they cover. The last one counts the
+ * remaining photos, and each opens the viewer.
+ */
+export function PhotoCollage({ post }: { post: Schemas['Post'] }) {
   const styles = useStyles()
+  const photos = post.attachments.filter((attachment) => attachment.kind === 'photo')
   const columns = columnLayouts[Math.min(photos.length, MAX_TILE_COUNT)]
 
   if (!columns) return null
@@ -78,7 +82,15 @@ function getAspectRatio([photo, ...otherPhotos]: Photo[]): number {
 }
 
 const useStyles = createStyles((colors) => ({
-  collage: { flexDirection: 'row', gap: TILE_GAP, borderRadius: radii.tile, overflow: 'hidden' },
+  collage: {
+    flexDirection: 'row',
+    gap: TILE_GAP,
+    margin: -spacing.lg,
+    marginBottom: spacing.xs,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    overflow: 'hidden',
+  },
   column: { flex: 1, gap: TILE_GAP },
   tile: { flex: 1, backgroundColor: colors.muted },
   overlay: { alignItems: 'center', justifyContent: 'center', backgroundColor: fixedColors.blackOverlay },

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { getErrorMessage } from '@/api/errors'
 import { useSetPollVote } from '@/api/posts'
 import type { Schemas } from '@/api/types'
-import { Icon, type IconName } from '@/components/Icon'
+import { ChoiceIndicator } from '@/components/ChoiceIndicator'
 import { Notice } from '@/components/Notice'
 import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
@@ -54,11 +54,12 @@ function PollOption({ poll, option, onPress }: PollOptionProps) {
   const { t } = useTranslation('posts')
   const styles = useStyles()
   const { label, voteCount, isSelected } = option
+  const role = poll.multi ? 'checkbox' : 'radio'
   const percentage = poll.voterCount > 0 ? (voteCount / poll.voterCount) * 100 : 0
 
   return (
     <Touchable
-      role={poll.multi ? 'checkbox' : 'radio'}
+      role={role}
       aria-checked={isSelected}
       aria-label={t('poll.option', { label, count: voteCount })}
       onPress={onPress}
@@ -66,7 +67,7 @@ function PollOption({ poll, option, onPress }: PollOptionProps) {
     >
       <View style={[styles.bar, isSelected && styles.selectedBar, { width: `${percentage}%` }]} />
       <View style={styles.optionContent}>
-        <Icon name={getIndicatorIcon(poll.multi, isSelected)} color={isSelected ? 'primary' : 'secondaryText'} />
+        <ChoiceIndicator shape={role} isSelected={isSelected} />
         <Text variant="bodyStrong" style={styles.label}>
           {label}
         </Text>
@@ -78,11 +79,6 @@ function PollOption({ poll, option, onPress }: PollOptionProps) {
       </View>
     </Touchable>
   )
-}
-
-function getIndicatorIcon(isMulti: boolean, isSelected: boolean): IconName {
-  if (isMulti) return isSelected ? 'check-square' : 'square'
-  return isSelected ? 'check-circle' : 'circle'
 }
 
 const useStyles = createStyles((colors) => ({

@@ -7,7 +7,6 @@ import { useDeviceServices } from '@/device/DeviceServicesContext'
 import { useColors } from '@/hooks/useTheme'
 
 import { AttachmentRow } from './AttachmentRow'
-import { PhotoCollage } from './PhotoCollage'
 import { PollView } from './PollView'
 import { formatFileSize } from './postText'
 import { ScheduleLinkRow } from './ScheduleLinkRow'
@@ -28,7 +27,7 @@ export function PostAttachments({ post }: { post: Schemas['Post'] }) {
   return (
     <>
       {post.poll && <PollView key={post.poll.id} postId={post.id} poll={post.poll} />}
-      <PhotoCollage photos={listAttachments('photo')} />
+
       {listAttachments('file').map((file) => (
         <FileRow key={file.id} file={file} />
       ))}

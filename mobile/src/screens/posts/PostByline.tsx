@@ -6,6 +6,7 @@ import type { Schemas } from '@/api/types'
 import { AuthorAvatar } from '@/components/AuthorAvatar'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 
 import { getAuthorName } from './postText'
 import { TimeAgo } from './TimeAgo'
@@ -13,11 +14,12 @@ import { TimeAgo } from './TimeAgo'
 /** A post's author and age. `children` follow at the end of the row. */
 export function PostByline({ post, children }: { post: Schemas['Post']; children?: ReactNode }) {
   const { t } = useTranslation('posts')
+  const hasLargeText = useHasLargeText()
 
   return (
-    <View style={styles.row}>
-      <AuthorAvatar author={post.author} size={40} />
-      <View style={styles.text}>
+    <View style={[styles.row, hasLargeText && styles.wrappingRow]}>
+      {!hasLargeText && <AuthorAvatar author={post.author} size={40} />}
+      <View style={[styles.text, hasLargeText && styles.wideText]}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {getAuthorName(post.author)}
         </Text>
@@ -33,5 +35,8 @@ export function PostByline({ post, children }: { post: Schemas['Post']; children
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  wrappingRow: { flexWrap: 'wrap' },
   text: { flex: 1 },
+  // Leaves room for an icon button, and moves anything wider to the next line.
+  wideText: { minWidth: '75%' },
 })

@@ -10,7 +10,7 @@ import { getCurrentRoute, renderElement } from '@/testing/renderScreen'
 import { PostCard } from './PostCard'
 
 function renderCard(overrides: Partial<Schemas['Post']> = {}) {
-  return renderElement(<PostCard post={createPostFixture(overrides)} />, { otherRoutes: ['PhotoViewer'] })
+  return renderElement(<PostCard post={createPostFixture(overrides)} />, { otherRoutes: ['PhotoViewer', 'PostDetail'] })
 }
 
 async function listMenuLabels(device: FakeDeviceServices) {
@@ -80,4 +80,15 @@ it('lets an organizer unpin another member’s post', async () => {
   await queryClient.refetchQueries()
 
   expect(await listMenuLabels(device)).toContain('Unpin')
+})
+
+it.each([
+  { commentCount: 0, label: 'Comment', isCommenting: true },
+  { commentCount: 2, label: '2 comments', isCommenting: false },
+])('opens the post with isCommenting $isCommenting on "$label"', async ({ commentCount, label, isCommenting }) => {
+  renderCard({ commentCount })
+
+  await userEvent.press(await screen.findByRole('button', { name: label }))
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'PostDetail', params: { isCommenting } })
 })

@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native'
 
 import type { Schemas } from '@/api/types'
 import { Card } from '@/components/Card'
+import { FirstLineIcon } from '@/components/FirstLineIcon'
 import { Icon } from '@/components/Icon'
 import { IconButton } from '@/components/IconButton'
 import { LinkifiedText } from '@/components/LinkifiedText'
@@ -13,6 +14,7 @@ import { Touchable } from '@/components/Touchable'
 import { minTargetSize, spacing } from '@/constants/layout'
 import { createStyles } from '@/hooks/useTheme'
 
+import { PhotoCollage } from './PhotoCollage'
 import { PostAttachments } from './PostAttachments'
 import { PostByline } from './PostByline'
 import { getAuthorName } from './postText'
@@ -46,6 +48,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Schemas['Post']
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={openPost}>
       <Card style={post.pinned && styles.pinnedCard}>
+        <PhotoCollage post={post} />
         {post.pinned ? (
           <View style={styles.pinnedHeader}>
             <PinnedLabel post={post} onOpen={openPost} />
@@ -56,7 +59,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Schemas['Post']
         )}
         {post.text !== '' && <TextPreview post={post} onOpen={openPost} />}
         <PostAttachments post={post} />
-        {(!post.pinned || post.commentCount > 0) && <CommentsButton post={post} onOpen={openPost} />}
+        {(!post.pinned || post.commentCount > 0) && <CommentsButton post={post} />}
       </Card>
     </Pressable>
   )
@@ -67,9 +70,9 @@ function PinnedLabel({ post, onOpen }: PostPartProps) {
   const styles = useStyles()
 
   return (
-    <Touchable onPress={onOpen} style={[styles.inlineButton, styles.flexible]}>
-      <Icon name="bookmark" size={14} color="pinned" />
-      <Text variant="label" color="pinned" numberOfLines={1} style={styles.flexible}>
+    <Touchable onPress={onOpen} style={styles.pinnedLabel}>
+      <FirstLineIcon name="bookmark" color="pinned" textVariant="label" />
+      <Text variant="label" color="pinned" numberOfLines={2} style={styles.flexible}>
         {`${t('pinned')} · ${getAuthorName(post.author)}`}
       </Text>
     </Touchable>
@@ -95,13 +98,18 @@ function TextPreview({ post: { text, pinned }, onOpen }: PostPartProps) {
   )
 }
 
-function CommentsButton({ post: { commentCount, pinned }, onOpen }: PostPartProps) {
+/** Opens the post's comments, with the keyboard if there are none to read. */
+function CommentsButton({ post: { id, commentCount, pinned } }: { post: Schemas['Post'] }) {
   const { t } = useTranslation('posts')
+  const navigation = useNavigation()
   const styles = useStyles()
-  const color = pinned ? 'pinned' : 'secondaryText'
+  const color = pinned ? 'pinned' : 'primary'
 
   return (
-    <Touchable onPress={onOpen} style={[styles.inlineButton, styles.commentsButton]}>
+    <Touchable
+      onPress={() => navigation.navigate('PostDetail', { postId: id, isCommenting: commentCount === 0 })}
+      style={[styles.inlineButton, styles.commentsButton, !pinned && styles.dividedButton]}
+    >
       <Icon name="message-circle" size={17} color={color} />
       <Text variant="captionStrong" color={color}>
         {commentCount > 0 ? t('comments.count', { count: commentCount }) : t('comments.add')}
@@ -113,9 +121,11 @@ function CommentsButton({ post: { commentCount, pinned }, onOpen }: PostPartProp
 // Negative margins keep the 44 pt targets from adding empty space to the card.
 const useStyles = createStyles((colors) => ({
   pinnedCard: { backgroundColor: colors.pinnedContainer },
-  pinnedHeader: { flexDirection: 'row', alignItems: 'center', marginTop: -14, marginBottom: -22, zIndex: 1 },
+  pinnedHeader: { flexDirection: 'row', marginTop: -14, marginBottom: -22, zIndex: 1 },
+  pinnedLabel: { flex: 1, flexDirection: 'row', gap: 6, paddingVertical: 14 },
   menuButton: { marginRight: -spacing.sm },
   inlineButton: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: minTargetSize },
   commentsButton: { marginTop: -spacing.sm, marginBottom: -spacing.md },
+  dividedButton: { marginTop: 0, marginBottom: -spacing.lg, borderTopWidth: 1, borderTopColor: colors.outline },
   flexible: { flex: 1 },
 }))

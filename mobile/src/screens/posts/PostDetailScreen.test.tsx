@@ -36,6 +36,12 @@ it('lists comments oldest first', async () => {
   expect(firstComment).toHaveTextContent('Reply one')
 })
 
+it('focuses the comment box when it is opened for commenting', async () => {
+  renderScreen('PostDetail', PostDetailScreen, { postId: 'post-1', isCommenting: true })
+
+  expect(await screen.findByLabelText('Add a comment')).toHaveProp('autoFocus', true)
+})
+
 it('loads earlier comments on request', async () => {
   fakeApi.respond('get', COMMENTS_PATH, ({ query }) =>
     query.cursor

@@ -22,6 +22,7 @@ import type { RootScreenProps } from '@/navigation/types'
 import { CommentComposer } from './CommentComposer'
 import { CommentListHeader } from './CommentListHeader'
 import { CommentRow } from './CommentRow'
+import { PhotoCollage } from './PhotoCollage'
 import { PostAttachments } from './PostAttachments'
 import { PostByline } from './PostByline'
 import { usePostMenu } from './usePostMenu'
@@ -36,12 +37,19 @@ export function PostDetailScreen({ route }: RootScreenProps<'PostDetail'>) {
       skeleton={<SkeletonList count={3} leading="avatar" />}
       notFoundTitle={t('detail.unavailable')}
     >
-      {(post) => <PostDetail post={post} refetchPost={postQuery.refetch} />}
+      {(post) => <PostDetail post={post} isCommenting={route.params.isCommenting} refetchPost={postQuery.refetch} />}
     </QueryBoundary>
   )
 }
 
-function PostDetail({ post, refetchPost }: { post: Schemas['Post']; refetchPost: () => Promise<unknown> }) {
+interface PostDetailProps {
+  post: Schemas['Post']
+  /** Opens the screen with the comment box focused. */
+  isCommenting?: boolean
+  refetchPost: () => Promise<unknown>
+}
+
+function PostDetail({ post, isCommenting, refetchPost }: PostDetailProps) {
   const insets = useSafeAreaInsets()
   const listRef = useRef<FlashListRef<Schemas['Comment']>>(null)
   const commentsQuery = useComments(post.id)
@@ -72,7 +80,11 @@ function PostDetail({ post, refetchPost }: { post: Schemas['Post']; refetchPost:
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       />
-      <CommentComposer postId={post.id} onSent={() => requestAnimationFrame(() => listRef.current?.scrollToEnd())} />
+      <CommentComposer
+        postId={post.id}
+        autoFocus={isCommenting}
+        onSent={() => requestAnimationFrame(() => listRef.current?.scrollToEnd())}
+      />
     </KeyboardAvoidingView>
   )
 }
@@ -82,6 +94,7 @@ function PostBody({ post }: { post: Schemas['Post'] }) {
 
   return (
     <Card>
+      <PhotoCollage post={post} />
       <PostByline post={post}>{post.pinned && <Badge label={t('pinned')} icon="bookmark" tone="pinned" />}</PostByline>
       {post.text !== '' && <LinkifiedText text={post.text} selectable />}
       <PostAttachments post={post} />

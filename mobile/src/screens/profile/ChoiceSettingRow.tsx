@@ -3,9 +3,11 @@ import { useState } from 'react'
 import { ChoiceSheet, type Choice } from '@/components/ChoiceSheet'
 import type { IconName } from '@/components/Icon'
 import { ListRow } from '@/components/ListRow'
+import type { Tone } from '@/constants/colors'
 
 interface ChoiceSettingRowProps<Value> {
   icon: IconName
+  tone?: Tone
   title: string
   options: Choice<Value>[]
   value: Value
@@ -15,6 +17,7 @@ interface ChoiceSettingRowProps<Value> {
 /** A row that shows a setting's value, and opens a sheet with its options. */
 export function ChoiceSettingRow<Value extends string | number>({
   icon,
+  tone,
   title,
   options,
   value,
@@ -26,6 +29,7 @@ export function ChoiceSettingRow<Value extends string | number>({
     <>
       <ListRow
         icon={icon}
+        tone={tone}
         title={title}
         subtitle={options.find((option) => option.value === value)?.label}
         onPress={() => setIsOpen(true)}

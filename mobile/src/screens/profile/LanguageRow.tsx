@@ -13,6 +13,7 @@ export function LanguageRow() {
   return (
     <ChoiceSettingRow
       icon="globe"
+      tone="tournament"
       title={t('language.title')}
       options={preferences.map((value) => ({ value, label: t(`language.${value}`) }))}
       value={preference}

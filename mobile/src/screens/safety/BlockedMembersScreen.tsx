@@ -10,8 +10,7 @@ import { Notice } from '@/components/Notice'
 import { PersonAvatar } from '@/components/PersonAvatar'
 import { QueryBoundary } from '@/components/QueryBoundary'
 import { ScrollScreen } from '@/components/Screen'
-import { SkeletonList } from '@/components/Skeleton'
-import { compactMaxFontScale } from '@/constants/layout'
+import { SkeletonListCard } from '@/components/Skeleton'
 import { useConfirmBlock } from '@/hooks/useConfirmBlock'
 import { useRefreshControl } from '@/hooks/useRefreshControl'
 
@@ -21,7 +20,7 @@ export function BlockedMembersScreen() {
   const refreshControl = useRefreshControl(blockedUsersQuery.refetch)
 
   return (
-    <QueryBoundary query={blockedUsersQuery} skeleton={<SkeletonList leading="avatar" count={2} />}>
+    <QueryBoundary query={blockedUsersQuery} skeleton={<SkeletonListCard leading="avatar" count={2} />}>
       {(people) => (
         <ScrollScreen refreshControl={refreshControl}>
           {people.length === 0 ? (
@@ -50,12 +49,12 @@ function BlockedMemberRow({ person }: { person: Schemas['Person'] }) {
     <ListRow
       leading={<PersonAvatar person={person} />}
       title={person.displayName}
-      trailing={
+      action={
         <Button
           label={t('unblock.confirm')}
           aria-label={t('unblock.action', { name: person.displayName })}
           variant="tonal"
-          maxFontScale={compactMaxFontScale}
+
           onPress={() => confirmBlock('unblock', person)}
         />
       }

@@ -107,6 +107,6 @@ const useStyles = createStyles((colors) => ({
   card: { gap: spacing.sm, paddingTop: spacing.sm },
   excerpt: { padding: spacing.md, borderRadius: radii.input, overflow: 'hidden', backgroundColor: colors.background },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
-  button: { flexGrow: 1, minWidth: '45%' },
+  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
   wideButton: { width: '100%' },
 }))

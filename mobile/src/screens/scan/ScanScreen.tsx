@@ -45,7 +45,7 @@ function ScanFlow({ group }: { group: Schemas['Group'] }) {
   }
   return (
     <ScrollScreen>
-      <EmptyState illustration="error" title={t('failedTitle')} message={state.message}>
+      <EmptyState illustration={state.retry ? 'error' : 'search'} title={t('failedTitle')} message={state.message}>
         {state.retry && <Button label={t('common:tryAgain')} icon="refresh-cw" onPress={state.retry} />}
         <Button label={t('startOver')} variant={state.retry ? 'tonal' : 'primary'} onPress={resetScan} />
       </EmptyState>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/Button'
 import { Notice } from '@/components/Notice'
 import { ScreenFooter } from '@/components/ScreenFooter'
+import { compactMaxFontScale } from '@/constants/layout'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { countDates, hasInvitees, type ReviewItem } from '@/schedule/reviewItems'
 
@@ -42,7 +43,7 @@ export function ReviewFooter({ groupId, items, pastCount, hiddenCount }: ReviewF
 
   return (
     <ScreenFooter note={disabledReason ?? getReadyNote()}>
-      {!!errorMessage && <Notice kind="error" message={errorMessage} />}
+      {!!errorMessage && <Notice kind="error" message={errorMessage} maxFontScale={compactMaxFontScale} />}
       <Button
         label={hasCount ? t('events:form.saveDates', { count: dateCount }) : t('common:save')}
         size="large"

@@ -8,6 +8,7 @@ import { SearchField } from '@/components/SearchField'
 import { SectionLabel } from '@/components/SectionLabel'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 import type { ReviewItem } from '@/schedule/reviewItems'
 import { useScanReviewStore } from '@/stores/scanReviewStore'
 
@@ -35,6 +36,7 @@ export function ReviewHeader({
   onChooseInvitees,
 }: ReviewHeaderProps) {
   const { t } = useTranslation('scan')
+  const hasLargeText = useHasLargeText()
   const photo = useScanReviewStore((state) => state.photo)
   // Removed items count, so that the field does not disappear during the review.
   const isFilterable = useScanReviewStore((state) => state.items.length >= MIN_FILTERABLE_COUNT)
@@ -43,9 +45,9 @@ export function ReviewHeader({
   return (
     <View style={styles.header}>
       <Card>
-        <View style={styles.summary}>
+        <View style={[styles.summary, !hasLargeText && styles.row]}>
           {photo ? <PhotoThumbnail photo={photo} /> : <IconTile name="file-text" />}
-          <View style={styles.text}>
+          <View style={!hasLargeText && styles.text}>
             <Text variant="heading" role="heading">
               {t('review.found', { count: totalCount })}
             </Text>
@@ -79,6 +81,7 @@ function RemoveButton({ label, items }: { label: string; items: ReviewItem[] }) 
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  summary: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1 },
 })
