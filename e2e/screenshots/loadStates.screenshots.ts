@@ -5,7 +5,6 @@ import { getVisibleText, goBack, openTab } from '../support/device'
 import { createPost } from '../support/posts'
 import { expect, test } from '../support/test'
 import { captureScreen } from './captureScreen'
-import { captureText } from './captureText'
 
 const pressButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).click()
 
@@ -27,7 +26,8 @@ async function captureLoadStates(page: Page, { name, urlPattern, openScreen }: L
   await captureScreen(page, `${name}-loading`)
 
   failRequests()
-  await captureText(page, 'Try again', `${name}-error`)
+  await expect(page.getByRole('button', { name: 'Try again', exact: true })).toBeVisible()
+  await captureScreen(page, `${name}-error`)
   await page.unroute(urlPattern)
 }
 

@@ -18,13 +18,14 @@ async function uploadPhoto(backend: Backend, user: TestUser): Promise<Schemas['U
   return (await response.json()) as Schemas['Upload']
 }
 
-for (const variant of variants.filter(({ fontScale }) => fontScale === 1)) {
+for (const variant of variants) {
   test.describe(variant.name, () => {
     test.use({ viewport: variant.viewport, locale: variant.language, colorScheme: variant.colorScheme })
 
     /** Writes the whole page. webPages.spec.ts checks its accessibility. */
     async function capturePage(page: Page, name: string, url: string): Promise<void> {
       await page.goto(url)
+      await page.evaluate((scale) => (document.documentElement.style.fontSize = `${scale * 100}%`), variant.fontScale)
       await page.screenshot({ path: getScreenshotPath(`web-${name}`, variant), fullPage: true })
     }
 

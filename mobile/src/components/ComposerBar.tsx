@@ -58,7 +58,10 @@ export function ComposerBar({
           maxFontSizeMultiplier={defaultMaxFontScale}
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.primary}
-          style={[styles.input, value === '' && { height: minTargetSize * fontScale }]}
+          style={[
+            styles.input,
+            value === '' && { height: minTargetSize + typography.body.lineHeight * Math.max(0, fontScale - 1) },
+          ]}
         />
         {isSending ? (
           <ActivityIndicator aria-label={t('loading')} color={colors.primary} style={styles.spinner} />

@@ -101,7 +101,22 @@ export function SkeletonListCard({ count = 4, leading }: Pick<SkeletonCardProps,
   )
 }
 
+/** The placeholder of a card of labelled text fields, for use inside a SkeletonScreen. */
+export function SkeletonFields({ count = 3 }: { count?: number }) {
+  return (
+    <Card>
+      {Array.from({ length: count }, (_, index) => (
+        <View key={index} style={styles.field}>
+          <Skeleton width="35%" />
+          <Skeleton height={48} radius={radii.input} />
+        </View>
+      ))}
+    </Card>
+  )
+}
+
 const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
   screen: { flexShrink: 1, gap: spacing.md, padding: screenMargin, overflow: 'hidden' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lines: { flex: 1, gap: spacing.sm },

@@ -20,6 +20,7 @@ import { ListRow } from '@/components/ListRow'
 import { PersonAvatar } from '@/components/PersonAvatar'
 import { QueryBoundary } from '@/components/QueryBoundary'
 import { SectionLabel } from '@/components/SectionLabel'
+import { SkeletonFields, SkeletonScreen } from '@/components/Skeleton'
 import type { RootScreenProps } from '@/navigation/types'
 import { showSnackbar } from '@/stores/snackbarStore'
 
@@ -29,7 +30,15 @@ export function EditHouseholdScreen({ route }: RootScreenProps<'EditHousehold'>)
   const householdQuery = useMyHousehold(groupId)
 
   return (
-    <QueryBoundary query={householdQuery} notFoundTitle={t('notFound')}>
+    <QueryBoundary
+      query={householdQuery}
+      skeleton={
+        <SkeletonScreen>
+          <SkeletonFields />
+        </SkeletonScreen>
+      }
+      notFoundTitle={t('notFound')}
+    >
       {(household) => <EditHouseholdForm groupId={groupId} household={household} />}
     </QueryBoundary>
   )

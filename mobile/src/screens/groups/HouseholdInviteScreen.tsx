@@ -8,13 +8,11 @@ import { Notice } from '@/components/Notice'
 import { QueryBoundary } from '@/components/QueryBoundary'
 import { Screen, ScrollScreen } from '@/components/Screen'
 import { ScreenFooter } from '@/components/ScreenFooter'
-import { Skeleton, SkeletonScreen } from '@/components/Skeleton'
-import { radii } from '@/constants/layout'
 import { useDeviceServices } from '@/device/DeviceServicesContext'
 import { formatMonthDay } from '@/i18n/format'
 import type { RootScreenProps } from '@/navigation/types'
 
-import { InviteCard } from './InviteCard'
+import { InviteCard, InviteCardSkeleton } from './InviteCard'
 import { formatInviteCode } from './inviteCode'
 
 export function HouseholdInviteScreen({ route }: RootScreenProps<'HouseholdInvite'>) {
@@ -25,14 +23,9 @@ function HouseholdInvite({ group }: { group: Schemas['Group'] }) {
   const { t } = useTranslation(['directory', 'groups'])
   const device = useDeviceServices()
   const inviteQuery = useHouseholdInvite(group.id)
-  const skeleton = (
-    <SkeletonScreen>
-      <Skeleton height={460} radius={radii.card} />
-    </SkeletonScreen>
-  )
 
   return (
-    <QueryBoundary query={inviteQuery} skeleton={skeleton}>
+    <QueryBoundary query={inviteQuery} skeleton={<InviteCardSkeleton />}>
       {({ code, url, expiresAt }) => (
         <Screen>
           <ScrollScreen>

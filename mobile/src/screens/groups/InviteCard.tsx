@@ -8,6 +8,7 @@ import { BannerArt } from '@/components/BannerArt'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { Icon } from '@/components/Icon'
+import { Skeleton, SkeletonScreen } from '@/components/Skeleton'
 import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
 import { fixedColors } from '@/constants/colors'
@@ -107,6 +108,22 @@ export function InviteCard({ groupId, title, code, url }: InviteCardProps) {
   )
 }
 
+export function InviteCardSkeleton() {
+  const styles = useStyles()
+
+  return (
+    <SkeletonScreen>
+      <Card style={styles.skeleton}>
+        <Skeleton width="55%" height={24} />
+        <Skeleton width="75%" />
+        <Skeleton width={224} height={260} radius={radii.card} />
+        <Skeleton height={72} radius={radii.tile} />
+        <Skeleton height={44} />
+      </Card>
+    </SkeletonScreen>
+  )
+}
+
 const useStyles = createStyles((colors) => ({
   banner: {
     gap: 2,
@@ -137,4 +154,5 @@ const useStyles = createStyles((colors) => ({
   code: { flexShrink: 1, letterSpacing: 2 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1, minWidth: 140, maxWidth: '100%' },
+  skeleton: { alignItems: 'center' },
 }))

@@ -20,7 +20,7 @@ import { ListRow } from '@/components/ListRow'
 import { Notice } from '@/components/Notice'
 import { QueryBoundary } from '@/components/QueryBoundary'
 import { SectionLabel } from '@/components/SectionLabel'
-import { Skeleton, SkeletonScreen } from '@/components/Skeleton'
+import { Skeleton, SkeletonFields, SkeletonScreen } from '@/components/Skeleton'
 import { radii } from '@/constants/layout'
 
 import { useEnterGroup } from './useEnterGroup'
@@ -89,7 +89,7 @@ export function JoinSkeleton() {
   return (
     <SkeletonScreen>
       <Skeleton height={104} radius={radii.card} />
-      <Skeleton height={280} radius={radii.card} />
+      <SkeletonFields />
     </SkeletonScreen>
   )
 }

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next'
 
-import { getErrorMessage } from '@/api/errors'
 import { useServerConfig } from '@/api/serverConfig'
 import { ListCard } from '@/components/ListCard'
 import { ListRow } from '@/components/ListRow'
-import { Notice } from '@/components/Notice'
+import { RetryNotice } from '@/components/RetryNotice'
 import { ScrollScreen } from '@/components/Screen'
 import { SectionLabel } from '@/components/SectionLabel'
 import { useDeviceServices } from '@/device/DeviceServicesContext'
@@ -58,7 +57,7 @@ function ContactSection() {
   const { data: config, error, refetch } = useServerConfig()
   const { supportEmail, supportPhone } = config ?? {}
 
-  if (!config && error) return <Notice kind="error" message={getErrorMessage(error)} onPress={() => refetch()} />
+  if (!config && error) return <RetryNotice error={error} onRetry={refetch} />
   if (!supportEmail && !supportPhone) return null
   return (
     <>

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { getErrorMessage, isRetryableError } from '@/api/errors'
-import { Button } from '@/components/Button'
 import { Icon } from '@/components/Icon'
 import { IconButton } from '@/components/IconButton'
 import { Notice } from '@/components/Notice'
 import { ProgressBar } from '@/components/ProgressBar'
 import { RemoteImage } from '@/components/RemoteImage'
+import { RetryNotice } from '@/components/RetryNotice'
 import { Touchable } from '@/components/Touchable'
 import { fixedColors } from '@/constants/colors'
 import { minTargetSize, radii, spacing } from '@/constants/layout'
@@ -47,7 +47,6 @@ export function AttachmentDraftList({ attachments }: { attachments: AttachmentDr
 
 /** Names each file that the server refused. The uploads that may still succeed share one notice and one button. */
 function UploadErrors({ attachments: { drafts, retryDraft } }: { attachments: AttachmentDrafts }) {
-  const { t } = useTranslation()
   const retryableDrafts = drafts.filter((draft) => isRetryableError(draft.error))
   const refusedDrafts = drafts.filter((draft) => draft.error && !isRetryableError(draft.error))
 
@@ -57,15 +56,7 @@ function UploadErrors({ attachments: { drafts, retryDraft } }: { attachments: At
         <Notice key={key} kind="error" message={`${name}: ${getErrorMessage(error)}`} />
       ))}
       {retryableDrafts[0] && (
-        <>
-          <Notice kind="error" message={getErrorMessage(retryableDrafts[0].error)} />
-          <Button
-            label={t('tryAgain')}
-            icon="refresh-cw"
-            variant="tonal"
-            onPress={() => retryableDrafts.forEach(retryDraft)}
-          />
-        </>
+        <RetryNotice error={retryableDrafts[0].error} onRetry={() => retryableDrafts.forEach(retryDraft)} />
       )}
     </>
   )

@@ -33,7 +33,7 @@ export function ComposerToolbar({ tools }: { tools: ComposerTool[] }) {
           style={[styles.tool, hasLargeText && styles.wideTool, isDisabled && styles.disabled]}
         >
           <IconTile name={icon} tone={tone} />
-          <Text variant="badge" isCentered maxFontSizeMultiplier={titleMaxFontScale}>
+          <Text variant="badge" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={titleMaxFontScale}>
             {label}
           </Text>
         </Touchable>

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native'
 import type { useComments } from '@/api/comments'
 import { getErrorMessage } from '@/api/errors'
 import { Button } from '@/components/Button'
+import { EmptyState } from '@/components/EmptyState'
 import { Notice } from '@/components/Notice'
+import { RetryNotice } from '@/components/RetryNotice'
 import { SectionLabel } from '@/components/SectionLabel'
 import { SkeletonCard, SkeletonScreen } from '@/components/Skeleton'
-import { Text } from '@/components/Text'
-import { spacing } from '@/constants/layout'
 
 interface CommentListHeaderProps {
   commentCount: number
@@ -17,8 +17,7 @@ interface CommentListHeaderProps {
 
 /** The heading of the comments, then the list's loading, error, empty or "earlier comments" state. */
 export function CommentListHeader({ commentCount, query }: CommentListHeaderProps) {
-  const { t } = useTranslation(['posts', 'common'])
-  const hasFailed = (query.isError && !query.data) || query.isFetchNextPageError
+  const { t } = useTranslation('posts')
 
   return (
     <>
@@ -30,12 +29,10 @@ export function CommentListHeader({ commentCount, query }: CommentListHeaderProp
           <SkeletonCard leading="avatar" />
         </SkeletonScreen>
       )}
-      {hasFailed && <Notice kind="error" message={getErrorMessage(query.error)} />}
-      {query.isLoadingError && <Button label={t('common:tryAgain')} variant="text" onPress={() => query.refetch()} />}
+      {query.isLoadingError && <RetryNotice error={query.error} onRetry={query.refetch} />}
+      {query.isFetchNextPageError && <Notice kind="error" message={getErrorMessage(query.error)} />}
       {query.data?.length === 0 && (
-        <Text variant="secondary" style={styles.empty}>
-          {t('comments.empty')}
-        </Text>
+        <EmptyState illustration="chat" title={t('comments.empty')} message={t('comments.emptyMessage')} />
       )}
       {query.hasNextPage && (
         <Button
@@ -49,4 +46,4 @@ export function CommentListHeader({ commentCount, query }: CommentListHeaderProp
   )
 }
 
-const styles = StyleSheet.create({ skeleton: { padding: 0 }, empty: { marginHorizontal: spacing.xs } })
+const styles = StyleSheet.create({ skeleton: { padding: 0 } })

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { useMe } from '@/api/account'
-import { getErrorMessage } from '@/api/errors'
 import { ListCard } from '@/components/ListCard'
 import { ListRow } from '@/components/ListRow'
-import { Notice } from '@/components/Notice'
+import { RetryNotice } from '@/components/RetryNotice'
 import { ScrollScreen } from '@/components/Screen'
 import { SectionLabel } from '@/components/SectionLabel'
 import { Text } from '@/components/Text'
@@ -26,7 +25,7 @@ export function ProfileScreen() {
   return (
     <ScrollScreen>
       {user && <ProfileBanner user={user} />}
-      {!user && error && <Notice kind="error" message={getErrorMessage(error)} onPress={() => refetch()} />}
+      {!user && error && <RetryNotice error={error} onRetry={refetch} />}
       {!user && !error && <ProfileBannerSkeleton />}
 
       {user && <NotificationSection user={user} />}
