@@ -1,4 +1,4 @@
-// Package stack runs the production server binary with a private PostgreSQL cluster and a local push gateway,
+// Package stack runs the production server binary with a private PostgreSQL cluster and local gateways,
 // for the load test and the fault tests. Everything listens on loopback and lives in a temporary directory.
 package stack
 

@@ -1,10 +1,12 @@
 package stack
 
 import (
-	"encoding/json"
 	"fmt"
+	"io"
 	"net/http"
 	"net/http/httptest"
+
+	"github.com/segmentio/encoding/json"
 )
 
 // GatewayPush is the part of a gorush notification that the measurements read.
@@ -24,7 +26,11 @@ func StartPushGateway(onPush func(GatewayPush)) PushGateway {
 		var request struct {
 			Notifications []GatewayPush `json:"notifications"`
 		}
-		if err := json.NewDecoder(r.Body).Decode(&request); err != nil {
+		body, err := io.ReadAll(r.Body)
+		if err == nil {
+			err = json.Unmarshal(body, &request)
+		}
+		if err != nil {
 			http.Error(w, err.Error(), http.StatusBadRequest)
 			return
 		}
