@@ -57,7 +57,7 @@ func (h *Hub) ServeClient(w http.ResponseWriter, r *http.Request, userID, sessio
 	case <-ctx.Done():
 		return
 	}
-	c := newClient(userID, sessionID)
+	c := &client{userID: userID, sessionID: sessionID}
 	h.rooms.addClient(c)
 	h.authorizeClient(ctx, c)
 
@@ -67,16 +67,10 @@ func (h *Hub) ServeClient(w http.ResponseWriter, r *http.Request, userID, sessio
 		return
 	}
 	// Returning releases the request and the handler's stack, which are larger than the rest of a client.
-	go h.runClient(c, conn)
-}
-
-// runClient blocks until conn closes. Run closes it on shutdown.
-func (h *Hub) runClient(c *client, conn *websocket.Conn) {
-	defer h.rooms.removeClient(c)
-	defer conn.CloseNow()
-	ctx := conn.CloseRead(context.Background())
-	err := c.writeFrames(ctx, conn, time.Tick(heartbeatInterval))
-	h.logger.DebugContext(ctx, "websocket closed", "error", err)
+	// The connection stays open until it fails or Run closes it on shutdown.
+	context.AfterFunc(conn.CloseRead(context.Background()), func() { h.rooms.removeClient(c) })
+	scheduleHeartbeats(conn, heartbeatInterval)
+	c.setConnection(conn)
 }
 
 // authorizeClient puts c in the rooms of its user's active groups. If its session is revoked or its
