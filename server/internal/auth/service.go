@@ -24,9 +24,10 @@ type Options struct {
 
 // Service implements the auth operations.
 type Service struct {
-	store   *db.Store
-	clock   clock.Clock
-	options Options
+	store         *db.Store
+	clock         clock.Clock
+	options       Options
+	sessionLoader *sessionLoader
 	// getDecoyHash returns the hash that is compared when an account has none.
 	getDecoyHash func() ([]byte, error)
 }
@@ -34,5 +35,6 @@ type Service struct {
 // NewService returns a Service.
 func NewService(store *db.Store, clock clock.Clock, options Options) *Service {
 	getDecoyHash := sync.OnceValues(func() ([]byte, error) { return bcrypt.GenerateFromPassword(nil, options.BcryptCost) })
-	return &Service{store: store, clock: clock, options: options, getDecoyHash: getDecoyHash}
+	loader := &sessionLoader{listSessions: store.ListSessions}
+	return &Service{store: store, clock: clock, options: options, sessionLoader: loader, getDecoyHash: getDecoyHash}
 }

@@ -36,13 +36,13 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Identity, err
 	if err != nil {
 		return Identity{}, apperror.ErrUnauthorized
 	}
-	now := s.clock.Now()
-	session, err := s.store.GetValidSession(ctx, db.GetValidSessionParams{ID: sessionID, Now: now})
-	if db.IsNotFound(err) {
-		return Identity{}, apperror.ErrUnauthorized
-	}
+	session, exists, err := s.sessionLoader.loadSession(ctx, sessionID)
 	if err != nil {
 		return Identity{}, fmt.Errorf("get session: %w", err)
+	}
+	now := s.clock.Now()
+	if !exists || !session.ExpiresAt.After(now) {
+		return Identity{}, apperror.ErrUnauthorized
 	}
 	if expiresAt := now.Add(sessionLifetime); expiresAt.Sub(session.ExpiresAt) >= renewalInterval {
 		if err := s.store.RenewSession(ctx, db.RenewSessionParams{ID: sessionID, ExpiresAt: expiresAt}); err != nil {

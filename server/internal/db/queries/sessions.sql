@@ -1,8 +1,8 @@
 -- name: CreateSession :exec
 INSERT INTO sessions (id, user_id, created_at, expires_at) VALUES (@id, @user_id, @created_at, @expires_at);
 
--- name: GetValidSession :one
-SELECT user_id, expires_at FROM sessions WHERE id = @id AND expires_at > @now;
+-- name: ListSessions :many
+SELECT * FROM sessions WHERE id = ANY (@ids::uuid[]);
 
 -- name: RenewSession :exec
 UPDATE sessions SET expires_at = @expires_at WHERE id = @id;
