@@ -1,4 +1,3 @@
-// Package safety implements reports of content and members, and blocks between users.
 package safety
 
 import (
@@ -12,31 +11,14 @@ import (
 	"cubby/server/api"
 	"cubby/server/internal/apperror"
 	"cubby/server/internal/chat"
-	"cubby/server/internal/clock"
 	"cubby/server/internal/db"
-	"cubby/server/internal/gateway"
 	"cubby/server/internal/membership"
 	"cubby/server/internal/optional"
 	"cubby/server/internal/post"
 	"cubby/server/internal/realtime"
 )
 
-const pageSize = 50
-
 var errReportNotFound = apperror.NotFound("report")
-
-// Service implements the safety resource.
-type Service struct {
-	store        *db.Store
-	clock        clock.Clock
-	emailSender  gateway.EmailSender
-	supportEmail string
-}
-
-// NewService returns a Service. It emails no report if emailSender is nil or supportEmail is empty.
-func NewService(store *db.Store, clock clock.Clock, emailSender gateway.EmailSender, supportEmail string) *Service {
-	return &Service{store: store, clock: clock, emailSender: emailSender, supportEmail: supportEmail}
-}
 
 // CreateReport reports content or a member to groupID's admins and to the support address.
 // While userID has an unresolved report of the same target, it gives that report the reason and note of input.
