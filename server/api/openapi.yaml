@@ -2873,6 +2873,7 @@ components:
         - unsupported_format
         - invalid_encoding
         - invalid_cell
+        - unmatched_quote
         - unknown_time_zone
         - item_limit
         - row_limit
@@ -2893,7 +2894,7 @@ components:
           description: The maximum that was exceeded. Text size is in KB and workbook size in MB.
         rowNumber:
           type: integer
-          description: The 1-based row of invalid_cell.
+          description: The 1-based row of invalid_cell or unmatched_quote.
         cellText: {type: string}
     Scan:
       type: object

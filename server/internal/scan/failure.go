@@ -1,6 +1,7 @@
 package scan
 
 import (
+	"encoding/csv"
 	"errors"
 	"fmt"
 
@@ -38,6 +39,9 @@ func convertFailure(err error) api.ScanFailure {
 			RowNumber: &cellError.RowNumber,
 			CellText:  new(fmt.Sprintf("%.*s", maxCellTextLength, cellError.Value)),
 		}
+	}
+	if parseError, ok := errors.AsType[*csv.ParseError](err); ok {
+		return api.ScanFailure{Cause: api.ScanFailureCauseUnmatchedQuote, RowNumber: &parseError.StartLine}
 	}
 	failure := api.ScanFailure{Cause: api.ScanFailureCauseUnreadable}
 	for target, cause := range failureCauses {

@@ -83,8 +83,10 @@ func TestFailedScanNamesCause(t *testing.T) {
 		"Date,Event\nMar 6,Game\n2/30/2027,Game\n": {
 			Cause: api.ScanFailureCauseInvalidCell, RowNumber: new(3), CellText: new("2/30/2027"),
 		},
-		"Date,Event\n" + strings.Repeat("Mar 6,Game\n", 1001): {Cause: api.ScanFailureCauseItemLimit, Limit: new(1000)},
-		"Date,Event\n" + strings.Repeat("TBD,Game\n", 10_000): {Cause: api.ScanFailureCauseRowLimit, Limit: new(10_000)},
+		"Date,Event\nMar 6,\"Clinic\nMar 7,Gala\n":                  {Cause: api.ScanFailureCauseUnmatchedQuote, RowNumber: new(2)},
+		"Date,Event\nMar 5,12\" ball\nMar 6,\"Clinic\nMar 7,Gala\n": {Cause: api.ScanFailureCauseUnmatchedQuote, RowNumber: new(3)},
+		"Date,Event\n" + strings.Repeat("Mar 6,Game\n", 1001):       {Cause: api.ScanFailureCauseItemLimit, Limit: new(1000)},
+		"Date,Event\n" + strings.Repeat("TBD,Game\n", 10_000):       {Cause: api.ScanFailureCauseRowLimit, Limit: new(10_000)},
 	} {
 		result := runScan(t, group, createFileInput(t, group.Admin, content))
 

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"slices"
 	"strings"
 
 	"cubby/server/internal/scan/schedule"
@@ -16,8 +17,8 @@ const maxCellCount = 1_000_000
 var ErrTooManyCells = &schedule.LimitError{Name: "cell count", Maximum: maxCellCount, Unit: "cells"}
 
 // ReadDelimited returns the items in text whose cells are separated by commas, tabs, semicolons
-// or pipes. It returns ErrNoTable when no separator yields a header, and a *CellError for a row
-// that cannot be read.
+// or pipes. It returns ErrNoTable when no separator yields a header, a *CellError for a row
+// that cannot be read, and a *csv.ParseError for an unmatched quote.
 func ReadDelimited(text string, options schedule.Options) ([]schedule.Item, error) {
 	separator, ok := detectSeparator(text)
 	if !ok {
@@ -26,8 +27,7 @@ func ReadDelimited(text string, options schedule.Options) ([]schedule.Item, erro
 	if strings.Count(text, string(separator)) > maxCellCount {
 		return nil, ErrTooManyCells
 	}
-	// Lazy quoting accepts the inch mark in `12" ball`, but lets an unclosed quote swallow the
-	// rest of the file, so it is used only when a bare quote requires it.
+	// Lazy quoting accepts the inch mark in `12" ball`, but no cell with a line break.
 	sheet, err := parseDelimited(text, separator, false)
 	if errors.Is(err, csv.ErrBareQuote) {
 		sheet, err = parseDelimited(text, separator, true)
@@ -57,23 +57,33 @@ func detectSeparator(text string) (rune, bool) {
 	return best, bestFieldCount > 0
 }
 
-// parseDelimited returns the rows before an error together with that error.
+// parseDelimited returns the rows that it could read together with any error. With lazy quotes, a cell that spans
+// lines is an error, because it cannot be distinguished from an unclosed quote followed by more rows.
 func parseDelimited(text string, separator rune, hasLazyQuotes bool) (sheet, error) {
 	reader := csv.NewReader(strings.NewReader(text))
 	reader.Comma, reader.LazyQuotes, reader.FieldsPerRecord, reader.ReuseRecord = separator, hasLazyQuotes, -1, true
 	reader.TrimLeadingSpace = separator != '\t'
 	var result sheet
+	var quoteError error
 	for {
 		cells, err := reader.Read()
 		if errors.Is(err, io.EOF) {
-			return result, nil
+			return result, quoteError
 		}
 		if err != nil {
 			return result, fmt.Errorf("%w: %w", schedule.ErrMalformed, err)
 		}
 		lineNumber, _ := reader.FieldPos(0)
+		if hasLazyQuotes && quoteError == nil && slices.ContainsFunc(cells, hasLineBreak) {
+			parseError := &csv.ParseError{StartLine: lineNumber, Line: lineNumber, Err: csv.ErrQuote}
+			quoteError = fmt.Errorf("%w: %w", schedule.ErrMalformed, parseError)
+		}
 		if err := result.addRow(lineNumber, cells); err != nil {
 			return result, err
 		}
 	}
+}
+
+func hasLineBreak(cell string) bool {
+	return strings.Contains(cell, "\n")
 }
