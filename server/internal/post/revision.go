@@ -35,9 +35,6 @@ func (s *Service) revisePost(ctx context.Context, tx *db.Tx, userID, groupID uui
 	if err := s.setLink(ctx, tx, author, input.EventID, input.SignUpID); err != nil {
 		return api.Post{}, err
 	}
-	if err := revisePoll(ctx, tx, stored, input.Poll); err != nil {
-		return api.Post{}, err
-	}
 	// An author who is no admin cannot have pinned the post, so its pin stays.
 	if isPinned := optional.Or(input.Pinned, false); isPinned != stored.Pinned && (isPinned || membership.IsAdmin(author.Role)) {
 		if err := s.setPinned(ctx, tx, author, isPinned); err != nil {
@@ -47,28 +44,33 @@ func (s *Service) revisePost(ctx context.Context, tx *db.Tx, userID, groupID uui
 	return finishEdit(ctx, tx, userID, author.PostID)
 }
 
-// reviseContent stores the text and attachments of input, and marks the post as edited, if they differ from stored.
+// reviseContent stores the text, attachments and poll of input, and marks the post as edited, if they differ from stored.
 func (s *Service) reviseContent(ctx context.Context, tx *db.Tx, author db.PostViewer, stored api.Post, input api.PostInput) error {
 	text, uploadIDs, linkURLs := strings.TrimSpace(input.Text), optional.Or(input.UploadIDs, nil), optional.Or(input.Links, nil)
 	storedUploadIDs, storedLinkURLs := splitAttachments(stored.Attachments)
-	if text == stored.Text && slices.Equal(uploadIDs, storedUploadIDs) && slices.EqualFunc(linkURLs, storedLinkURLs, isStoredAs) {
+	hasSameAttachments := slices.Equal(uploadIDs, storedUploadIDs) && slices.EqualFunc(linkURLs, storedLinkURLs, isStoredAs)
+	hasSamePoll := isSamePoll(input.Poll, stored.Poll)
+	if text == stored.Text && hasSameAttachments && hasSamePoll {
 		return nil
 	}
 	if err := tx.SetPostText(ctx, db.SetPostTextParams{ID: stored.ID, Text: text, EditedAt: s.clock.Now()}); err != nil {
 		return fmt.Errorf("set text of post %s: %w", stored.ID, err)
 	}
-	return setAttachments(ctx, tx, author, &uploadIDs, &linkURLs)
-}
-
-func revisePoll(ctx context.Context, tx *db.Tx, stored api.Post, input *api.PollInput) error {
-	hasLabel := func(label string, option api.PollOption) bool { return isStoredAs(label, option.Label) }
-	if input != nil && stored.Poll != nil && input.Multi == stored.Poll.Multi && slices.EqualFunc(input.Options, stored.Poll.Options, hasLabel) {
-		return nil
+	if err := setAttachments(ctx, tx, author, &uploadIDs, &linkURLs); err != nil || hasSamePoll {
+		return err
 	}
 	if err := tx.DeletePoll(ctx, stored.ID); err != nil {
 		return fmt.Errorf("delete poll of post %s: %w", stored.ID, err)
 	}
-	return createPoll(ctx, tx, stored.ID, input)
+	return createPoll(ctx, tx, stored.ID, input.Poll)
+}
+
+func isSamePoll(input *api.PollInput, stored *api.Poll) bool {
+	if input == nil || stored == nil {
+		return input == nil && stored == nil
+	}
+	hasLabel := func(label string, option api.PollOption) bool { return isStoredAs(label, option.Label) }
+	return input.Multi == stored.Multi && slices.EqualFunc(input.Options, stored.Options, hasLabel)
 }
 
 func splitAttachments(attachments []api.Attachment) (uploadIDs []uuid.UUID, linkURLs []string) {

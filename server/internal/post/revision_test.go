@@ -39,6 +39,19 @@ func TestCreatePostReplayStoresEditedPoll(t *testing.T) {
 	require.Equal(t, []int{0, 0, 0}, listVoteCounts(post))
 }
 
+func TestCreatePostReplayShowsEditedPollInFeedThatWasAlreadyRead(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	input := newPollPostInput()
+	group.Admin.CreatePost(t, group, input)
+	group.Admin.GetFeed(t, group)
+
+	input.Poll.Multi = true
+	group.Admin.CreatePost(t, group, input)
+
+	require.True(t, group.Admin.GetFeed(t, group).Items[0].Post.Poll.Multi)
+}
+
 func TestCreatePostReplayDropsOmittedAttachments(t *testing.T) {
 	t.Parallel()
 	group := apitest.NewGroup(t)
