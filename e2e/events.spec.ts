@@ -35,6 +35,30 @@ test('an organizer adds a weekly practice and sees a member’s reply live', asy
   await expect(getVisibleText(adminPage, 'Anaya')).toBeVisible()
 })
 
+test('an edit after a lost response is saved in the one event', async ({ backend, openApp }) => {
+  const { admin, groupId } = await createOrganizedGroup(backend)
+  const page = await openApp({ user: admin, groupId })
+  await openCreateForm(page, 'Event')
+  await page.route(
+    `**/groups/${groupId}/events`,
+    async (route) => {
+      await route.fetch()
+      await route.abort('connectionreset')
+    },
+    { times: 1 }
+  )
+  await page.getByRole('textbox', { name: 'Title' }).fill('Practice')
+  await setDateField(page, 'Date', getLocalDate(1))
+  await page.getByRole('button', { name: 'Save' }).click()
+  await expect(getVisibleText(page, 'Can’t reach Cubby')).toBeVisible()
+
+  await page.getByRole('textbox', { name: 'Title' }).fill('Scrimmage')
+  await page.getByRole('button', { name: 'Save' }).click()
+
+  await expect(getVisibleText(page, 'Scrimmage')).toBeVisible()
+  await expect.poll(async () => (await listSchedule(admin)).events).toMatchObject([{ title: 'Scrimmage' }])
+})
+
 test('an event set one hour ago is refused', { tag: '@acceptance-3' }, async ({ backend, openApp }) => {
   const { admin, groupId } = await createOrganizedGroup(backend)
   const page = await openApp({ user: admin, groupId })
