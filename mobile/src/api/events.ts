@@ -1,6 +1,7 @@
 import { queryOptions, useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query'
 
 import { api, unwrapResponse } from './client'
+import { invalidateQueryKeys } from './queryClient'
 import { queryKeys } from './queryKeys'
 import { findCachedEvent, replaceListedEvent } from './scheduleCache'
 import type { Schemas } from './types'
@@ -89,6 +90,6 @@ export function useRequestRsvps(eventId: string) {
 
   return useMutation({
     mutationFn: () => unwrapResponse(api.POST('/events/{eventId}/rsvp-requests', { params: { path: { eventId } } })),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: queryKeys.attendance(eventId) }),
+    onSettled: () => invalidateQueryKeys(queryClient, queryKeys.attendance(eventId)),
   })
 }

@@ -59,6 +59,10 @@ export function deleteGroup(groupId: string): Promise<void> {
   return unwrapResponse(api.DELETE('/groups/{groupId}', { params: { path: { groupId } } }))
 }
 
+export function findCachedGroup(queryClient: QueryClient, groupId: string | undefined): Group | undefined {
+  return queryClient.getQueryData(groupsQuery.queryKey)?.find((group) => group.id === groupId)
+}
+
 /** Adds `group` to the cached list, or replaces its entry. */
 export async function cacheGroup(queryClient: QueryClient, group: Group): Promise<void> {
   // A list request that started before the write would overwrite the entry.

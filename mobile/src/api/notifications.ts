@@ -2,6 +2,7 @@ import { infiniteQueryOptions, useInfiniteQuery, useMutation, useQuery, useQuery
 
 import { api, unwrapResponse } from './client'
 import { cursorPagination, flattenPages } from './pagination'
+import { invalidateQueryKeys } from './queryClient'
 import { queryKeys } from './queryKeys'
 import type { Schemas } from './types'
 
@@ -24,7 +25,7 @@ export function useMarkNotificationsRead() {
 
   return useMutation({
     mutationFn: (through: string) => unwrapResponse(api.PUT('/me/notifications/read-marker', { body: { through } })),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.notifications() }),
+    onSuccess: () => invalidateQueryKeys(queryClient, queryKeys.notifications()),
   })
 }
 

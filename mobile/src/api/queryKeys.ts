@@ -12,6 +12,7 @@ export const queryKeys = {
   me: () => createKey('me'),
   notifications: () => createKey('notifications'),
   notificationPreferences: (groupId?: string) => createKey('notificationPreferences', groupId),
+  pushPermission: () => createKey('pushPermission'),
   shareLinks: () => createKey('shareLinks'),
 
   groups: () => createKey('groups'),

@@ -6,7 +6,7 @@ import { queryKeys } from './queryKeys'
 import { evictListedDetails } from './scheduleCache'
 
 /** The instants [from, to). Align them to days or months, because they are part of the query key. */
-export interface TimeRange {
+interface TimeRange {
   from: string
   to: string
 }

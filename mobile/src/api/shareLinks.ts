@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 
 import { api, unwrapResponse } from './client'
+import { invalidateQueryKeys } from './queryClient'
 import { queryKeys } from './queryKeys'
 import type { Schemas } from './types'
 
@@ -17,7 +18,7 @@ export function useCreateShareLink(kind: Schemas['ShareLinkKind']) {
 
   return useMutation({
     mutationFn: () => unwrapResponse(api.PUT('/me/share-links/{kind}', { params: { path: { kind } } })),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.shareLinks() }),
+    onSuccess: () => invalidateQueryKeys(queryClient, queryKeys.shareLinks()),
   })
 }
 
@@ -26,6 +27,6 @@ export function useRevokeShareLink(kind: Schemas['ShareLinkKind']) {
 
   return useMutation({
     mutationFn: () => unwrapResponse(api.DELETE('/me/share-links/{kind}', { params: { path: { kind } } })),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.shareLinks() }),
+    onSuccess: () => invalidateQueryKeys(queryClient, queryKeys.shareLinks()),
   })
 }

@@ -47,7 +47,7 @@ export async function refreshSignUp(queryClient: QueryClient, signUpId: string):
   await queryClient.prefetchQuery({ ...createSignUpQuery(signUpId), staleTime: 0 })
 }
 
-export function storeSignUp(queryClient: QueryClient, signUp: Schemas['SignUp']): void {
+export function cacheSignUp(queryClient: QueryClient, signUp: Schemas['SignUp']): void {
   queryClient.setQueryData(queryKeys.signUp(signUp.id), signUp)
   replaceListedSignUp(queryClient, signUp)
 }
@@ -86,7 +86,7 @@ export function useRemoveClaim(slotId: string) {
   return useMutation({
     mutationFn: (userId: string) =>
       unwrapResponse(api.DELETE('/slots/{slotId}/claims/{userId}', { params: { path: { slotId, userId } } })),
-    onSuccess: (signUp) => storeSignUp(queryClient, signUp),
+    onSuccess: (signUp) => cacheSignUp(queryClient, signUp),
   })
 }
 

@@ -7,11 +7,10 @@ import { Icon } from '@/components/Icon'
 import { IconButton } from '@/components/IconButton'
 import { Text } from '@/components/Text'
 import { compactMaxFontScale, spacing, titleMaxFontScale } from '@/constants/layout'
-import { useDeviceServices } from '@/device/DeviceServicesContext'
+import { useCopyMessage } from '@/hooks/useCopyMessage'
 import { createStyles } from '@/hooks/useTheme'
 import { appendDraftText } from '@/stores/draftStore'
 import { dismissRefusal, enqueueWrite, type Refusal } from '@/stores/offlineQueueStore'
-import { showSnackbar } from '@/stores/snackbarStore'
 
 import { getWriteLabel, type MessageWrite } from './queuedWrite'
 
@@ -43,15 +42,10 @@ export function RefusalNotice({ refusal, style }: { refusal: Refusal; style: Sty
 function MessageActions({ write }: { write: MessageWrite }) {
   const { t } = useTranslation('offline')
   const styles = useStyles()
-  const device = useDeviceServices()
+  const copyMessage = useCopyMessage()
 
   function resendMessage() {
     enqueueWrite({ ...write, createdAt: new Date().toISOString() })
-  }
-
-  async function copyMessage() {
-    await device.copyText(write.text)
-    showSnackbar({ message: t('copied') })
   }
 
   return (
@@ -70,7 +64,7 @@ function MessageActions({ write }: { write: MessageWrite }) {
         size="compact"
         icon="copy"
         maxFontScale={compactMaxFontScale}
-        onPress={copyMessage}
+        onPress={() => copyMessage(write.text)}
       />
     </View>
   )

@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query'
 
 import { api, unwrapResponse } from '@/api/client'
-import { storeSignUp } from '@/api/signUps'
+import { cacheSignUp } from '@/api/signUps'
 
 import type { ClaimWrite } from './queuedWrite'
 
@@ -10,5 +10,5 @@ export async function sendClaim({ slotId, isClaimed, note }: ClaimWrite, queryCl
   const request = isClaimed
     ? api.PUT('/slots/{slotId}/claim', { params, body: { note } })
     : api.DELETE('/slots/{slotId}/claim', { params })
-  storeSignUp(queryClient, await unwrapResponse(request))
+  cacheSignUp(queryClient, await unwrapResponse(request))
 }

@@ -1,17 +1,12 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query'
 import { useCallback, useEffect } from 'react'
 
-import { registerDevice } from '@/api/notifications'
+import { queryKeys } from '@/api/queryKeys'
 import { useServerConfig } from '@/api/serverConfig'
 import type { PermissionStatus } from '@/device/DeviceServices'
 import { useDeviceServices } from '@/device/DeviceServicesContext'
-import { logError } from '@/diagnostics/deviceLog'
-import { useIsForeground } from '@/hooks/useIsForeground'
-import { useIsOnline } from '@/hooks/useIsOnline'
 import { i18n } from '@/i18n'
 import { usePreferencesStore } from '@/stores/preferencesStore'
-
-const PERMISSION_QUERY_KEY = ['pushPermission']
 
 /** Returns the notification permission, or undefined while it is unknown or the server sends no pushes. */
 export function usePushPermission(): PermissionStatus | undefined {
@@ -19,7 +14,7 @@ export function usePushPermission(): PermissionStatus | undefined {
   const isPushEnabled = useServerConfig().data?.isPushEnabled
   // With no stale time, the permission is read again when the user returns from Settings.
   const permissionQuery = useQuery({
-    queryKey: PERMISSION_QUERY_KEY,
+    queryKey: queryKeys.pushPermission(),
     queryFn: () => push.getPermission(),
     staleTime: 0,
   })
@@ -34,7 +29,7 @@ export function useEnablePush(): () => Promise<void> {
 
   return useCallback(async () => {
     if ((await device.push.getPermission()) === 'denied') return device.openSettings()
-    queryClient.setQueryData(PERMISSION_QUERY_KEY, await device.push.requestPermission())
+    queryClient.setQueryData(queryKeys.pushPermission(), await device.push.requestPermission())
   }, [device, queryClient])
 }
 
@@ -56,20 +51,4 @@ export function usePushOffer(): void {
       })
       .then((isAccepted) => (isAccepted ? enablePush() : undefined))
   }, [permission, device, enablePush])
-}
-
-/** Sends the push token to the server at launch and at each return to the foreground, since the system may rotate it. */
-export function usePushRegistration(): void {
-  const { push } = useDeviceServices()
-  const permission = usePushPermission()
-  const isOnline = useIsOnline()
-  const isForeground = useIsForeground()
-
-  useEffect(() => {
-    if (permission !== 'granted' || !isOnline || !isForeground) return
-    push
-      .getToken()
-      .then(registerDevice)
-      .catch((error: unknown) => logError('register device', error))
-  }, [permission, isOnline, isForeground, push])
 }

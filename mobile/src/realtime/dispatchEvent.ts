@@ -9,9 +9,9 @@ import { groupHandlers } from './handlers/groupHandlers'
 import { notificationHandlers } from './handlers/notificationHandlers'
 import { postHandlers } from './handlers/postHandlers'
 import { signUpHandlers } from './handlers/signUpHandlers'
-import type { RealtimeEvent, RealtimeHandlers } from './types'
+import type { RealtimeEvent, RealtimeEventHandlers } from './types'
 
-const featureHandlers: RealtimeHandlers[] = [
+const featureHandlers: RealtimeEventHandlers[] = [
   { resync: (_event, queryClient) => invalidateQueryKeys(queryClient, queryKeys.all()) },
   groupHandlers,
   eventHandlers,

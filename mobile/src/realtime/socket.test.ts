@@ -3,7 +3,7 @@ import type { QueryClient } from '@tanstack/react-query'
 import { queryKeys } from '@/api/queryKeys'
 import { createTestQueryClient } from '@/testing/testQueryClient'
 
-import { connectRealtime } from './socket'
+import { openRealtimeSocket } from './socket'
 
 let sockets: FakeWebSocket[]
 let queryClient: QueryClient
@@ -30,7 +30,7 @@ beforeEach(() => {
   sockets = []
   queryClient = createTestQueryClient()
   queryClient.setQueryData(queryKeys.notifications(), { pages: [], pageParams: [] })
-  disconnect = connectRealtime('token-a', queryClient)
+  disconnect = openRealtimeSocket('token-a', queryClient)
 })
 
 afterEach(() => {

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query'
 
 import { getBackoffDelayMs } from '@/api/backoff'
 import { getApiUrl } from '@/api/client'
+import { invalidateQueryKeys } from '@/api/queryClient'
 import { queryKeys } from '@/api/queryKeys'
 import { logEvent } from '@/diagnostics/deviceLog'
 
@@ -14,7 +15,7 @@ const STABLE_CONNECTION_MS = 10_000
 const IDLE_TIMEOUT_MS = 45_000
 
 /** Keeps a WebSocket open and applies its events to `queryClient`. Returns the function that closes it. */
-export function connectRealtime(token: string, queryClient: QueryClient): () => void {
+export function openRealtimeSocket(token: string, queryClient: QueryClient): () => void {
   const url = getApiUrl(`/ws?token=${encodeURIComponent(token)}`).replace(/^http/, 'ws')
   let socket: WebSocket
   let failureCount = 0
@@ -47,7 +48,7 @@ export function connectRealtime(token: string, queryClient: QueryClient): () => 
     logEvent(`socket ${reason}`)
     closeSocket()
     // A refused handshake does not expose its 401, so an HTTP request finds out whether the session was revoked.
-    void queryClient.invalidateQueries({ queryKey: queryKeys.me() })
+    void invalidateQueryKeys(queryClient, queryKeys.me())
     failureCount += 1
     backoffTimer = setTimeout(openSocket, getBackoffDelayMs(failureCount))
   }

@@ -5,6 +5,6 @@ import type { Schemas } from '@/api/types'
 export type RealtimeEvent = Schemas['RealtimeEvent']
 
 /** A feature's cache updates, by event type. Several features may handle one type. */
-export type RealtimeHandlers = Partial<
+export type RealtimeEventHandlers = Partial<
   Record<Schemas['RealtimeEventType'], (event: RealtimeEvent, queryClient: QueryClient) => unknown>
 >

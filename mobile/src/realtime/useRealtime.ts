@@ -5,7 +5,7 @@ import { useIsForeground } from '@/hooks/useIsForeground'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { useSessionStore } from '@/stores/sessionStore'
 
-import { connectRealtime } from './socket'
+import { openRealtimeSocket } from './socket'
 
 /** Holds the socket open while the app is online and in the foreground. */
 export function useRealtime(): void {
@@ -15,6 +15,6 @@ export function useRealtime(): void {
   const isForeground = useIsForeground()
 
   useEffect(() => {
-    if (token && isOnline && isForeground) return connectRealtime(token, queryClient)
+    if (token && isOnline && isForeground) return openRealtimeSocket(token, queryClient)
   }, [token, isOnline, isForeground, queryClient])
 }

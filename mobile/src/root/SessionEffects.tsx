@@ -10,7 +10,7 @@ import { getLanguage } from '@/i18n'
 import { useOpenPendingInvite } from '@/navigation/inviteLinks'
 import { OfflinePrefetch } from '@/offline/OfflinePrefetch'
 import { startQueueWorker } from '@/offline/queueWorker'
-import { usePushRegistration } from '@/push/usePushPermission'
+import { usePushRegistration } from '@/push/usePushRegistration'
 import { usePushTapRouting } from '@/push/usePushRouting'
 import { useRealtime } from '@/realtime/useRealtime'
 

@@ -37,21 +37,21 @@ export interface EventFormValues extends EventTimeValues, RepeatValues {
 }
 
 /** What prefills the form: an event, a scanned item, or only a start. */
-export type EventDraft = Pick<Schemas['Event'], 'start'> & Partial<Schemas['Event']>
+type EventPrefill = Pick<Schemas['Event'], 'start'> & Partial<Schemas['Event']>
 
-export function createEventValues(draft: EventDraft, repeat?: Schemas['RepeatRule']): EventFormValues {
-  const end = draft.end ?? dayjs(draft.start).add(DEFAULT_DURATION_MIN, 'minute').toISOString()
-  const timeValues = createTimeValues({ ...draft, end, isAllDay: draft.isAllDay ?? false })
+export function createEventValues(prefill: EventPrefill, repeat?: Schemas['RepeatRule']): EventFormValues {
+  const end = prefill.end ?? dayjs(prefill.start).add(DEFAULT_DURATION_MIN, 'minute').toISOString()
+  const timeValues = createTimeValues({ ...prefill, end, isAllDay: prefill.isAllDay ?? false })
   return {
     ...createRepeatValues(timeValues.startDate, repeat),
     ...timeValues,
-    title: draft.title ?? '',
-    type: draft.type ?? 'practice',
-    location: draft.location ?? '',
-    notes: draft.notes ?? '',
-    arrivalLeadMin: draft.arrivalLeadMin ?? 0,
-    spots: draft.spots?.toString() ?? '',
-    invitees: draft.invitedHouseholdIds ?? 'all',
+    title: prefill.title ?? '',
+    type: prefill.type ?? 'practice',
+    location: prefill.location ?? '',
+    notes: prefill.notes ?? '',
+    arrivalLeadMin: prefill.arrivalLeadMin ?? 0,
+    spots: prefill.spots?.toString() ?? '',
+    invitees: prefill.invitedHouseholdIds ?? 'all',
   }
 }
 

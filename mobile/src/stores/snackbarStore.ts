@@ -1,6 +1,6 @@
 import { create } from 'zustand'
 
-export interface Snackbar {
+interface Snackbar {
   message: string
   /** Adds an "Undo" button. */
   onUndo?: () => void

@@ -10,7 +10,7 @@ type PathWithMethod<M extends Method> = {
 // @ts-expect-error PathWithMethod selects the same paths as the constraint of MethodResponse, which tsc cannot prove.
 type ResponseBody<M extends Method, P> = MethodResponse<Client<paths>, M, P>
 
-export interface RecordedRequest {
+interface RecordedRequest {
   method: string
   path: string
   query: Record<string, string>

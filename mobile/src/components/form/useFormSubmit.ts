@@ -11,7 +11,7 @@ export interface FormSubmitOptions<Values extends FieldValues, Output> {
   getErrorField?: (error: ApiError) => string | undefined
 }
 
-export interface FormSubmit {
+interface FormSubmit {
   /** Validates and saves. A call during a running submit has no effect. */
   submit: () => Promise<void>
   isSubmitting: boolean

@@ -1,8 +1,8 @@
 import { cacheMessage, invalidateThread } from '@/api/chatCache'
 
-import type { RealtimeHandlers } from '../types'
+import type { RealtimeEventHandlers } from '../types'
 
-export const chatHandlers: RealtimeHandlers = {
+export const chatHandlers: RealtimeEventHandlers = {
   'chat.message': ({ groupId, message }, queryClient) => {
     if (groupId && message) cacheMessage(queryClient, groupId, message)
   },

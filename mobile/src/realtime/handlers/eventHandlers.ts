@@ -3,9 +3,9 @@ import { invalidateQueryKeys } from '@/api/queryClient'
 import { queryKeys } from '@/api/queryKeys'
 import { invalidateSchedule } from '@/api/scheduleCache'
 
-import type { RealtimeHandlers } from '../types'
+import type { RealtimeEventHandlers } from '../types'
 
-export const eventHandlers: RealtimeHandlers = {
+export const eventHandlers: RealtimeEventHandlers = {
   'event.changed': ({ groupId }, queryClient) => invalidateSchedule(queryClient, groupId),
   'rsvp.changed': ({ groupId, resourceId }, queryClient) => {
     if (!resourceId) return invalidateSchedule(queryClient, groupId)

@@ -1,8 +1,8 @@
 import { invalidateQueryKeys } from '@/api/queryClient'
 import { queryKeys } from '@/api/queryKeys'
 
-import type { RealtimeHandlers } from '../types'
+import type { RealtimeEventHandlers } from '../types'
 
-export const notificationHandlers: RealtimeHandlers = {
+export const notificationHandlers: RealtimeEventHandlers = {
   'notification.created': (_event, queryClient) => invalidateQueryKeys(queryClient, queryKeys.notifications()),
 }

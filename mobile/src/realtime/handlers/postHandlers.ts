@@ -3,13 +3,13 @@ import { refreshPost } from '@/api/posts'
 import { invalidateQueryKeys } from '@/api/queryClient'
 import { queryKeys } from '@/api/queryKeys'
 
-import type { RealtimeHandlers } from '../types'
+import type { RealtimeEventHandlers } from '../types'
 
 // A post shows the title and time of its linked event or sign-up.
-const invalidatePosts: RealtimeHandlers['event.changed'] = (_event, queryClient) =>
+const invalidatePosts: RealtimeEventHandlers['event.changed'] = (_event, queryClient) =>
   invalidateQueryKeys(queryClient, queryKeys.post())
 
-export const postHandlers: RealtimeHandlers = {
+export const postHandlers: RealtimeEventHandlers = {
   'post.changed': ({ groupId, resourceId }, queryClient) => {
     void invalidateQueryKeys(queryClient, queryKeys.comments(resourceId))
     // A vote or a comment on a listed post costs one small request, not one for each loaded feed page.

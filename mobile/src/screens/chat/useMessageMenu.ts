@@ -1,13 +1,13 @@
 import { useQueryClient } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 
-import { groupsQuery } from '@/api/groups'
+import { findCachedGroup } from '@/api/groups'
 import { useDeleteMessage } from '@/api/messages'
 import type { SheetAction } from '@/device/DeviceServices'
 import { useDeviceServices } from '@/device/DeviceServicesContext'
 import { useConfirmedAction } from '@/hooks/useConfirmedAction'
+import { useCopyMessage } from '@/hooks/useCopyMessage'
 import { useSafetyActions } from '@/hooks/useSafetyActions'
-import { showSnackbar } from '@/stores/snackbarStore'
 
 import type { MessageItem } from './messageItems'
 
@@ -19,11 +19,7 @@ export function useMessageMenu({ groupId, message, isOwn, isQueued }: MessageIte
   const runConfirmedAction = useConfirmedAction()
   const listSafetyActions = useSafetyActions()
   const deleteMessage = useDeleteMessage(groupId, message.threadId)
-
-  async function copyMessage() {
-    await device.copyText(message.text)
-    showSnackbar({ message: t('offline:copied') })
-  }
+  const copyMessage = useCopyMessage()
 
   function confirmDelete() {
     const confirmation = { title: t('deleteMessage.title'), message: t('deleteMessage.message') }
@@ -34,8 +30,8 @@ export function useMessageMenu({ groupId, message, isOwn, isQueued }: MessageIte
 
   return function showMessageMenu() {
     // A subscription to the group would render every row whenever the group's unread count changes.
-    const isAdmin = queryClient.getQueryData(groupsQuery.queryKey)?.find(({ id }) => id === groupId)?.role === 'admin'
-    const actions: SheetAction[] = [{ label: t('offline:copyMessage'), onPress: () => void copyMessage() }]
+    const isAdmin = findCachedGroup(queryClient, groupId)?.role === 'admin'
+    const actions: SheetAction[] = [{ label: t('offline:copyMessage'), onPress: () => void copyMessage(message.text) }]
     if (!isOwn) {
       actions.push(
         ...listSafetyActions({ groupId, targetType: 'message', targetId: message.id, author: message.author })

@@ -3,7 +3,6 @@ import { useLayoutEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { getErrorMessage } from '@/api/errors'
 import { useGroup } from '@/api/groups'
 import { useDeleteThread, useSetThreadMute } from '@/api/threads'
 import type { Schemas } from '@/api/types'
@@ -12,6 +11,7 @@ import { Text } from '@/components/Text'
 import type { SheetAction } from '@/device/DeviceServices'
 import { useDeviceServices } from '@/device/DeviceServicesContext'
 import { useConfirmedAction } from '@/hooks/useConfirmedAction'
+import { useErrorAlert } from '@/hooks/useErrorAlert'
 import { showSnackbar } from '@/stores/snackbarStore'
 
 import { getThreadTitle } from './threadText'
@@ -60,16 +60,14 @@ function ThreadMenuButton({ thread }: ThreadProps) {
   const { t } = useTranslation(['chat', 'common'])
   const navigation = useNavigation()
   const device = useDeviceServices()
+  const showErrorAlert = useErrorAlert()
   const runConfirmedAction = useConfirmedAction()
   const setMute = useSetThreadMute(thread)
   const deleteThread = useDeleteThread(thread)
   const muteKey = thread.isMuted ? 'unmute' : 'mute'
 
   function toggleMute() {
-    setMute.mutateAsync(!thread.isMuted).then(
-      () => showSnackbar({ message: t(`${muteKey}.done`) }),
-      (error: unknown) => device.showAlert({ title: getErrorMessage(error) })
-    )
+    setMute.mutateAsync(!thread.isMuted).then(() => showSnackbar({ message: t(`${muteKey}.done`) }), showErrorAlert)
   }
 
   function confirmDelete() {

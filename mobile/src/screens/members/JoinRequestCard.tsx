@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { getErrorMessage } from '@/api/errors'
 import { useApproveMember, useRemoveMember } from '@/api/members'
 import type { Schemas } from '@/api/types'
 import { Button } from '@/components/Button'
@@ -9,14 +8,14 @@ import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { PersonAvatar } from '@/components/PersonAvatar'
 import { spacing } from '@/constants/layout'
-import { useDeviceServices } from '@/device/DeviceServicesContext'
 import { useConfirmedAction } from '@/hooks/useConfirmedAction'
+import { useErrorAlert } from '@/hooks/useErrorAlert'
 import { formatTimeAgo } from '@/i18n/format'
 import { showSnackbar } from '@/stores/snackbarStore'
 
 export function JoinRequestCard({ groupId, member }: { groupId: string; member: Schemas['Member'] }) {
   const { t } = useTranslation('members')
-  const device = useDeviceServices()
+  const showErrorAlert = useErrorAlert()
   const runConfirmedAction = useConfirmedAction()
   const approveMember = useApproveMember(groupId)
   const removeMember = useRemoveMember(groupId)
@@ -27,7 +26,7 @@ export function JoinRequestCard({ groupId, member }: { groupId: string; member: 
       await approveMember.mutateAsync(userId)
       showSnackbar({ message: t('approved', { name }) })
     } catch (error) {
-      await device.showAlert({ title: getErrorMessage(error) })
+      await showErrorAlert(error)
     }
   }
 

@@ -40,7 +40,7 @@ export function useAttachmentDrafts(savedAttachments: Schemas['Attachment'][]) {
     setDrafts((current) => current.map((draft) => (draft.key === key ? { ...draft, ...change } : draft)))
   }
 
-  async function upload(key: string, file: LocalFile, signal: AbortSignal) {
+  async function uploadDraft(key: string, file: LocalFile, signal: AbortSignal) {
     if (signal.aborted) return
     try {
       const result = await uploadFile(file, { signal, onProgress: (progress) => updateDraft(key, { progress }) })
@@ -55,7 +55,7 @@ export function useAttachmentDrafts(savedAttachments: Schemas['Attachment'][]) {
     if (!file) return
     const controller = new AbortController()
     controllers.set(key, controller)
-    queueRef.current = queueRef.current.then(() => upload(key, file, controller.signal))
+    queueRef.current = queueRef.current.then(() => uploadDraft(key, file, controller.signal))
   }
 
   function addFiles(kind: AttachmentDraft['kind'], files: LocalFile[]) {

@@ -24,7 +24,7 @@ it('names a deleted account "Former member"', async () => {
   expect(await screen.findByText('Former member')).toBeOnTheScreen()
 })
 
-it('counts the photos that the collage omits', async () => {
+it('counts the photos that the grid omits', async () => {
   renderCard({ attachments: ['a', 'b', 'c', 'd', 'e', 'f'].map(createPhotoFixture) })
 
   expect(await screen.findByText('+2')).toBeOnTheScreen()

@@ -14,7 +14,7 @@ import { Touchable } from '@/components/Touchable'
 import { minTargetSize, spacing } from '@/constants/layout'
 import { createStyles } from '@/hooks/useTheme'
 
-import { PhotoCollage } from './PhotoCollage'
+import { ThumbnailGrid } from './ThumbnailGrid'
 import { PostAttachments } from './PostAttachments'
 import { PostByline } from './PostByline'
 import { getAuthorName } from './postText'
@@ -48,7 +48,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Schemas['Post']
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={openPost}>
       <Card style={post.pinned && styles.pinnedCard}>
-        <PhotoCollage post={post} />
+        <ThumbnailGrid post={post} />
         {post.pinned ? (
           <View style={styles.pinnedHeader}>
             <PinnedLabel post={post} onOpen={openPost} />

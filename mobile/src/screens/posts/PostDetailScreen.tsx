@@ -22,9 +22,9 @@ import type { RootScreenProps } from '@/navigation/types'
 import { CommentComposer } from './CommentComposer'
 import { CommentListHeader } from './CommentListHeader'
 import { CommentRow } from './CommentRow'
-import { PhotoCollage } from './PhotoCollage'
 import { PostAttachments } from './PostAttachments'
 import { PostByline } from './PostByline'
+import { ThumbnailGrid } from './ThumbnailGrid'
 import { usePostMenu } from './usePostMenu'
 
 export function PostDetailScreen({ route }: RootScreenProps<'PostDetail'>) {
@@ -94,7 +94,7 @@ function PostBody({ post }: { post: Schemas['Post'] }) {
 
   return (
     <Card>
-      <PhotoCollage post={post} />
+      <ThumbnailGrid post={post} />
       <PostByline post={post}>{post.pinned && <Badge label={t('pinned')} icon="bookmark" tone="pinned" />}</PostByline>
       {post.text !== '' && <LinkifiedText text={post.text} selectable />}
       <PostAttachments post={post} />

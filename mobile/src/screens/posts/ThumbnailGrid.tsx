@@ -33,18 +33,18 @@ const columnLayouts: Record<number, number[][]> = {
  * Up to four of the post's thumbnails, as the first child of a Card, whose padding they cover. The last one counts the
  * remaining photos, and each opens the viewer.
  */
-export function PhotoCollage({ post }: { post: Schemas['Post'] }) {
+export function ThumbnailGrid({ post }: { post: Schemas['Post'] }) {
   const styles = useStyles()
   const photos = post.attachments.filter((attachment) => attachment.kind === 'photo')
   const columns = columnLayouts[Math.min(photos.length, MAX_TILE_COUNT)]
 
   if (!columns) return null
   return (
-    <View style={[styles.collage, { aspectRatio: getAspectRatio(photos) }]}>
+    <View style={[styles.grid, { aspectRatio: getAspectRatio(photos) }]}>
       {columns.map((indexes) => (
         <View key={indexes[0]} style={styles.column}>
           {indexes.map((index) => (
-            <PhotoTile key={index} photos={photos} index={index} />
+            <ThumbnailButton key={index} photos={photos} index={index} />
           ))}
         </View>
       ))}
@@ -52,7 +52,7 @@ export function PhotoCollage({ post }: { post: Schemas['Post'] }) {
   )
 }
 
-function PhotoTile({ photos, index }: { photos: Photo[]; index: number }) {
+function ThumbnailButton({ photos, index }: { photos: Photo[]; index: number }) {
   const { t } = useTranslation('posts')
   const styles = useStyles()
   const navigation = useNavigation()
@@ -82,7 +82,7 @@ function getAspectRatio([photo, ...otherPhotos]: Photo[]): number {
 }
 
 const useStyles = createStyles((colors) => ({
-  collage: {
+  grid: {
     flexDirection: 'row',
     gap: TILE_GAP,
     margin: -spacing.lg,

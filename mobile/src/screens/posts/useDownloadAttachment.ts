@@ -1,15 +1,14 @@
 import { useMutation } from '@tanstack/react-query'
 
-import { getErrorMessage } from '@/api/errors'
 import { useOpenAttachment } from '@/api/uploads'
-import { useDeviceServices } from '@/device/DeviceServicesContext'
+import { useErrorAlert } from '@/hooks/useErrorAlert'
 
 /** Downloads an attachment and offers it to other apps. A failure shows an alert. */
 export function useDownloadAttachment() {
-  const { showAlert } = useDeviceServices()
+  const showErrorAlert = useErrorAlert()
 
   return useMutation({
     mutationFn: useOpenAttachment(),
-    onError: (error) => void showAlert({ title: getErrorMessage(error) }),
+    onError: (error) => void showErrorAlert(error),
   })
 }

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { getErrorMessage } from '@/api/errors'
 import { useGroup } from '@/api/groups'
 import { useDeletePost, useSetPostPin } from '@/api/posts'
 import type { Schemas } from '@/api/types'
 import type { SheetAction } from '@/device/DeviceServices'
 import { useDeviceServices } from '@/device/DeviceServicesContext'
 import { useConfirmedAction } from '@/hooks/useConfirmedAction'
+import { useErrorAlert } from '@/hooks/useErrorAlert'
 import { useSafetyActions } from '@/hooks/useSafetyActions'
 import { showSnackbar } from '@/stores/snackbarStore'
 
@@ -16,6 +16,7 @@ export function usePostMenu(post: Schemas['Post'], onDeleted?: () => void): () =
   const { t } = useTranslation(['posts', 'common'])
   const navigation = useNavigation()
   const device = useDeviceServices()
+  const showErrorAlert = useErrorAlert()
   const runConfirmedAction = useConfirmedAction()
   const listSafetyActions = useSafetyActions()
   const setPin = useSetPostPin()
@@ -24,10 +25,9 @@ export function usePostMenu(post: Schemas['Post'], onDeleted?: () => void): () =
   const isAdmin = useGroup(groupId).data?.role === 'admin'
 
   function togglePin() {
-    setPin.mutateAsync({ postId, pinned: !pinned }).then(
-      () => showSnackbar({ message: t(pinned ? 'menu.unpinned' : 'menu.pinned') }),
-      (error: unknown) => device.showAlert({ title: getErrorMessage(error) })
-    )
+    setPin
+      .mutateAsync({ postId, pinned: !pinned })
+      .then(() => showSnackbar({ message: t(pinned ? 'menu.unpinned' : 'menu.pinned') }), showErrorAlert)
   }
 
   function confirmDelete() {

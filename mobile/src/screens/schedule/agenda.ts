@@ -15,7 +15,7 @@ export interface AgendaFilter {
 }
 
 /** The items of each calendar date that has any, in date order. */
-export type ItemsByDate = Map<string, ScheduleItem[]>
+type ItemsByDate = Map<string, ScheduleItem[]>
 
 export type AgendaRow =
   | { kind: 'heading'; key: string; date: string }

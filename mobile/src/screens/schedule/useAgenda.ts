@@ -9,7 +9,7 @@ import { useUserId } from '@/stores/sessionStore'
 
 import { buildAgendaRows, groupItemsByDate } from './agenda'
 
-export type GroupScope = 'group' | 'all'
+type GroupScope = 'group' | 'all'
 
 export type Agenda = ReturnType<typeof useAgenda>
 
