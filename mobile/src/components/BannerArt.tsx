@@ -23,8 +23,9 @@ const drawings = {
   ),
   practice: (
     <>
-      <Path d="M100 34h14l20 74H80zM72 108h70v10H72zM94 58h26M88 82h38" />
-      <Path d="M146 72h8l12 40h-28zM20 122c14-30 30 4 44-26" fill="none" />
+      <Path d="M108 34h12l20 70H88zM80 104h68v10H80zM101 58h26M95 80h38" />
+      <Circle cx={56} cy={98} r={16} />
+      <Path d="M43 89c9 3 14 12 13 25M69 89c-6 2-10 6-12 11" fill="none" />
     </>
   ),
   tournament: (

@@ -74,7 +74,7 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 52, paddingVertical: spacing.sm },
-  wrappingRow: { flexWrap: 'wrap' },
+  wrappingRow: { flexWrap: 'wrap', alignContent: 'center' },
   text: { flex: 1 },
   stackedAction: { width: '100%' },
   value: { maxWidth: '45%', textAlign: 'right' },

@@ -33,7 +33,11 @@ export function RsvpButtons({ event, rsvp, isPending, setRsvp }: RsvpState & { e
               isSelected={isSelected}
               isTonal={isPending}
               onPress={() => setRsvp({ answer, childIds: rsvp?.childIds })}
-              style={[hasLargeText ? styles.wrappingButton : styles.button, isSelected && isPending && styles.pending]}
+              style={[
+                hasLargeText ? styles.wrappingButton : styles.button,
+                hasLargeText && answer === 'going' && styles.ownRow,
+                isSelected && isPending && styles.pending,
+              ]}
             />
           )
         })}
@@ -46,5 +50,7 @@ const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.xs },
   wrappingButton: { flexGrow: 1, paddingHorizontal: spacing.md },
+  // With a row of its own, no button changes row when the icon of the selected one appears.
+  ownRow: { width: '100%' },
   pending: { borderStyle: 'dashed', borderColor: colors.primary },
 }))

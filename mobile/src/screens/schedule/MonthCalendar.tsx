@@ -54,7 +54,8 @@ export function MonthCalendar({ agenda }: { agenda: Agenda }) {
       </View>
       {isExpanded && (
         <MonthSwipeView onSwipe={agenda.moveMonth}>
-          <MonthGrid agenda={agenda} />
+          {/* The key keeps the day on which a swipe began from becoming a pressed day of the next month. */}
+          <MonthGrid key={agenda.month} agenda={agenda} />
         </MonthSwipeView>
       )}
     </Card>
