@@ -27,7 +27,7 @@ DECLARE
     group_ids uuid[];
 BEGIN
     CASE TG_TABLE_NAME
-    WHEN 'attachments', 'comments' THEN
+    WHEN 'attachments', 'polls', 'comments' THEN
         group_ids := ARRAY(SELECT group_id FROM posts WHERE id = changed.post_id);
     WHEN 'poll_votes' THEN
         group_ids := ARRAY(SELECT p.group_id FROM polls JOIN posts p ON p.id = polls.post_id WHERE polls.id = changed.poll_id);
@@ -60,7 +60,7 @@ DECLARE
 BEGIN
     FOREACH table_name IN ARRAY ARRAY[
         'memberships', 'households', 'blocks', 'series', 'events', 'sign_ups', 'slots', 'claims',
-        'posts', 'attachments', 'poll_votes', 'comments'
+        'posts', 'attachments', 'polls', 'poll_votes', 'comments'
     ] LOOP
         EXECUTE format('CREATE CONSTRAINT TRIGGER replace_content_version AFTER INSERT OR UPDATE OR DELETE ON %I
                         INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION replace_content_version()', table_name);

@@ -120,6 +120,19 @@ func TestChangeOnOneInstanceIsServedByAnother(t *testing.T) {
 	}
 }
 
+func TestPollOfRepeatedCreateIsServed(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	input := api.PostInput{ID: new(uuid.New()), Text: "Jerseys", Poll: &api.PollInput{Options: []string{"White", "Blue"}}}
+	f.author.CreatePost(t, f.group, input)
+
+	input.Poll.Options = []string{"White", "Red"}
+
+	f.requireChangeIsServed(t, func(t *testing.T, f fixture) *apitest.Response {
+		return f.author.Post(t, f.group.Path("/posts"), input)
+	})
+}
+
 func TestChangeToFormerMemberIsServed(t *testing.T) {
 	t.Parallel()
 	changes := map[string]func(*testing.T, fixture) *apitest.Response{"rename user": renameAuthor, "delete account": deleteAuthor}
