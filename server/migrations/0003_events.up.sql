@@ -71,6 +71,8 @@ CREATE TABLE events (
     deleted_at            timestamptz,
     -- True when a rule change deleted the occurrence, in which case a later rule change can restore it.
     is_removed_by_rule    boolean NOT NULL DEFAULT false,
+    -- True once an edit of the event or its series has written the row, which a repeated create must then not change.
+    is_edited             boolean NOT NULL DEFAULT false,
     UNIQUE (series_id, occurrence_date),
     CHECK (end_at > start_at),
     CHECK ((series_id IS NULL) = (occurrence_date IS NULL)),

@@ -5,7 +5,7 @@ info:
   description: 'Lists are {items, nextCursor} with opaque keyset cursors. A resource that the caller may not see is 404.
     Every write is safe to retry: a PUT states the intended value, and a create accepts a client-generated id. Repeating
     that id gives the stored resource the new values, if the author and parent are the same; otherwise it is 409
-    id_conflict. Photo and file URLs are paths on
+    id_conflict. A repeat that would undo an edit of an event or sign-up is 409 already_edited. Photo and file URLs are paths on
     this server and need the bearer token. Lengths count characters. Weekday 0 is Sunday.'
 security:
   - bearerAuth: []
@@ -67,6 +67,7 @@ components:
         - forbidden
         - not_found
         - id_conflict
+        - already_edited
         - version_conflict
         - body_too_large
         - rate_limited

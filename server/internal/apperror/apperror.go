@@ -24,6 +24,7 @@ var (
 		"session token is missing, invalid or revoked",
 	)
 	ErrIDConflict      = Conflict(api.ErrorCodeIDConflict, "id belongs to another resource").WithField("id")
+	ErrAlreadyEdited   = Conflict(api.ErrorCodeAlreadyEdited, "id belongs to a resource that was edited after its creation").WithField("id")
 	ErrVersionConflict = Conflict(api.ErrorCodeVersionConflict, "version is not the current version").WithField("version")
 )
 

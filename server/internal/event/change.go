@@ -133,7 +133,7 @@ func updateExistingEvents(ctx context.Context, tx *db.Tx, write writeContext, ch
 			InvitedHouseholdIDs: event.InvitedHouseholdIDs, IsPrivate: event.IsPrivate,
 			Status: event.Status, CancellationReason: event.CancellationReason,
 			PreviousStartAt: event.PreviousStartAt, PreviousEndAt: event.PreviousEndAt, PreviousLocation: event.PreviousLocation,
-			DeletedAt: event.DeletedAt, IsRemovedByRule: event.IsRemovedByRule,
+			DeletedAt: event.DeletedAt, IsRemovedByRule: event.IsRemovedByRule, IsEdited: event.IsEdited,
 		})
 	}
 	if err := tx.UpdateEvents(ctx, rows).Close(); err != nil {

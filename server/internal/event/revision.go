@@ -59,12 +59,16 @@ func (s *Service) reviseEvents(ctx context.Context, tx *db.Tx, write writeContex
 }
 
 // prepareRevision stores the series that r requests, and returns the changes to its events.
+// A removal has no effect once one of the events has been edited.
 func prepareRevision(ctx context.Context, tx *db.Tx, write writeContext, r replay) ([]change, error) {
 	first, stored, err := lockCreatedEvents(ctx, tx, write, r.event.ID)
 	if err != nil || isDeletedByUser(first) {
 		return nil, err
 	}
 	if r.input == nil {
+		if slices.ContainsFunc(stored, func(event db.Event) bool { return event.IsEdited }) {
+			return nil, nil
+		}
 		return write.planRemovals(stored), nil
 	}
 	// The input is validated as of the first attempt, because an unchanged start may have passed since.

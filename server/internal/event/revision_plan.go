@@ -3,12 +3,14 @@ package event
 import (
 	"slices"
 
+	"cubby/server/internal/apperror"
 	"cubby/server/internal/db"
 	"cubby/server/internal/localtime"
 	"cubby/server/internal/optional"
 )
 
 // planRevision returns the changes that turn stored into requested. A date that is in both keeps its id and RSVPs.
+// It returns apperror.ErrAlreadyEdited if a change would overwrite an edit.
 func (w writeContext) planRevision(stored, requested []db.Event) ([]change, error) {
 	var changes []change
 	for _, after := range requested {
@@ -26,7 +28,11 @@ func (w writeContext) planRevision(stored, requested []db.Event) ([]change, erro
 		}
 		changes = append(changes, revision)
 	}
-	return append(changes, w.planRemovals(stored)...), nil
+	changes = append(changes, w.planRemovals(stored)...)
+	if slices.ContainsFunc(changes, func(c change) bool { return c.before != nil && c.before.IsEdited }) {
+		return nil, apperror.ErrAlreadyEdited
+	}
+	return changes, nil
 }
 
 func isSameOccurrence(stored, requested db.Event) bool {
@@ -78,10 +84,11 @@ func (w writeContext) newRevision(before *db.Event, after db.Event) (change, err
 }
 
 // planRemovals deletes the events that have not started, such that a later replay can restore them.
+// A cancelled event stays, because restoring it would undo the cancellation.
 func (w writeContext) planRemovals(events []db.Event) []change {
 	var changes []change
 	for _, event := range events {
-		if event.DeletedAt == nil && !event.Detached && !hasStarted(event, w.now) {
+		if event.DeletedAt == nil && !event.Detached && event.Status == statusScheduled && !hasStarted(event, w.now) {
 			changes = append(changes, w.newDeletion(event, true))
 		}
 	}

@@ -176,3 +176,56 @@ func TestCreateEventBatchReplayRejectsRepeatedID(t *testing.T) {
 
 	apitest.RequireErrorCode(t, response, http.StatusConflict, api.ErrorCodeIDConflict)
 }
+
+func TestCreateEventReplayRejectsUndoingAnEdit(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	author := group.CreateMember(t)
+	input := newInputWithID()
+	group.Admin.UpdateEvent(t, author.CreateEvents(t, group, input)[0], api.EventPatch{Location: new("Maple Gym")})
+
+	response := author.Post(t, group.Path("/events"), input)
+
+	apitest.RequireErrorCode(t, response, http.StatusConflict, api.ErrorCodeAlreadyEdited)
+}
+
+func TestCreateSeriesReplayRejectsUndoingARuleEdit(t *testing.T) {
+	t.Parallel()
+	for name, dateCount := range map[string]int{"extended": 4, "shortened": 2} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			group := apitest.NewGroup(t)
+			author := group.CreateMember(t)
+			input := newInputWithID()
+			input.Repeat = apitest.NewWeeklyRule(3)
+			group.Admin.UpdateSeries(t, author.CreateEvents(t, group, input)[0], api.SeriesPatch{Repeat: apitest.NewWeeklyRule(dateCount)})
+
+			response := author.Post(t, group.Path("/events"), input)
+
+			apitest.RequireErrorCode(t, response, http.StatusConflict, api.ErrorCodeAlreadyEdited)
+		})
+	}
+}
+
+func TestCreateEventBatchReplayKeepsRemovedItemThatWasEdited(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	event := group.Admin.UpdateEvent(t, group.CreateEvent(t, newInputWithID()), api.EventPatch{Location: new("Maple Gym")})
+
+	saveBatch(t, group, api.EventBatchInput{Items: []api.EventInput{newInputWithID()}, RemovedIDs: &[]uuid.UUID{event.ID}})
+
+	require.Contains(t, listIDs(listEvents(t, group.Admin, group)...), event.ID)
+}
+
+func TestCreateEventBatchReplayKeepsCancellationOfRemovedAndRestoredItem(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewGroup(t)
+	input := newInputWithID()
+	event := group.CreateEvent(t, input)
+	group.Admin.CancelEvent(t, event)
+	saveBatch(t, group, api.EventBatchInput{Items: []api.EventInput{newInputWithID()}, RemovedIDs: &[]uuid.UUID{event.ID}})
+
+	saveBatch(t, group, api.EventBatchInput{Items: []api.EventInput{input}})
+
+	require.Equal(t, api.ScheduleStatusCancelled, group.Admin.GetEvent(t, event).Status)
+}

@@ -182,6 +182,7 @@ func (p *seriesPlan) listChanges() []change {
 	var changes []change
 	for _, s := range p.steps {
 		if s.action != api.OccurrenceActionUnchanged && s.action != api.OccurrenceActionDetached {
+			s.change.after.IsEdited = true
 			changes = append(changes, s.change)
 		}
 	}

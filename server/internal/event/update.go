@@ -37,7 +37,7 @@ func (w writeContext) planEventUpdate(before db.Event, patch api.EventPatch) ([]
 	if err != nil {
 		return nil, err
 	}
-	after.Detached = before.SeriesID != nil
+	after.Detached, after.IsEdited = before.SeriesID != nil, true
 	edit := newEdit(before, after)
 	edit.clearsRsvps = getFirstDay(before, zone) != getFirstDay(after, zone)
 	return []change{edit}, nil

@@ -10,6 +10,7 @@ import (
 
 	"cubby/server/api"
 	"cubby/server/internal/db"
+	"cubby/server/internal/optional"
 )
 
 // reviseSignUps gives first, and the sign-ups that were created with it, the values of input, as an edit would.
@@ -30,6 +31,10 @@ func (s *Service) reviseSignUps(ctx context.Context, tx *db.Tx, write writeConte
 	if err != nil {
 		return nil, err
 	}
+	// A deletion may have committed before the lock was granted.
+	if isDeletedByUser(findSignUp(stored, first.ID)) {
+		return stored, nil
+	}
 	storedSlots, err := listCreatedSlots(ctx, tx, first)
 	if err != nil {
 		return nil, err
@@ -38,12 +43,16 @@ func (s *Service) reviseSignUps(ctx context.Context, tx *db.Tx, write writeConte
 	if err != nil {
 		return nil, err
 	}
+	keptSeriesID, err := keepOrDiscontinueSeries(ctx, tx, write, first.SeriesID, rows.series)
+	if err != nil {
+		return nil, err
+	}
 	if rows.series != nil {
-		if err := storeRevisedSeries(ctx, tx, rows, slots, first.SeriesID); err != nil {
+		if err := storeRevisedSeries(ctx, tx, rows, slots, keptSeriesID); err != nil {
 			return nil, err
 		}
 	}
-	plan := revisionPlan{write: write, slots: slots, areSlotsChanged: !slices.Equal(slots, storedSlots)}
+	plan := revisionPlan{write: write, slots: slots, areSlotsChanged: !slices.Equal(slots, storedSlots), keepsSeries: keptSeriesID != nil}
 	if err := plan.addSignUps(stored, rows.signUps); err != nil {
 		return nil, err
 	}
@@ -83,6 +92,25 @@ func reuseSlotKeys(inputs []api.SlotInput, stored []slotDefinition) []api.SlotIn
 		}
 	}
 	return inputs
+}
+
+// keepOrDiscontinueSeries returns storedID if requested follows the same event series as it, or neither follows one.
+// Otherwise it discontinues storedID, so that its event series gives it no further dates, and returns nil.
+func keepOrDiscontinueSeries(ctx context.Context, tx *db.Tx, write writeContext, storedID *uuid.UUID, requested *db.Series) (*uuid.UUID, error) {
+	if storedID == nil {
+		return nil, nil
+	}
+	stored, err := loadSeriesState(ctx, tx.Queries, write.actorID, *storedID)
+	if err != nil {
+		return nil, err
+	}
+	if requested != nil && optional.Equal(requested.EventSeriesID, stored.series.EventSeriesID) {
+		return storedID, nil
+	}
+	if err := tx.DiscontinueSignUpSeries(ctx, *storedID); err != nil {
+		return nil, fmt.Errorf("discontinue series %s: %w", *storedID, err)
+	}
+	return nil, nil
 }
 
 // storeRevisedSeries inserts rows.series, or updates the series storedID and moves rows.signUps to it.

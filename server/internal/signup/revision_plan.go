@@ -3,6 +3,7 @@ package signup
 import (
 	"slices"
 
+	"cubby/server/internal/apperror"
 	"cubby/server/internal/db"
 	"cubby/server/internal/optional"
 )
@@ -12,6 +13,8 @@ type revisionPlan struct {
 	write           writeContext
 	slots           []slotDefinition
 	areSlotsChanged bool
+	// keepsSeries is false if the stored series is discontinued, in which case nothing may restore its omitted dates.
+	keepsSeries bool
 	// updated holds the new values of existing rows, including the deleted and the restored ones.
 	updated  []db.SignUp
 	inserted []db.SignUp
@@ -22,6 +25,7 @@ type revisionPlan struct {
 }
 
 // addSignUps plans the writes that turn stored into requested. A date that is in both keeps its id and claims.
+// It returns apperror.ErrAlreadyEdited if a write would overwrite an edit.
 func (p *revisionPlan) addSignUps(stored, requested []db.SignUp) error {
 	for _, after := range requested {
 		index := slices.IndexFunc(stored, func(signUp db.SignUp) bool { return isSameOccurrence(signUp, after) })
@@ -37,9 +41,13 @@ func (p *revisionPlan) addSignUps(stored, requested []db.SignUp) error {
 		}
 	}
 	for _, omitted := range stored {
-		if omitted.DeletedAt == nil && followsSeries(omitted, p.write.now) {
-			p.updated = append(p.updated, markDeleted(omitted, p.write.now, true))
+		if omitted.DeletedAt != nil || !followsSeries(omitted, p.write.now) {
+			continue
 		}
+		if omitted.IsEdited {
+			return apperror.ErrAlreadyEdited
+		}
+		p.updated = append(p.updated, markDeleted(omitted, p.write.now, p.keepsSeries))
 	}
 	return nil
 }
@@ -60,6 +68,8 @@ func (p *revisionPlan) addUpdate(before, after db.SignUp) error {
 		return nil
 	case before.DeletedAt == nil && hasEnded(before, p.write.now):
 		return errSignUpEnded
+	case before.IsEdited:
+		return apperror.ErrAlreadyEdited
 	}
 	after.ID = before.ID
 	p.updated = append(p.updated, after)

@@ -126,7 +126,7 @@ func updateSignUps(ctx context.Context, tx *db.Tx, signUps []db.SignUp, now time
 			ID: signUp.ID, Now: now, Detached: signUp.Detached, Title: signUp.Title, Status: signUp.Status,
 			SeriesID: signUp.SeriesID, OccurrenceDate: signUp.OccurrenceDate, EventID: signUp.EventID,
 			EventDate: signUp.EventDate, TimeZone: signUp.TimeZone, StartAt: signUp.StartAt, EndAt: signUp.EndAt,
-			DeletedAt: signUp.DeletedAt, IsRemovedByRule: signUp.IsRemovedByRule,
+			DeletedAt: signUp.DeletedAt, IsRemovedByRule: signUp.IsRemovedByRule, IsEdited: signUp.IsEdited,
 		}
 		if signUp.DeletedAt != nil {
 			deletedIDs = append(deletedIDs, signUp.ID)

@@ -50,7 +50,7 @@ func (w writeContext) planSeriesUpdate(state seriesState, occurrences []db.SignU
 	plan.series.Title = title
 	for _, occurrence := range occurrences {
 		if followsSeries(occurrence, w.now) {
-			occurrence.Title = title
+			occurrence.Title, occurrence.IsEdited = title, true
 			plan.updated = append(plan.updated, occurrence)
 		}
 	}
@@ -90,7 +90,9 @@ func (w writeContext) insertMissingDates(plan *seriesPlan, rule recurrence.Rule,
 	dates, err := rule.ListRemainingDates(localtime.DateOf(plan.series.StartDate), localtime.DateOf(w.now.In(zone)))
 	for _, date := range dates {
 		if !slices.ContainsFunc(occurrences, func(signUp db.SignUp) bool { return localtime.DateOf(*signUp.OccurrenceDate) == date }) {
-			plan.inserted = append(plan.inserted, newOccurrence(plan.series, date, zone, w.now))
+			occurrence := newOccurrence(plan.series, date, zone, w.now)
+			occurrence.IsEdited = true
+			plan.inserted = append(plan.inserted, occurrence)
 		}
 	}
 	return err

@@ -82,7 +82,7 @@ func (w writeContext) applyPatch(signUp db.SignUp, patch api.SignUpPatch) (db.Si
 	if err != nil {
 		return db.SignUp{}, err
 	}
-	signUp.Title, signUp.Detached = title, signUp.SeriesID != nil
+	signUp.Title, signUp.Detached, signUp.IsEdited = title, signUp.SeriesID != nil, true
 	if patch.EventDate == nil || patch.EventDate.Equal(signUp.EventDate) {
 		return signUp, nil
 	}

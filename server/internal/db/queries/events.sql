@@ -77,9 +77,10 @@ SELECT e.id FROM events e JOIN events first ON first.series_id = e.series_id WHE
 INSERT INTO events (id, group_id, series_id, occurrence_date, detached, title, type, start_at, end_at, start_set_at,
                     start_date, end_date, time_zone, location, notes, arrival_lead_min, spots, invited_household_ids,
                     is_private, status, cancellation_reason, previous_start_at, previous_end_at, previous_location,
-                    rsvp_requested_at, version, created_by, created_at, updated_at, deleted_at, is_removed_by_rule)
+                    rsvp_requested_at, version, created_by, created_at, updated_at, deleted_at, is_removed_by_rule,
+                    is_edited)
 VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20, $21, $22, $23, $24,
-        $25, $26, $27, $28, $29, $30, $31);
+        $25, $26, $27, $28, $29, $30, $31, $32);
 
 -- name: UpdateEvents :batchexec
 UPDATE events
@@ -90,7 +91,7 @@ SET series_id = @series_id, occurrence_date = @occurrence_date, detached = @deta
     invited_household_ids = @invited_household_ids, is_private = @is_private,
     status = @status, cancellation_reason = @cancellation_reason,
     previous_start_at = @previous_start_at, previous_end_at = @previous_end_at, previous_location = @previous_location,
-    deleted_at = @deleted_at, is_removed_by_rule = @is_removed_by_rule,
+    deleted_at = @deleted_at, is_removed_by_rule = @is_removed_by_rule, is_edited = @is_edited,
     version = version + 1, updated_at = @now::timestamptz
 WHERE id = @id;
 

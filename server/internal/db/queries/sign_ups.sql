@@ -63,15 +63,15 @@ SELECT * FROM sign_ups WHERE event_id = ANY (@event_ids::uuid[]) ORDER BY occurr
 -- The columns are in table order, so that a SignUp converts to InsertSignUpsParams.
 INSERT INTO sign_ups (id, group_id, series_id, occurrence_date, detached, event_id, title, event_date, time_zone,
                       start_at, end_at, status, version, created_by, created_at, updated_at, deleted_at,
-                      is_removed_by_rule)
-VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18);
+                      is_removed_by_rule, is_edited)
+VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19);
 
 -- name: UpdateSignUps :batchexec
 UPDATE sign_ups
 SET series_id = @series_id, occurrence_date = @occurrence_date, detached = @detached, event_id = @event_id,
     title = @title, event_date = @event_date, time_zone = @time_zone,
     start_at = @start_at, end_at = @end_at, status = @status,
-    deleted_at = @deleted_at, is_removed_by_rule = @is_removed_by_rule,
+    deleted_at = @deleted_at, is_removed_by_rule = @is_removed_by_rule, is_edited = @is_edited,
     version = version + 1, updated_at = @now
 WHERE id = @id;
 
