@@ -46,7 +46,7 @@ func (f fixture) requireChangeIsServed(t *testing.T, sendChange func(*testing.T,
 	require.Less(t, sendChange(t, f).Status, http.StatusMultipleChoices)
 
 	expected := f.readResponses(t, f.group.Server.StartInstance(t))
-	require.NotEqual(t, before, expected, "the change does not affect the responses")
+	require.NotEqual(t, expected, before, "the change does not affect the responses")
 	require.Equal(t, expected, f.readResponses(t, warmInstance))
 }
 
@@ -64,49 +64,64 @@ func TestChangeOnOneInstanceIsServedByAnother(t *testing.T) {
 	t.Parallel()
 	changes := map[string]func(*testing.T, fixture) *apitest.Response{
 		"create post": func(t *testing.T, f fixture) *apitest.Response {
+			t.Helper()
 			return f.author.Post(t, f.group.Path("/posts"), api.PostInput{Text: "Field 2"})
 		},
 		"edit post": func(t *testing.T, f fixture) *apitest.Response {
+			t.Helper()
 			return f.author.Patch(t, apitest.FormatPostPath(f.Post, ""), api.PostPatch{Text: new("Which socks?")})
 		},
 		"remove attachment": func(t *testing.T, f fixture) *apitest.Response {
+			t.Helper()
 			return f.author.Patch(t, apitest.FormatPostPath(f.Post, ""), api.PostPatch{UploadIDs: &[]uuid.UUID{}})
 		},
 		"delete post": func(t *testing.T, f fixture) *apitest.Response {
+			t.Helper()
 			return f.author.Delete(t, apitest.FormatPostPath(f.Post, ""))
 		},
 		"vote": func(t *testing.T, f fixture) *apitest.Response {
+			t.Helper()
 			vote := api.VoteInput{OptionIDs: []uuid.UUID{f.Post.Poll.Options[1].ID}}
 			return f.author.Put(t, apitest.FormatPostPath(f.Post, "/vote"), vote)
 		},
 		"delete comment": func(t *testing.T, f fixture) *apitest.Response {
+			t.Helper()
 			return f.author.Delete(t, "/comments/"+f.Comment.ID.String())
 		},
 		"create event": func(t *testing.T, f fixture) *apitest.Response {
+			t.Helper()
 			return f.author.Post(t, f.group.Path("/events"), apitest.NewEventInput())
 		},
 		"reply to event": func(t *testing.T, f fixture) *apitest.Response {
+			t.Helper()
 			return f.reader.Put(t, apitest.EventPath(f.Event, "/rsvp"), api.RsvpInput{Answer: api.RsvpAnswerNo})
 		},
 		"edit sign-up": func(t *testing.T, f fixture) *apitest.Response {
+			t.Helper()
 			return f.author.Patch(t, "/signups/"+f.SignUp.ID.String(), api.SignUpPatch{Title: new("Drinks"), Version: f.SignUp.Version})
 		},
 		"release claim": func(t *testing.T, f fixture) *apitest.Response {
+			t.Helper()
 			return f.author.Delete(t, "/slots/"+f.SignUp.Slots[0].ID.String()+"/claim")
 		},
 		"rename household": func(t *testing.T, f fixture) *apitest.Response {
+			t.Helper()
 			return f.author.Put(t, f.group.Path("/household"), api.HouseholdInput{Name: "Rivera"})
 		},
 		"set photo": func(t *testing.T, f fixture) *apitest.Response {
+			t.Helper()
 			return f.author.Patch(t, "/me", api.UserPatch{PhotoUploadID: nullable.NewNullableWithValue(f.author.CreatePhotoUpload(t))})
 		},
 		"block author": func(t *testing.T, f fixture) *apitest.Response {
+			t.Helper()
 			return f.reader.Put(t, "/me/blocks/"+f.author.ID.String(), nil)
 		},
 		"send message": func(t *testing.T, f fixture) *apitest.Response {
+			t.Helper()
 			return f.author.Put(t, apitest.FormatMessagePath(f.Thread, uuid.New()), api.MessageInput{Text: "One seat left"})
 		},
 		"delete message": func(t *testing.T, f fixture) *apitest.Response {
+			t.Helper()
 			return f.author.Delete(t, apitest.FormatMessagePath(f.Thread, f.MessageID))
 		},
 		"rename user":    renameAuthor,
@@ -129,6 +144,7 @@ func TestPollOfRepeatedCreateIsServed(t *testing.T) {
 	input.Poll.Options = []string{"White", "Red"}
 
 	f.requireChangeIsServed(t, func(t *testing.T, f fixture) *apitest.Response {
+		t.Helper()
 		return f.author.Post(t, f.group.Path("/posts"), input)
 	})
 }

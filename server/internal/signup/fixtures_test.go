@@ -1,6 +1,7 @@
 package signup_test
 
 import (
+	"net/http"
 	"testing"
 	"time"
 
@@ -59,10 +60,10 @@ func getSeries(t *testing.T, group *apitest.Group, signUp api.SignUp) api.SignUp
 	return apitest.Decode[api.SignUpSeries](t, group.Admin.Get(t, getSeriesPath(signUp)))
 }
 
-func updateSeries(t *testing.T, group *apitest.Group, signUp api.SignUp, patch api.SignUpSeriesPatch) api.SignUpSeries {
+func updateSeries(t *testing.T, group *apitest.Group, signUp api.SignUp, patch api.SignUpSeriesPatch) {
 	t.Helper()
 	patch.Version = getSeries(t, group, signUp).Version
-	return apitest.Decode[api.SignUpSeries](t, group.Admin.Patch(t, getSeriesPath(signUp), patch))
+	apitest.RequireStatus(t, group.Admin.Patch(t, getSeriesPath(signUp), patch), http.StatusOK)
 }
 
 func previewSeries(t *testing.T, group *apitest.Group, signUp api.SignUp, patch api.SignUpSeriesPatch) api.SignUpSeriesPreview {
