@@ -70,3 +70,15 @@ test('the schedule page prints dark text and no navigation, also in dark mode', 
   await expect(page.getByRole('heading', { name: 'Practice' })).toHaveCSS('color', 'rgb(16, 35, 31)')
   await expect(page.getByRole('link')).toHaveCount(0)
 })
+
+test('the schedule page moves an event below its date in large text', async ({ backend, page }) => {
+  const { admin, groupId } = await createOrganizedGroup(backend)
+  await backend.createEvent(admin, groupId)
+  await page.goto(await createShareLink(admin, 'schedule'))
+
+  await page.evaluate(() => (document.documentElement.style.fontSize = '200%'))
+
+  const dateBottom = await page.locator('time').evaluate((element) => element.getBoundingClientRect().bottom)
+  const titleBox = await page.getByRole('heading', { name: 'Practice' }).boundingBox()
+  expect(titleBox?.y).toBeGreaterThan(dateBottom)
+})

@@ -6,6 +6,7 @@ import { z } from 'zod'
 import { requestPasswordReset, resetPassword } from '@/api/auth'
 import { Card } from '@/components/Card'
 import { FormScreen } from '@/components/form/FormScreen'
+import { formatEmail } from '@/i18n/email'
 import type { RootScreenProps } from '@/navigation/types'
 
 import { CodeField, NewPasswordField } from './credentialFields'
@@ -27,7 +28,7 @@ export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>)
       getErrorField={(error) => (error.code === 'invalid_code' ? 'code' : error.field)}
       submitLabel={t('reset.submit')}
     >
-      <FormIntro title={t('reset.codeHeading')} message={t('reset.codeMessage', { email })} />
+      <FormIntro title={t('reset.codeHeading')} message={t('reset.codeMessage', { email: formatEmail(email) })} />
       <Card>
         <CodeField control={form.control} name="code" />
         <NewPasswordField control={form.control} name="password" label={t('newPassword')} />

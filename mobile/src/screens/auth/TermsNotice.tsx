@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { getApiUrl } from '@/api/client'
 import { Button } from '@/components/Button'
 import { Text } from '@/components/Text'
+import { titleMaxFontScale } from '@/constants/layout'
 import { useDeviceServices } from '@/device/DeviceServicesContext'
 import { getLanguage } from '@/i18n'
 
@@ -30,6 +31,7 @@ export function TermsNotice() {
           role="link"
           variant="text"
           size="compact"
+          maxFontScale={titleMaxFontScale}
           onPress={() => openLegalPage('/terms')}
         />
         <Button
@@ -37,6 +39,7 @@ export function TermsNotice() {
           role="link"
           variant="text"
           size="compact"
+          maxFontScale={titleMaxFontScale}
           onPress={() => openLegalPage('/privacy')}
         />
       </View>

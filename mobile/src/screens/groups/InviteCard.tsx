@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import type Svg from 'react-native-svg'
 
-import { BannerArt } from '@/components/BannerArt'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { Icon } from '@/components/Icon'
@@ -60,7 +59,6 @@ export function InviteCard({ groupId, title, code, url }: InviteCardProps) {
         end={{ x: 1, y: 1 }}
         style={styles.banner}
       >
-        <BannerArt name="group" />
         <Text variant="title" role="heading" isCentered style={styles.bannerText}>
           {title}
         </Text>
@@ -133,7 +131,6 @@ const useStyles = createStyles((colors) => ({
     paddingBottom: QR_CODE_OVERLAP + spacing.lg,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
-    overflow: 'hidden',
   },
   bannerText: { color: fixedColors.white },
   qrCode: {

@@ -126,6 +126,12 @@ const useStyles = createStyles((colors) => ({
   menuButton: { marginRight: -spacing.sm },
   inlineButton: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: minTargetSize },
   commentsButton: { marginTop: -spacing.sm, marginBottom: -spacing.md },
-  dividedButton: { marginTop: 0, marginBottom: -spacing.lg, borderTopWidth: 1, borderTopColor: colors.outline },
+  dividedButton: {
+    marginTop: 0,
+    marginBottom: -spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.outline,
+  },
   flexible: { flex: 1 },
 }))

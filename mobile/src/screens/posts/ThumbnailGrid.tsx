@@ -40,14 +40,16 @@ export function ThumbnailGrid({ post }: { post: Schemas['Post'] }) {
 
   if (!columns) return null
   return (
-    <View style={[styles.grid, { aspectRatio: getAspectRatio(photos) }]}>
-      {columns.map((indexes) => (
-        <View key={indexes[0]} style={styles.column}>
-          {indexes.map((index) => (
-            <ThumbnailButton key={index} photos={photos} index={index} />
-          ))}
-        </View>
-      ))}
+    <View style={styles.frame}>
+      <View style={[styles.grid, { aspectRatio: getAspectRatio(photos) }]}>
+        {columns.map((indexes) => (
+          <View key={indexes[0]} style={styles.column}>
+            {indexes.map((index) => (
+              <ThumbnailButton key={index} photos={photos} index={index} />
+            ))}
+          </View>
+        ))}
+      </View>
     </View>
   )
 }
@@ -82,9 +84,8 @@ function getAspectRatio([photo, ...otherPhotos]: Photo[]): number {
 }
 
 const useStyles = createStyles((colors) => ({
-  grid: {
-    flexDirection: 'row',
-    gap: TILE_GAP,
+  grid: { flexDirection: 'row', gap: TILE_GAP },
+  frame: {
     margin: -spacing.lg,
     marginBottom: spacing.xs,
     borderTopLeftRadius: radii.card,

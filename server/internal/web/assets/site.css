@@ -73,16 +73,17 @@ body {
   color: var(--body-text);
   font: 500 1rem/1.5 Nunito, system-ui, sans-serif;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
 }
 
 h1, h2, h3 { color: var(--heading-text); font-weight: 800; line-height: 1.25; }
-h1 { font-size: 1.75rem; font-weight: 900; text-wrap: balance; }
+h1 { font-size: min(1.75rem, 14vw); font-weight: 900; text-wrap: balance; }
 h2 { font-size: 1.1875rem; }
 h3, .rows h2 { font-size: 1.0625rem; }
 strong { color: var(--heading-text); font-weight: 800; }
 a { color: var(--primary); font-weight: 700; text-underline-offset: 3px; }
 a:focus-visible { outline: 3px solid var(--primary); outline-offset: 3px; }
-ul, ol { display: grid; gap: 8px; padding-left: 24px; }
+ul, ol { display: grid; gap: 8px; padding-left: 1.5em; }
 ::marker { color: var(--primary); font-weight: 800; }
 
 .secondary, .lead, .note, .label { color: var(--secondary-text); font-weight: 600; }
@@ -103,7 +104,7 @@ main.narrow { max-width: 28rem; }
 .site-footer a:hover { text-decoration: underline; }
 .brand { color: var(--heading-text); font-size: 1.5rem; font-weight: 900; }
 .hero { display: grid; gap: 16px; padding: 32px 0 16px; text-align: center; text-wrap: balance; }
-.hero h1 { font-size: 2.125rem; line-height: 1.15; }
+.hero h1 { font-size: min(2.125rem, 16vw); line-height: 1.15; }
 
 /* Components */
 
@@ -117,9 +118,10 @@ main.narrow { max-width: 28rem; }
 }
 
 .rows { gap: 0; padding: 0 16px; }
-.rows > li { display: flex; align-items: flex-start; gap: 14px; padding: 16px 0; }
+.rows > li { display: flex; flex-wrap: wrap; align-items: flex-start; gap: 14px; padding: 16px 0; }
 .rows > li + li { border-top: 1px solid var(--outline); }
-.rows > li > div { flex: 1; }
+/* In large text, the basis moves the text below its tile. */
+.rows > li > div { flex: 1 1 11rem; }
 
 .icon {
   flex: none;
@@ -159,7 +161,7 @@ main.narrow { max-width: 28rem; }
 .button-row .button { flex: 1 1 auto; padding-inline: 14px; }
 
 .message { justify-items: center; padding: 36px 24px; text-align: center; }
-.message h1 { font-size: 1.5rem; }
+.message h1 { font-size: min(1.5rem, 13vw); }
 .message .button { margin-top: 8px; }
 .illustration { width: 140px; height: 120px; margin-bottom: 8px; fill: var(--primary-container); }
 .illustration circle { fill: var(--highlight); }
@@ -168,6 +170,7 @@ main.narrow { max-width: 28rem; }
 /* Invite */
 
 .invite { padding-top: 0; overflow: hidden; text-align: center; }
+.invite h1 { font-size: clamp(1.25rem, 7.5vw, 1.75rem); }
 .invite .button { margin-top: 4px; }
 
 .banner {
