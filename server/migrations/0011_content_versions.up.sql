@@ -23,13 +23,14 @@ CREATE FUNCTION replace_content_version() RETURNS trigger
 LANGUAGE plpgsql
 AS $$
 DECLARE
-    changed   record := coalesce(NEW, OLD);
-    group_ids uuid[];
+    changed          record := coalesce(NEW, OLD);
+    group_ids        uuid[];
+    changed_group_id uuid;
 BEGIN
     CASE TG_TABLE_NAME
     WHEN 'attachments', 'polls', 'comments' THEN
         group_ids := ARRAY(SELECT group_id FROM posts WHERE id = changed.post_id);
-    WHEN 'poll_votes' THEN
+    WHEN 'poll_options', 'poll_votes' THEN
         group_ids := ARRAY(SELECT p.group_id FROM polls JOIN posts p ON p.id = polls.post_id WHERE polls.id = changed.poll_id);
     WHEN 'slots' THEN
         group_ids := ARRAY(SELECT group_id FROM sign_ups WHERE id = changed.sign_up_id);
@@ -38,17 +39,21 @@ BEGIN
     WHEN 'messages' THEN
         group_ids := ARRAY(SELECT group_id FROM threads WHERE id = changed.thread_id);
     WHEN 'blocks' THEN
-        group_ids := ARRAY(SELECT group_id FROM memberships WHERE user_id = changed.user_id);
+        group_ids := ARRAY(SELECT group_id FROM memberships WHERE user_id = changed.user_id ORDER BY group_id);
     WHEN 'users' THEN
         -- A user's posts and messages outlast their membership.
         group_ids := ARRAY(SELECT group_id FROM memberships WHERE user_id = changed.id
                            UNION SELECT group_id FROM posts WHERE author_id = changed.id
-                           UNION SELECT t.group_id FROM messages m JOIN threads t ON t.id = m.thread_id WHERE m.author_id = changed.id);
+                           UNION SELECT t.group_id FROM messages m JOIN threads t ON t.id = m.thread_id WHERE m.author_id = changed.id
+                           ORDER BY group_id);
     ELSE
         group_ids := ARRAY[changed.group_id];
     END CASE;
-    -- The xmin condition skips a version that this transaction has already replaced.
-    UPDATE content_versions SET version = DEFAULT WHERE group_id = ANY (group_ids) AND xmin <> pg_current_xact_id()::xid;
+    -- group_ids is sorted, so concurrent transactions lock the versions of shared groups in the same order.
+    FOREACH changed_group_id IN ARRAY group_ids LOOP
+        -- The xmin condition skips a version that this transaction has already replaced.
+        UPDATE content_versions SET version = DEFAULT WHERE group_id = changed_group_id AND xmin <> pg_current_xact_id()::xid;
+    END LOOP;
     RETURN NULL;
 END
 $$;
@@ -60,7 +65,7 @@ DECLARE
 BEGIN
     FOREACH table_name IN ARRAY ARRAY[
         'memberships', 'households', 'blocks', 'series', 'events', 'sign_ups', 'slots', 'claims',
-        'posts', 'attachments', 'polls', 'poll_votes', 'comments'
+        'posts', 'attachments', 'polls', 'poll_options', 'poll_votes', 'comments'
     ] LOOP
         EXECUTE format('CREATE CONSTRAINT TRIGGER replace_content_version AFTER INSERT OR UPDATE OR DELETE ON %I
                         INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION replace_content_version()', table_name);

@@ -110,7 +110,7 @@ func publishProfileChange(ctx context.Context, tx *db.Tx, userID uuid.UUID) erro
 	}
 	for _, groupID := range groupIDs {
 		for _, eventType := range profileEventTypes {
-			if err := realtime.Publish(ctx, tx, realtime.Change{Type: eventType, GroupID: groupID}); err != nil {
+			if err := realtime.Publish(tx, realtime.Change{Type: eventType, GroupID: groupID}); err != nil {
 				return err
 			}
 		}

@@ -32,7 +32,7 @@ func (s *Service) ListMessages(ctx context.Context, userID, threadID uuid.UUID, 
 		return api.MessageList{}, fmt.Errorf("get page of thread %s: %w", threadID, err)
 	}
 	sequences := page.Sequences[:min(len(page.Sequences), messagePageSize)]
-	messages, err := s.messageCache.Load(page.Version, sequences, func(missingSequences []int64) (map[int64]api.Message, error) {
+	messages, err := s.messageCache.Load(ctx, page.ContentVersion, sequences, func(missingSequences []int64) (map[int64]api.Message, error) {
 		return s.loadMessages(ctx, threadID, missingSequences)
 	})
 	if err != nil {

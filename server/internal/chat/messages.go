@@ -40,7 +40,7 @@ func (s *Service) SendMessage(ctx context.Context, userID, threadID, messageID u
 		author := api.NewPerson(userID, row.AuthorName, row.AuthorPhotoUploadID)
 		message := api.Message{ID: messageID, ThreadID: threadID, Sequence: row.Sequence, Author: &author, Text: text, CreatedAt: row.CreatedAt}
 		change := realtime.Change{Type: api.RealtimeEventTypeChatMessage, GroupID: row.GroupID, ResourceID: threadID, RowID: messageID}
-		return message, realtime.Publish(ctx, tx, change)
+		return message, realtime.Publish(tx, change)
 	})
 }
 
@@ -92,7 +92,7 @@ func RemoveMessage(ctx context.Context, tx *db.Tx, groupID, messageID uuid.UUID,
 	if err != nil {
 		return fmt.Errorf("delete message %s: %w", messageID, err)
 	}
-	return publishThreadChange(ctx, tx, groupID, threadID)
+	return publishThreadChange(tx, groupID, threadID)
 }
 
 // LoadMessageDelivery is the realtime.Loader of chat.message. Members who have blocked the author do not receive it.

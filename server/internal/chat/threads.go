@@ -34,7 +34,7 @@ type Service struct {
 
 // NewService returns a Service.
 func NewService(store *db.Store, clock clock.Clock, notifier *notification.Notifier) *Service {
-	return &Service{store: store, clock: clock, notifier: notifier, messageCache: contentcache.New[int64, api.Message]()}
+	return &Service{store: store, clock: clock, notifier: notifier, messageCache: contentcache.New[int64, api.Message](store.Queries)}
 }
 
 // ListThreads returns a page of groupID's threads: the group-wide thread, then topic threads by latest activity.
@@ -102,7 +102,7 @@ func (s *Service) CreateThread(ctx context.Context, userID, groupID uuid.UUID, i
 		if rowCount == 0 {
 			return apperror.ErrIDConflict
 		}
-		return publishThreadChange(ctx, tx, groupID, threadID)
+		return publishThreadChange(tx, groupID, threadID)
 	})
 	if err != nil {
 		return api.Thread{}, err
@@ -123,7 +123,7 @@ func (s *Service) DeleteThread(ctx context.Context, userID, threadID uuid.UUID) 
 		if err := tx.DeleteThread(ctx, threadID); err != nil {
 			return fmt.Errorf("delete thread %s: %w", threadID, err)
 		}
-		return publishThreadChange(ctx, tx, viewer.Thread.GroupID, threadID)
+		return publishThreadChange(tx, viewer.Thread.GroupID, threadID)
 	})
 }
 
@@ -161,8 +161,8 @@ func getViewer(ctx context.Context, queries *db.Queries, userID, threadID uuid.U
 	return viewer, nil
 }
 
-func publishThreadChange(ctx context.Context, tx *db.Tx, groupID, threadID uuid.UUID) error {
-	return realtime.Publish(ctx, tx, realtime.Change{Type: api.RealtimeEventTypeChatChanged, GroupID: groupID, ResourceID: threadID})
+func publishThreadChange(tx *db.Tx, groupID, threadID uuid.UUID) error {
+	return realtime.Publish(tx, realtime.Change{Type: api.RealtimeEventTypeChatChanged, GroupID: groupID, ResourceID: threadID})
 }
 
 func canDeleteThread(thread db.Thread, role string) bool {

@@ -6,11 +6,16 @@
 package contentcache
 
 import (
+	"context"
+	"fmt"
+	"maps"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/maypok86/otter/v2"
 	"github.com/segmentio/encoding/json"
+
+	"cubby/server/internal/db"
 )
 
 const (
@@ -22,6 +27,7 @@ const (
 
 // Cache holds one value for each key. Values are shared between requests and must not be modified.
 type Cache[Key comparable, Value any] struct {
+	queries *db.Queries
 	entries *otter.Cache[Key, entry[Value]]
 }
 
@@ -31,8 +37,8 @@ type entry[Value any] struct {
 }
 
 // New returns an empty Cache. Value must be encodable as JSON, with its content in exported fields.
-func New[Key comparable, Value any]() *Cache[Key, Value] {
-	return &Cache[Key, Value]{entries: otter.Must(&otter.Options[Key, entry[Value]]{
+func New[Key comparable, Value any](queries *db.Queries) *Cache[Key, Value] {
+	return &Cache[Key, Value]{queries: queries, entries: otter.Must(&otter.Options[Key, entry[Value]]{
 		MaximumWeight:    maxWeightBytes,
 		Weigher:          computeWeight[Key, Value],
 		ExpiryCalculator: otter.ExpiryAccessing[Key, entry[Value]](idleTimeout),
@@ -48,28 +54,16 @@ func computeWeight[Key comparable, Value any](_ Key, entry entry[Value]) uint32 
 	return uint32(len(encoded))
 }
 
-// Get returns the value that was stored for key at version.
-func (c *Cache[Key, Value]) Get(version uuid.UUID, key Key) (value Value, exists bool) {
-	entry, exists := c.entries.GetIfPresent(key)
-	if !exists || entry.version != version {
-		return value, false
-	}
-	return entry.value, true
-}
-
-// Set stores value for key. The caller must have read version before it loaded value.
-func (c *Cache[Key, Value]) Set(version uuid.UUID, key Key, value Value) {
-	c.entries.Set(key, entry[Value]{version: version, value: value})
-}
-
-// Load returns the values of keys at version. It calls loadMissing at most once, with the keys that are not cached,
-// and stores its result. A key that loadMissing omits is absent from the result.
-func (c *Cache[Key, Value]) Load(version uuid.UUID, keys []Key, loadMissing func([]Key) (map[Key]Value, error)) (map[Key]Value, error) {
+// Load returns the values of keys at version, which the caller has read from the database. It calls loadMissing at
+// most once, with the keys that are not cached. A key that loadMissing omits is absent from the result.
+func (c *Cache[Key, Value]) Load(
+	ctx context.Context, version db.ContentVersion, keys []Key, loadMissing func([]Key) (map[Key]Value, error),
+) (map[Key]Value, error) {
 	values := make(map[Key]Value, len(keys))
 	var missingKeys []Key
 	for _, key := range keys {
-		if value, exists := c.Get(version, key); exists {
-			values[key] = value
+		if entry, exists := c.entries.GetIfPresent(key); exists && entry.version == version.Version {
+			values[key] = entry.value
 		} else {
 			missingKeys = append(missingKeys, key)
 		}
@@ -81,9 +75,21 @@ func (c *Cache[Key, Value]) Load(version uuid.UUID, keys []Key, loadMissing func
 	if err != nil {
 		return nil, err
 	}
-	for key, value := range loaded {
-		c.Set(version, key, value)
-		values[key] = value
+	maps.Copy(values, loaded)
+	return values, c.storeIfCurrent(ctx, version, loaded)
+}
+
+// storeIfCurrent drops values if a commit has replaced version. They may then include that commit's content,
+// which another request that was authorized at version must not receive.
+func (c *Cache[Key, Value]) storeIfCurrent(ctx context.Context, version db.ContentVersion, values map[Key]Value) error {
+	isCurrent, err := c.queries.IsContentVersionCurrent(ctx, db.IsContentVersionCurrentParams(version))
+	if err != nil {
+		return fmt.Errorf("check content version of group %s: %w", version.GroupID, err)
 	}
-	return values, nil
+	if isCurrent {
+		for key, value := range values {
+			c.entries.Set(key, entry[Value]{version: version.Version, value: value})
+		}
+	}
+	return nil
 }

@@ -82,7 +82,7 @@ func (s *Service) sendRsvpRequest(ctx context.Context, tx *db.Tx, write writeCon
 	if err := s.notifier.Notify(ctx, tx, planned.request); err != nil {
 		return 0, err
 	}
-	return planned.householdCount, realtime.Publish(ctx, tx, realtime.Change{
+	return planned.householdCount, realtime.Publish(tx, realtime.Change{
 		Type: api.RealtimeEventTypeRsvpChanged, GroupID: event.GroupID, ResourceID: event.ID, RowID: write.actorID,
 	})
 }

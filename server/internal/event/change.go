@@ -193,7 +193,7 @@ func (s *Service) announceChanges(ctx context.Context, tx *db.Tx, changes []chan
 			return err
 		}
 	}
-	return realtime.Publish(ctx, tx, buildRealtimeChange(changes))
+	return realtime.Publish(tx, buildRealtimeChange(changes))
 }
 
 func listEventIDs(changes []change, isIncluded func(change) bool) []uuid.UUID {

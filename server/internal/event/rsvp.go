@@ -41,7 +41,7 @@ func (s *Service) SetRsvp(ctx context.Context, userID, eventID uuid.UUID, input 
 			return api.Event{}, err
 		}
 		change := realtime.Change{Type: api.RealtimeEventTypeRsvpChanged, GroupID: event.GroupID, ResourceID: eventID, RowID: userID}
-		return event, realtime.Publish(ctx, tx, change)
+		return event, realtime.Publish(tx, change)
 	})
 }
 

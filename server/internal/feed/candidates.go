@@ -38,22 +38,11 @@ func buildAudienceKey(viewer viewer) audienceKey {
 // loadCandidates returns viewer's candidates, which the first member of each audience loads for the others.
 func (s *Service) loadCandidates(ctx context.Context, viewer viewer) (candidates, error) {
 	key := buildAudienceKey(viewer)
-	if cached, exists := s.candidateCache.Get(viewer.Version, key); exists {
-		return cached, nil
-	}
-	loaded, err := s.listCandidates(ctx, viewer)
-	if err != nil {
-		return candidates{}, err
-	}
-	// A commit since viewer was read may have moved viewer to another audience, whose candidates key must not receive.
-	latest, err := s.getViewer(ctx, viewer.UserID, viewer.GroupID, viewer.hourStart)
-	if err != nil {
-		return candidates{}, err
-	}
-	if latest.Version == viewer.Version {
-		s.candidateCache.Set(viewer.Version, key, loaded)
-	}
-	return loaded, nil
+	values, err := s.candidateCache.Load(ctx, viewer.ContentVersion, []audienceKey{key}, func([]audienceKey) (map[audienceKey]candidates, error) {
+		loaded, err := s.listCandidates(ctx, viewer)
+		return map[audienceKey]candidates{key: loaded}, err
+	})
+	return values[key], err
 }
 
 func (s *Service) listCandidates(ctx context.Context, viewer viewer) (candidates, error) {

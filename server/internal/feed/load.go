@@ -41,7 +41,7 @@ func (s *Service) loadItems(ctx context.Context, viewer viewer, entries []entry)
 }
 
 func (s *Service) addPosts(ctx context.Context, viewer viewer, postIDs []uuid.UUID, items map[itemKey]api.FeedItem) error {
-	contents, err := s.postCache.Load(viewer.Version, postIDs, func(missingIDs []uuid.UUID) (map[uuid.UUID]post.Content, error) {
+	contents, err := s.postCache.Load(ctx, viewer.ContentVersion, postIDs, func(missingIDs []uuid.UUID) (map[uuid.UUID]post.Content, error) {
 		return post.LoadContents(ctx, s.store.Queries, viewer.UserID, missingIDs)
 	})
 	postViewer := post.Viewer{UserID: viewer.UserID, Role: viewer.Role, BlockedUserIDs: viewer.BlockedUserIDs}
@@ -52,7 +52,7 @@ func (s *Service) addPosts(ctx context.Context, viewer viewer, postIDs []uuid.UU
 }
 
 func (s *Service) addSignUps(ctx context.Context, viewer viewer, signUpIDs []uuid.UUID, items map[itemKey]api.FeedItem) error {
-	contents, err := s.signUpCache.Load(viewer.Version, signUpIDs, func(missingIDs []uuid.UUID) (map[uuid.UUID]signup.Content, error) {
+	contents, err := s.signUpCache.Load(ctx, viewer.ContentVersion, signUpIDs, func(missingIDs []uuid.UUID) (map[uuid.UUID]signup.Content, error) {
 		return signup.LoadContents(ctx, s.store.Queries, viewer.UserID, missingIDs)
 	})
 	for id, content := range contents {

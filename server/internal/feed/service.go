@@ -32,9 +32,9 @@ func NewService(store *db.Store, clock clock.Clock) *Service {
 	return &Service{
 		store:          store,
 		clock:          clock,
-		candidateCache: contentcache.New[audienceKey, candidates](),
-		postCache:      contentcache.New[uuid.UUID, post.Content](),
-		signUpCache:    contentcache.New[uuid.UUID, signup.Content](),
+		candidateCache: contentcache.New[audienceKey, candidates](store.Queries),
+		postCache:      contentcache.New[uuid.UUID, post.Content](store.Queries),
+		signUpCache:    contentcache.New[uuid.UUID, signup.Content](store.Queries),
 	}
 }
 

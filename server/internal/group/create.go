@@ -83,7 +83,7 @@ func reviseGroup(ctx context.Context, tx *db.Tx, params db.CreateGroupParams) er
 	if err != nil {
 		return fmt.Errorf("update group %s: %w", params.ID, err)
 	}
-	return realtime.Publish(ctx, tx, realtime.Change{Type: api.RealtimeEventTypeGroupChanged, GroupID: params.ID})
+	return realtime.Publish(tx, realtime.Change{Type: api.RealtimeEventTypeGroupChanged, GroupID: params.ID})
 }
 
 // addMember makes target's user a member of its group and household.

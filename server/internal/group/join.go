@@ -107,7 +107,7 @@ func (s *Service) addPendingMember(ctx context.Context, tx *db.Tx, target househ
 // announceMember publishes member.joined and notifies the admins other than approverID, which can be uuid.Nil.
 func (s *Service) announceMember(ctx context.Context, tx *db.Tx, groupID, memberID, approverID uuid.UUID) error {
 	change := realtime.Change{Type: api.RealtimeEventTypeMemberJoined, GroupID: groupID, ResourceID: memberID}
-	if err := realtime.Publish(ctx, tx, change); err != nil {
+	if err := realtime.Publish(tx, change); err != nil {
 		return err
 	}
 	return s.notifyAdmins(ctx, tx, approverID, notification.Request{

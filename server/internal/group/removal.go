@@ -123,7 +123,7 @@ func (s *Service) deleteUpcomingResponses(ctx context.Context, tx *db.Tx, member
 	}
 	if rsvpCount > 0 {
 		change := realtime.Change{Type: api.RealtimeEventTypeEventChanged, GroupID: member.GroupID}
-		if err := realtime.Publish(ctx, tx, change); err != nil {
+		if err := realtime.Publish(tx, change); err != nil {
 			return err
 		}
 	}
@@ -132,7 +132,7 @@ func (s *Service) deleteUpcomingResponses(ctx context.Context, tx *db.Tx, member
 		return fmt.Errorf("delete claims of user %s: %w", member.UserID, err)
 	}
 	if claimCount > 0 {
-		return realtime.Publish(ctx, tx, realtime.Change{Type: api.RealtimeEventTypeSignupChanged, GroupID: member.GroupID})
+		return realtime.Publish(tx, realtime.Change{Type: api.RealtimeEventTypeSignupChanged, GroupID: member.GroupID})
 	}
 	return nil
 }

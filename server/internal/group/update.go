@@ -60,7 +60,7 @@ func (s *Service) editGroup(
 			return api.Group{}, fmt.Errorf("edit group %s: %w", groupID, err)
 		}
 		change := realtime.Change{Type: api.RealtimeEventTypeGroupChanged, GroupID: groupID}
-		if err := realtime.Publish(ctx, tx, change); err != nil {
+		if err := realtime.Publish(tx, change); err != nil {
 			return api.Group{}, err
 		}
 		return s.loadGroup(ctx, tx.Queries, userID, groupID)

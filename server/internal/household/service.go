@@ -52,7 +52,7 @@ func (s *Service) UpdateOwnHousehold(
 			return api.Household{}, err
 		}
 		change := realtime.Change{Type: api.RealtimeEventTypeGroupChanged, GroupID: groupID}
-		if err := realtime.Publish(ctx, tx, change); err != nil {
+		if err := realtime.Publish(tx, change); err != nil {
 			return api.Household{}, err
 		}
 		return loadOwnHousehold(ctx, tx.Queries, member.HouseholdID)

@@ -45,7 +45,7 @@ func (n *Notifier) Notify(ctx context.Context, tx *db.Tx, request Request) error
 	if err := enqueuePendingPushes(ctx, tx, rows); err != nil {
 		return err
 	}
-	return realtime.Publish(ctx, tx, realtime.Change{
+	return realtime.Publish(tx, realtime.Change{
 		Type: api.RealtimeEventTypeNotificationCreated, GroupID: request.GroupID, RowID: request.TargetID,
 	})
 }

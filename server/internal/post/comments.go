@@ -82,7 +82,7 @@ func reviseComment(ctx context.Context, tx *db.Tx, author db.PostViewer, comment
 	if err := tx.SetCommentText(ctx, db.SetCommentTextParams{ID: comment.ID, Text: comment.Text}); err != nil {
 		return fmt.Errorf("set text of comment %s: %w", comment.ID, err)
 	}
-	return publishChange(ctx, tx, author.GroupID, author.PostID)
+	return publishChange(tx, author.GroupID, author.PostID)
 }
 
 // insertComment has no effect if commentID exists.
@@ -105,7 +105,7 @@ func (s *Service) insertComment(ctx context.Context, tx *db.Tx, author db.PostVi
 	if err := s.notifier.Notify(ctx, tx, request); err != nil {
 		return err
 	}
-	return publishChange(ctx, tx, author.GroupID, author.PostID)
+	return publishChange(tx, author.GroupID, author.PostID)
 }
 
 // DeleteComment deletes commentID. The comment's author and admins may delete it.
@@ -138,7 +138,7 @@ func RemoveComment(ctx context.Context, tx *db.Tx, groupID, commentID uuid.UUID)
 	if err != nil {
 		return fmt.Errorf("delete comment %s: %w", commentID, err)
 	}
-	return publishChange(ctx, tx, groupID, postID)
+	return publishChange(tx, groupID, postID)
 }
 
 func getComment(ctx context.Context, tx *db.Tx, commentID uuid.UUID) (db.GetCommentRow, error) {

@@ -11,8 +11,8 @@ import (
 	"cubby/server/internal/realtime"
 )
 
-func publishChange(ctx context.Context, tx *db.Tx, groupID, postID uuid.UUID) error {
-	return realtime.Publish(ctx, tx, realtime.Change{Type: api.RealtimeEventTypePostChanged, GroupID: groupID, ResourceID: postID})
+func publishChange(tx *db.Tx, groupID, postID uuid.UUID) error {
+	return realtime.Publish(tx, realtime.Change{Type: api.RealtimeEventTypePostChanged, GroupID: groupID, ResourceID: postID})
 }
 
 // LoadDelivery is the realtime.Loader of post.changed. A post with no viewer has been deleted, so the whole room

@@ -133,7 +133,7 @@ func RemovePost(ctx context.Context, tx *db.Tx, groupID, postID uuid.UUID) error
 	if err := tx.DeletePost(ctx, db.DeletePostParams{ID: postID, GroupID: groupID}); err != nil {
 		return fmt.Errorf("delete post %s: %w", postID, err)
 	}
-	return publishChange(ctx, tx, groupID, postID)
+	return publishChange(tx, groupID, postID)
 }
 
 // finishEdit returns postID as tx has left it, and publishes the change. It rejects a post with no content.
@@ -145,7 +145,7 @@ func finishEdit(ctx context.Context, tx *db.Tx, userID, postID uuid.UUID) (api.P
 	if post.Text == "" && len(post.Attachments) == 0 && post.Poll == nil {
 		return api.Post{}, errEmptyPost
 	}
-	return post, publishChange(ctx, tx, post.GroupID, postID)
+	return post, publishChange(tx, post.GroupID, postID)
 }
 
 // getViewer returns the row of postID with userID's role, or errPostNotFound if userID may not see the post.

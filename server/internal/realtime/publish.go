@@ -33,7 +33,7 @@ type envelope struct {
 }
 
 // Publish sends change to the group's room if tx commits.
-func Publish(_ context.Context, tx *db.Tx, change Change) error {
+func Publish(tx *db.Tx, change Change) error {
 	payload, err := json.Marshal(envelope{Change: &change})
 	if err != nil {
 		return fmt.Errorf("encode realtime change: %w", err)

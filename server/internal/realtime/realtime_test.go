@@ -22,7 +22,7 @@ func publishTestChange(t *testing.T, group *apitest.Group) api.RealtimeEvent {
 	t.Helper()
 	change := realtime.Change{Type: testEventType, GroupID: group.ID, ResourceID: uuid.New(), RowID: uuid.New()}
 	require.NoError(t, group.Server.Store.RunInTx(t.Context(), func(tx *db.Tx) error {
-		return realtime.Publish(t.Context(), tx, change)
+		return realtime.Publish(tx, change)
 	}))
 	return api.RealtimeEvent{Type: testEventType, GroupID: &group.ID, ResourceID: &change.ResourceID}
 }
@@ -86,7 +86,7 @@ func TestRolledBackChangeIsNotSent(t *testing.T) {
 	errRollback := errors.New("roll back")
 
 	err := group.Server.Store.RunInTx(t.Context(), func(tx *db.Tx) error {
-		require.NoError(t, realtime.Publish(t.Context(), tx, realtime.Change{Type: testEventType, GroupID: group.ID}))
+		require.NoError(t, realtime.Publish(tx, realtime.Change{Type: testEventType, GroupID: group.ID}))
 		return errRollback
 	})
 

@@ -74,7 +74,7 @@ func (s *Service) announceReport(ctx context.Context, tx *db.Tx, groupID, report
 	if err := s.enqueueEmail(ctx, tx, reportID); err != nil {
 		return err
 	}
-	return publishReportChange(ctx, tx, groupID)
+	return publishReportChange(tx, groupID)
 }
 
 func getReportTarget(ctx context.Context, tx *db.Tx, userID, groupID uuid.UUID, input api.ReportInput) (db.GetReportTargetRow, error) {
@@ -160,7 +160,7 @@ func (s *Service) ResolveReport(ctx context.Context, userID, reportID uuid.UUID,
 		if err := tx.ResolveReports(ctx, db.ResolveReportsParams{ID: reportID, Resolution: string(resolution), ResolvedAt: now}); err != nil {
 			return fmt.Errorf("resolve report %s: %w", reportID, err)
 		}
-		return publishReportChange(ctx, tx, report.GroupID)
+		return publishReportChange(tx, report.GroupID)
 	})
 }
 
@@ -177,8 +177,8 @@ func removeContent(ctx context.Context, tx *db.Tx, report db.Report, now time.Ti
 	}
 }
 
-func publishReportChange(ctx context.Context, tx *db.Tx, groupID uuid.UUID) error {
-	return realtime.Publish(ctx, tx, realtime.Change{Type: api.RealtimeEventTypeGroupChanged, GroupID: groupID})
+func publishReportChange(tx *db.Tx, groupID uuid.UUID) error {
+	return realtime.Publish(tx, realtime.Change{Type: api.RealtimeEventTypeGroupChanged, GroupID: groupID})
 }
 
 func convertReport(row db.ListUnresolvedReportsRow) api.Report {

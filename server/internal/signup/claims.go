@@ -50,7 +50,7 @@ func (s *Service) ClaimSlot(ctx context.Context, userID, slotID uuid.UUID, input
 				return err
 			}
 		}
-		return slot.publish(ctx, tx, api.RealtimeEventTypeSlotClaimed)
+		return slot.publishChange(tx, api.RealtimeEventTypeSlotClaimed)
 	})
 }
 
@@ -81,7 +81,7 @@ func (s *Service) RemoveClaim(ctx context.Context, userID, slotID, claimerID uui
 		if err := s.notifyOfClaim(ctx, tx, slot, topic, recipientID); err != nil {
 			return err
 		}
-		return slot.publish(ctx, tx, api.RealtimeEventTypeSlotReleased)
+		return slot.publishChange(tx, api.RealtimeEventTypeSlotReleased)
 	})
 }
 
@@ -149,6 +149,6 @@ func (l lockedSlot) hasEnded() bool {
 	return !l.signUp.End.After(l.write.now)
 }
 
-func (l lockedSlot) publish(ctx context.Context, tx *db.Tx, eventType api.RealtimeEventType) error {
-	return realtime.Publish(ctx, tx, realtime.Change{Type: eventType, GroupID: l.signUp.GroupID, ResourceID: l.signUp.ID})
+func (l lockedSlot) publishChange(tx *db.Tx, eventType api.RealtimeEventType) error {
+	return realtime.Publish(tx, realtime.Change{Type: eventType, GroupID: l.signUp.GroupID, ResourceID: l.signUp.ID})
 }

@@ -87,7 +87,7 @@ func (s *Service) createSignUps(ctx context.Context, tx *db.Tx, write writeConte
 	if err := s.notifyViewers(ctx, tx, write, rows.signUps, nil); err != nil {
 		return nil, err
 	}
-	return rows.signUps, publishChange(ctx, tx, rows.signUps)
+	return rows.signUps, publishChange(tx, rows.signUps)
 }
 
 func buildDraft(ctx context.Context, tx *db.Tx, write writeContext, input api.SignUpInput) (draft, error) {

@@ -82,7 +82,7 @@ func FollowEvents(ctx context.Context, tx *db.Tx, events []db.Event, now time.Ti
 	if err := updateSignUps(ctx, tx, changed, now); err != nil {
 		return err
 	}
-	return publishGroupChange(ctx, tx, events[0].GroupID)
+	return publishGroupChange(tx, events[0].GroupID)
 }
 
 func followEvent(signUp db.SignUp, event db.Event) (db.SignUp, error) {

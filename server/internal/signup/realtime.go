@@ -11,18 +11,18 @@ import (
 )
 
 // publishChange publishes signup.changed to the viewers of a single sign-up, or to the group for several.
-func publishChange(ctx context.Context, tx *db.Tx, signUps []db.SignUp) error {
+func publishChange(tx *db.Tx, signUps []db.SignUp) error {
 	if len(signUps) > 1 {
-		return publishGroupChange(ctx, tx, signUps[0].GroupID)
+		return publishGroupChange(tx, signUps[0].GroupID)
 	}
-	return realtime.Publish(ctx, tx, realtime.Change{
+	return realtime.Publish(tx, realtime.Change{
 		Type: api.RealtimeEventTypeSignupChanged, GroupID: signUps[0].GroupID, ResourceID: signUps[0].ID,
 	})
 }
 
 // publishGroupChange publishes signup.changed without an id, for a write whose sign-ups may differ in their viewers.
-func publishGroupChange(ctx context.Context, tx *db.Tx, groupID uuid.UUID) error {
-	return realtime.Publish(ctx, tx, realtime.Change{Type: api.RealtimeEventTypeSignupChanged, GroupID: groupID})
+func publishGroupChange(tx *db.Tx, groupID uuid.UUID) error {
+	return realtime.Publish(tx, realtime.Change{Type: api.RealtimeEventTypeSignupChanged, GroupID: groupID})
 }
 
 // LoadDelivery is the realtime.Loader of signup.changed, slot.claimed and slot.released.

@@ -146,7 +146,7 @@ func (s *Service) saveRevision(ctx context.Context, tx *db.Tx, plan revisionPlan
 	if err := s.notifyViewers(ctx, tx, plan.write, plan.added, notifiedIDs); err != nil {
 		return err
 	}
-	return publishGroupChange(ctx, tx, plan.write.groupID)
+	return publishGroupChange(tx, plan.write.groupID)
 }
 
 // notifyClaimersOfRevision sends one notification to each user whose claim plan moves or deletes, and returns those users.

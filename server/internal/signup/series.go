@@ -76,7 +76,7 @@ func saveSeriesPlan(ctx context.Context, tx *db.Tx, write writeContext, plan *se
 	if err := updateSignUpsWithSlots(ctx, tx, plan.updated, plan.slots, write.now); err != nil {
 		return err
 	}
-	return publishGroupChange(ctx, tx, write.groupID)
+	return publishGroupChange(tx, write.groupID)
 }
 
 func loadSeries(ctx context.Context, queries *db.Queries, userID, seriesID uuid.UUID) (api.SignUpSeries, error) {

@@ -74,7 +74,7 @@ func (s *Service) updateSignUp(ctx context.Context, tx *db.Tx, write writeContex
 	if err := updateSignUpsWithSlots(ctx, tx, signUps, slots, write.now); err != nil {
 		return err
 	}
-	return publishChange(ctx, tx, signUps)
+	return publishChange(tx, signUps)
 }
 
 func (w writeContext) applyPatch(signUp db.SignUp, patch api.SignUpPatch) (db.SignUp, error) {
@@ -124,7 +124,7 @@ func (s *Service) DeleteSignUp(ctx context.Context, userID, signUpID uuid.UUID, 
 		if err := updateSignUps(ctx, tx, signUps, write.now); err != nil {
 			return err
 		}
-		return publishChange(ctx, tx, signUps)
+		return publishChange(tx, signUps)
 	})
 }
 

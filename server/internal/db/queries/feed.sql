@@ -1,7 +1,7 @@
 -- name: GetFeedViewer :one
 -- Members with equal blocked_user_ids and restricted_event_ids get equal results from the two queries below.
 -- A sign-up has the viewers of its event and outlasts it until midnight, so events that have just ended are included.
-SELECT m.group_id, m.user_id, m.role, v.version,
+SELECT m.group_id, m.user_id, m.role, sqlc.embed(v),
        ARRAY(SELECT b.blocked_user_id FROM blocks b WHERE b.user_id = m.user_id ORDER BY 1)::uuid[] AS blocked_user_ids,
        ARRAY(SELECT e.id
              FROM events e

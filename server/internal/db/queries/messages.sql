@@ -24,7 +24,7 @@ WHERE m.id = @id;
 
 -- name: GetMessagePage :one
 -- Returns no row unless user_id is an active member of the thread's group. The messages' index covers the subquery.
-SELECT v.version,
+SELECT sqlc.embed(v),
        ARRAY(SELECT m.sequence
              FROM messages m
              WHERE m.thread_id = @thread_id AND m.sequence < @before_sequence AND m.deleted_at IS NULL
