@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { getErrorMessage } from '@/api/errors'
@@ -40,9 +41,17 @@ function PreferenceList({ groupId, savedPreferences }: { groupId: string; savedP
   const { t } = useTranslation('notifications')
   const group = useGroup(groupId).data
   const save = useSetNotificationPreferences(groupId)
-  const preferences = save.isPending ? save.variables : savedPreferences
+  // `save.variables` updates after the press has rendered, which would move the switch back for a frame.
+  const [editedPreferences, setEditedPreferences] = useState<Preferences>()
+  const preferences = editedPreferences ?? savedPreferences
   // Only admins are notified of new members.
   const visibleToggles = toggles.filter(({ name }) => name !== 'members' || group?.role === 'admin')
+
+  function savePreferences(nextPreferences: Preferences) {
+    setEditedPreferences(nextPreferences)
+    // Each request holds all toggles, so only a failure of the latest one reverts them.
+    save.mutate(nextPreferences, { onError: () => setEditedPreferences(undefined) })
+  }
 
   return (
     <ScrollScreen>
@@ -56,7 +65,7 @@ function PreferenceList({ groupId, savedPreferences }: { groupId: string; savedP
             icon={icon}
             title={t(`settings.${name}`)}
             value={preferences[name]}
-            onValueChange={(isEnabled) => save.mutate({ ...preferences, [name]: isEnabled })}
+            onValueChange={(isEnabled) => savePreferences({ ...preferences, [name]: isEnabled })}
           />
         ))}
       </ListCard>
