@@ -50,7 +50,7 @@ test('an invite link survives sign-up and leads to Home', { tag: '@acceptance-2'
 
   await createAccount(page, 'Priya Nair')
   await page.getByLabel('Family name').fill('Nair family')
-  await page.getByLabel('Child 1’s first name').fill('Anaya')
+  await page.getByLabel('First name of child 1').fill('Anaya')
   await getButton(page, 'Join group').click()
 
   await expectHome(page, 'U10 Hornets')

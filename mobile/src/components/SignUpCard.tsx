@@ -6,10 +6,11 @@ import { StyleSheet, View } from 'react-native'
 import type { Schemas } from '@/api/types'
 import { spacing } from '@/constants/layout'
 import { useIsVisiblyPending } from '@/hooks/useIsVisiblyPending'
+import { useSpotCounts } from '@/hooks/useSpotCounts'
 import { formatList } from '@/i18n/format'
 import { hasEnded, isOpen } from '@/schedule/events'
-import { countSpots, formatOpenSpots, listClaimedSlots } from '@/schedule/signUps'
-import { useOfflineQueueStore } from '@/stores/offlineQueueStore'
+import { formatOpenSpots, listClaimedSlots, type SpotCounts } from '@/schedule/signUps'
+import { usePendingClaims } from '@/stores/offlineQueueStore'
 import { useUserId } from '@/stores/sessionStore'
 
 import { AvatarStack } from './AvatarStack'
@@ -27,6 +28,7 @@ export const SignUpCard = memo(function SignUpCard({ signUp, groupName }: SignUp
   const { t } = useTranslation('signUps')
   const navigation = useNavigation()
   const claimedLabels = listClaimedSlots(signUp, useUserId()).map((slot) => slot.label)
+  const spotCounts = useSpotCounts(signUp)
 
   return (
     <Card>
@@ -39,23 +41,23 @@ export const SignUpCard = memo(function SignUpCard({ signUp, groupName }: SignUp
         isCancelled={signUp.status === 'cancelled'}
         onPress={() => navigation.navigate('SignUpDetail', { signUpId: signUp.id })}
       >
-        <CardLine text={formatOpenSpots(signUp.slots)} />
+        <CardLine text={formatOpenSpots(spotCounts)} />
         {claimedLabels.length > 0 ? (
           <CardLine icon="check" color="primary" text={t('mine', { labels: formatList(claimedLabels) })} />
         ) : (
           <CardLine icon="link" text={signUp.eventTitle} />
         )}
-        {isOpen(signUp) && <ClaimSummary slots={signUp.slots} />}
+        {isOpen(signUp) && <ClaimSummary slots={signUp.slots} spotCounts={spotCounts} />}
       </ScheduleCardHeader>
     </Card>
   )
 })
 
 /** Repeats the card's count of open spots as a picture, once a spot is claimed. */
-function ClaimSummary({ slots }: { slots: Schemas['Slot'][] }) {
+function ClaimSummary({ slots, spotCounts }: { slots: Schemas['Slot'][]; spotCounts: SpotCounts }) {
   const { t } = useTranslation('signUps')
   const claimers = slots.flatMap((slot) => slot.claims.map((claim) => claim.user))
-  const { openCount, totalCount } = countSpots(slots)
+  const { openCount, totalCount } = spotCounts
 
   if (claimers.length === 0) return null
   return (
@@ -70,10 +72,7 @@ function ClaimSummary({ slots }: { slots: Schemas['Slot'][] }) {
 
 function SignUpStatusBadge({ signUp }: { signUp: Schemas['SignUp'] }) {
   const { t } = useTranslation(['events', 'common'])
-  const hasQueuedClaim = useOfflineQueueStore(({ writes }) =>
-    writes.some((write) => write.kind === 'claim' && write.signUpId === signUp.id)
-  )
-  const isPending = useIsVisiblyPending(hasQueuedClaim)
+  const isPending = useIsVisiblyPending(usePendingClaims(signUp.id).length > 0)
 
   if (isPending) return <Badge label={t('common:pending')} tone="neutral" />
   if (signUp.status === 'cancelled') return <Badge label={t('status.cancelled')} tone="error" />

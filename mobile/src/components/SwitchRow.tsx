@@ -2,6 +2,7 @@ import { Pressable, StyleSheet, Switch, View } from 'react-native'
 
 import { fixedColors } from '@/constants/colors'
 import { spacing } from '@/constants/layout'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 import { useColors } from '@/hooks/useTheme'
 
 import { ListRow, type ListRowProps } from './ListRow'
@@ -15,14 +16,15 @@ export interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' 
 /** A press on the label toggles the switch too. Assistive technology sees the switch as the only control. */
 export function SwitchRow({ value, isDisabled, onValueChange, ...props }: SwitchRowProps) {
   const colors = useColors()
+  const hasLargeText = useHasLargeText()
 
   return (
-    <View style={styles.row}>
+    <View style={hasLargeText ? styles.column : styles.row}>
       <Pressable
         accessible={false}
         tabIndex={-1}
         onPress={() => !isDisabled && onValueChange(!value)}
-        style={styles.label}
+        style={!hasLargeText && styles.label}
       >
         <ListRow {...props} />
       </Pressable>
@@ -35,7 +37,7 @@ export function SwitchRow({ value, isDisabled, onValueChange, ...props }: Switch
         trackColor={{ false: colors.switchTrack, true: colors.primary }}
         ios_backgroundColor={colors.switchTrack}
         thumbColor={fixedColors.white}
-        style={styles.switch}
+        style={hasLargeText ? styles.stackedSwitch : styles.switch}
       />
     </View>
   )
@@ -43,7 +45,9 @@ export function SwitchRow({ value, isDisabled, onValueChange, ...props }: Switch
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  column: { paddingBottom: spacing.md },
   label: { flex: 1 },
   // The Switch of iOS defaults to "flex-start", which overrides the row's alignment.
   switch: { alignSelf: 'center' },
+  stackedSwitch: { alignSelf: 'flex-start' },
 })

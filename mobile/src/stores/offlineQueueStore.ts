@@ -69,6 +69,14 @@ export function usePendingClaim(slotId: string): ClaimWrite | undefined {
   )
 }
 
+export function usePendingClaims(signUpId: string): ClaimWrite[] {
+  return useOfflineQueueStore(
+    useShallow(({ writes }) =>
+      writes.filter((write): write is ClaimWrite => write.kind === 'claim' && write.signUpId === signUpId)
+    )
+  )
+}
+
 /** Returns the unconfirmed messages of `threadId`, oldest first. */
 export function usePendingMessages(threadId: string): MessageWrite[] {
   return useOfflineQueueStore(

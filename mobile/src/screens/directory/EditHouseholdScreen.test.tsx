@@ -48,5 +48,5 @@ it("prefills a creator's household from the previous group", async () => {
 
   await renderForm({ isHouseholdComplete: false })
 
-  await waitFor(() => expect(screen.getByLabelText('Child 1’s first name')).toHaveDisplayValue('Anaya'))
+  await waitFor(() => expect(screen.getByLabelText('First name of child 1')).toHaveDisplayValue('Anaya'))
 })

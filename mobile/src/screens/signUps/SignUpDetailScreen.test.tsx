@@ -30,6 +30,15 @@ describe('SignUpDetailScreen', () => {
     )
   })
 
+  it('counts a pending claim among the taken spots', async () => {
+    fakeApi.respond('put', '/slots/{slotId}/claim', () => new Promise<never>(() => {}))
+    renderSignUp([])
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Claim Orange slices' }))
+
+    expect(await screen.findByText('All spots taken')).toBeOnTheScreen()
+  })
+
   it('does not show the user in a full slot while the server decides', async () => {
     fakeApi.respond('put', '/slots/{slotId}/claim', () => new Promise<never>(() => {}))
     renderSignUp([createClaimFixture('user-2')])

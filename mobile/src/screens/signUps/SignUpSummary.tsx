@@ -9,14 +9,15 @@ import { ProgressBar } from '@/components/ProgressBar'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
 import { useHasLargeText } from '@/hooks/useHasLargeText'
+import { useSpotCounts } from '@/hooks/useSpotCounts'
 import { hasEnded } from '@/schedule/events'
 import { formatWeekdays } from '@/schedule/repeat'
-import { countSpots, formatOpenSpots } from '@/schedule/signUps'
+import { formatOpenSpots } from '@/schedule/signUps'
 
 export function SignUpSummary({ signUp }: { signUp: Schemas['SignUp'] }) {
   const { t } = useTranslation('signUps')
   const hasLargeText = useHasLargeText()
-  const { openCount, totalCount } = countSpots(signUp.slots)
+  const { openCount, totalCount } = useSpotCounts(signUp)
   const repeatText = signUp.repeat && t('detail.repeats', { weekdays: formatWeekdays(signUp.repeat.weekdays) })
   const isCancelled = signUp.status === 'cancelled'
 
@@ -28,7 +29,7 @@ export function SignUpSummary({ signUp }: { signUp: Schemas['SignUp'] }) {
           <Text variant="heading" role="heading">
             {signUp.title}
           </Text>
-          <Text variant="secondary">{formatOpenSpots(signUp.slots)}</Text>
+          <Text variant="secondary">{formatOpenSpots({ openCount, totalCount })}</Text>
           {repeatText && <Text variant="secondary">{repeatText}</Text>}
         </View>
       </View>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import type { Schemas } from '@/api/types'
 import { useDeviceServices } from '@/device/DeviceServicesContext'
 import { useIsVisiblyPending } from '@/hooks/useIsVisiblyPending'
+import { applyPendingClaim } from '@/schedule/signUps'
 import { enqueueWrite, usePendingClaim } from '@/stores/offlineQueueStore'
 import { useUserId } from '@/stores/sessionStore'
 import { showSnackbar } from '@/stores/snackbarStore'
@@ -17,11 +18,7 @@ export function useSlotClaim(signUp: Schemas['SignUp'], slot: Schemas['Slot']) {
   const pendingClaim = usePendingClaim(slot.id)
   const isPending = useIsVisiblyPending(pendingClaim !== undefined)
 
-  const confirmedClaim = slot.claims.find((claim) => claim.user.id === userId)
-  const otherClaims = slot.claims.filter((claim) => claim !== confirmedClaim)
-  // The server decides about a full slot, and until it has, the user does not appear to hold a spot in it.
-  const hasRoom = confirmedClaim !== undefined || otherClaims.length < slot.capacity
-  const isClaimed = pendingClaim ? pendingClaim.isClaimed && hasRoom : confirmedClaim !== undefined
+  const { confirmedClaim, otherClaims, isClaimed, claimCount } = applyPendingClaim(slot, userId, pendingClaim)
   const note = pendingClaim?.note ?? confirmedClaim?.note ?? ''
 
   function enqueueClaim(claim: { isClaimed: boolean; note?: string }) {
@@ -45,6 +42,5 @@ export function useSlotClaim(signUp: Schemas['SignUp'], slot: Schemas['Slot']) {
     showSnackbar({ message: t('slot.released', { label: slot.label }), onUndo: () => claimSlot(note) })
   }
 
-  const claimCount = otherClaims.length + (isClaimed ? 1 : 0)
   return { isClaimed, isPending, note, otherClaims, claimCount, claimSlot, releaseSlot }
 }
