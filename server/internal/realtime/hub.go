@@ -59,7 +59,7 @@ func (h *Hub) ServeClient(w http.ResponseWriter, r *http.Request, userID, sessio
 	}
 	c := &client{userID: userID, sessionID: sessionID}
 	h.rooms.addClient(c)
-	h.authorizeClient(ctx, c)
+	h.authorizeClient(ctx, h.store.Queries, c)
 
 	conn, err := upgradeConnection(w, r)
 	if err != nil {
@@ -75,13 +75,13 @@ func (h *Hub) ServeClient(w http.ResponseWriter, r *http.Request, userID, sessio
 
 // authorizeClient puts c in the rooms of its user's active groups. If its session is revoked or its
 // memberships cannot be read, c leaves every room and is closed.
-func (h *Hub) authorizeClient(ctx context.Context, c *client) {
+func (h *Hub) authorizeClient(ctx context.Context, queries *db.Queries, c *client) {
 	ctx, cancel := context.WithTimeout(ctx, queryTimeout)
 	defer cancel()
 	c.authorizationMutex.Lock()
 	defer c.authorizationMutex.Unlock()
 
-	groupIDs, err := h.store.GetSessionGroupIDs(ctx, c.sessionID)
+	groupIDs, err := queries.GetSessionGroupIDs(ctx, c.sessionID)
 	switch {
 	case err == nil:
 		h.rooms.setRooms(c, groupIDs)
@@ -105,7 +105,7 @@ func (h *Hub) dispatch(ctx context.Context, queries *db.Queries, payload string)
 		return fmt.Errorf("decode realtime change: %w", err)
 	}
 	for _, c := range h.rooms.listUserClients(message.UserID) {
-		h.authorizeClient(ctx, c)
+		h.authorizeClient(ctx, h.store.Queries, c)
 	}
 	if message.Change == nil {
 		return nil

@@ -42,7 +42,7 @@ func (h *Hub) listen(ctx context.Context) error {
 	if _, err := conn.Exec(ctx, "LISTEN "+channelName); err != nil {
 		return fmt.Errorf("listen on channel %s: %w", channelName, err)
 	}
-	h.resyncClients(ctx)
+	h.resyncClients(ctx, db.New(conn))
 	select {
 	case <-h.listening:
 	default:
@@ -57,9 +57,10 @@ func (h *Hub) listen(ctx context.Context) error {
 }
 
 // resyncClients recovers from the changes, including removals, that committed while no connection was listening.
-func (h *Hub) resyncClients(ctx context.Context) {
+// queries use the new listening connection, because the pool may still hold connections from before a database restart.
+func (h *Hub) resyncClients(ctx context.Context, queries *db.Queries) {
 	for _, c := range h.rooms.listClients() {
-		h.authorizeClient(ctx, c)
+		h.authorizeClient(ctx, queries, c)
 		c.send(resyncFrame)
 	}
 }
