@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
 
 import { useBlockedUsers } from '@/api/safety'
 import type { Schemas } from '@/api/types'
@@ -13,6 +14,9 @@ import { ScrollScreen } from '@/components/Screen'
 import { SkeletonListCard } from '@/components/Skeleton'
 import { useConfirmBlock } from '@/hooks/useConfirmBlock'
 import { useRefreshControl } from '@/hooks/useRefreshControl'
+
+/** The least window width at which a row holds an avatar, a name and the button. */
+const AVATAR_MIN_WIDTH = 360
 
 export function BlockedMembersScreen() {
   const { t } = useTranslation('safety')
@@ -44,17 +48,17 @@ export function BlockedMembersScreen() {
 function BlockedMemberRow({ person }: { person: Schemas['Person'] }) {
   const { t } = useTranslation('safety')
   const confirmBlock = useConfirmBlock()
+  const hasAvatar = useWindowDimensions().width >= AVATAR_MIN_WIDTH
 
   return (
     <ListRow
-      leading={<PersonAvatar person={person} />}
+      leading={hasAvatar && <PersonAvatar person={person} />}
       title={person.displayName}
       action={
         <Button
           label={t('unblock.confirm')}
           aria-label={t('unblock.action', { name: person.displayName })}
           variant="tonal"
-
           onPress={() => confirmBlock('unblock', person)}
         />
       }
